@@ -1,0 +1,26 @@
+const appProject = require('./__tests__/support/appProject');
+
+module.exports = {
+  testTimeout: 60_000,
+  projects: [
+    {
+      ...appProject,
+      displayName: 'app',
+      testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
+    },
+    {
+      displayName: 'node',
+      testEnvironment: 'node',
+      testMatch: [
+        '<rootDir>/__tests__/**/*.test.ts',
+        '<rootDir>/server/__tests__/**/*.test.ts',
+      ],
+      transform: {
+        '\\.tsx?$': [
+          'babel-jest',
+          { caller: { name: 'metro', platform: 'android', isServer: true } },
+        ],
+      },
+    },
+  ],
+};
