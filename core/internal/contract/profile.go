@@ -1,0 +1,78 @@
+package contract
+
+// Mode selects the tunnel or Control.
+type Mode string
+
+// The session modes.
+const (
+	ModeTunnel  Mode = "tunnel"
+	ModeControl Mode = "control"
+)
+
+// Profile holds everything that a session needs. src/types/profile.ts documents
+// each field.
+type Profile struct {
+	FormatVersion  int            `json:"formatVersion"`
+	Mode           Mode           `json:"mode"`
+	Tunnel         *TunnelProfile `json:"tunnel"`
+	Control        ControlProfile `json:"control"`
+	AppPackageName string         `json:"appPackageName"`
+	BackendURL     string         `json:"backendUrl"`
+	Text           SystemText     `json:"text"`
+}
+
+// TunnelProfile configures ModeTunnel.
+type TunnelProfile struct {
+	Server          Server     `json:"server"`
+	FailoverServers []Server   `json:"failoverServers"`
+	AutoReconnect   bool       `json:"autoReconnect"`
+	LANBypass       bool       `json:"lanBypass"`
+	SplitMode       string     `json:"splitMode"`
+	SplitApps       []string   `json:"splitApps"`
+	Resolvers       []Resolver `json:"resolvers"`
+	Reminder        *Reminder  `json:"reminder"`
+}
+
+// ControlProfile configures ModeControl.
+type ControlProfile struct {
+	Resolvers []Resolver `json:"resolvers"`
+	AppMode   string     `json:"appMode"`
+	Apps      []string   `json:"apps"`
+}
+
+// Resolver is one DNS provider.
+type Resolver struct {
+	ID        string   `json:"id"`
+	Addresses []string `json:"addresses"`
+	DoHURL    string   `json:"dohUrl,omitempty"`
+}
+
+// Reminder is the notification that precedes a server's expiry.
+type Reminder struct {
+	TimeMs      int64  `json:"timeMs"`
+	Title       string `json:"title"`
+	Body        string `json:"body"`
+	ChannelName string `json:"channelName"`
+}
+
+// SystemText is translated text for the notification, the tile and the widget.
+type SystemText struct {
+	AppName            string `json:"appName"`
+	ChannelName        string `json:"channelName"`
+	Disconnected       string `json:"disconnected"`
+	Connecting         string `json:"connecting"`
+	Connected          string `json:"connected"`
+	Reconnecting       string `json:"reconnecting"`
+	Error              string `json:"error"`
+	TrafficBlocked     string `json:"trafficBlocked"`
+	ConnectionFrozen   string `json:"connectionFrozen"`
+	ConfirmFingerprint string `json:"confirmFingerprint"`
+	FailedOver         string `json:"failedOver"`
+	ControlOn          string `json:"controlOn"`
+	ControlSummary     string `json:"controlSummary"`
+	Disconnect         string `json:"disconnect"`
+	Retry              string `json:"retry"`
+	TurnOff            string `json:"turnOff"`
+	Online             string `json:"online"`
+	Offline            string `json:"offline"`
+}

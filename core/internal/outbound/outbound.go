@@ -1,0 +1,70 @@
+// Package outbound declares how flows leave the device: through one of the
+// user's servers, or directly.
+package outbound
+
+import (
+	"context"
+	"errors"
+	"net"
+	"net/netip"
+
+	"homeport/core/internal/contract"
+)
+
+// ErrUDPRefused means that the outbound cannot carry UDP to that destination.
+// The caller answers with ICMP port unreachable, so that apps fall back to TCP.
+var ErrUDPRefused = errors.New("outbound does not carry UDP to this destination")
+
+// Stream is one TCP flow. Deadlines work as net.Conn specifies. CloseWrite ends
+// the upload and leaves the download open. Close never discards bytes that an
+// earlier Write accepted. A Stream may implement io.WriterTo and io.ReaderFrom.
+type Stream interface {
+	net.Conn
+	CloseWrite() error
+}
+
+// PacketConn carries the datagrams of one source socket, to any destination,
+// from one external port. Close unblocks ReadFromUDPAddrPort.
+type PacketConn interface {
+	ReadFromUDPAddrPort(payload []byte) (int, netip.AddrPort, error)
+	WriteToUDPAddrPort(payload []byte, destination netip.AddrPort) (int, error)
+	Close() error
+}
+
+// Dialer opens TCP flows.
+type Dialer interface {
+	// DialTCP opens a flow to address ("host:port"); the far end resolves a
+	// hostname. ctx bounds the dial only. Success does not prove the credential:
+	// only received data does. When the cause of an error from DialTCP, Read or
+	// Write is known, the error wraps a *contract.Failure.
+	DialTCP(ctx context.Context, address string) (Stream, error)
+}
+
+// Outbound is safe for concurrent use.
+type Outbound interface {
+	Dialer
+	// ListenUDP opens an association whose first datagram goes to destination.
+	// It and WriteToUDPAddrPort may return ErrUDPRefused.
+	ListenUDP(ctx context.Context, destination netip.AddrPort) (PacketConn, error)
+	// Close ends every flow and releases every socket and goroutine.
+	Close() error
+}
+
+// Proxy is an Outbound through one of the user's servers.
+type Proxy interface {
+	Outbound
+	// Connect performs the work that precedes the first flow, such as the SSH
+	// login or the check of a self-signed certificate. It is idempotent, and
+	// DialTCP and ListenUDP imply it. No credential is ever sent to a server
+	// whose fingerprint is unconfirmed or changed.
+	Connect(ctx context.Context) error
+	// ExplainFailure classifies cause, an error of a failed attempt to get a
+	// response through this proxy, using the furthest stage that the attempt
+	// reached. It does not block and never returns nil.
+	ExplainFailure(cause error) *contract.Failure
+	// EnablePreconnect permits opening server connections in advance while
+	// flows are being opened. The session calls it after verification.
+	EnablePreconnect()
+	// GetBanner returns the SSH server's banner, or an empty string.
+	GetBanner() string
+}

@@ -1,0 +1,121 @@
+export type SessionState =
+  'disconnected' | 'connecting' | 'connected' | 'reconnecting' | 'error';
+
+export type SessionMode = 'tunnel' | 'control';
+
+export const CONNECTION_STAGES = [
+  'network',
+  'name',
+  'port',
+  'tls',
+  'login',
+  'traffic',
+] as const;
+export type ConnectionStage = (typeof CONNECTION_STAGES)[number];
+
+export const FAILURE_CODES = [
+  'no_network',
+  'captive_portal',
+  'name_not_found',
+  'port_refused',
+  'timeout',
+  'handshake_reset',
+  'tls_failed',
+  'certificate_expired',
+  'certificate_name_mismatch',
+  'certificate_unknown_issuer',
+  'certificate_pin_mismatch',
+  'reality_rejected',
+  'fingerprint_unconfirmed',
+  'fingerprint_changed',
+  // The HTTP-based transport was refused: a wrong path or a CDN error.
+  'http_status',
+  // The peer does not speak the configured protocol.
+  'protocol_mismatch',
+  // An explicit refusal of the credential.
+  'login_rejected',
+  'private_key_invalid',
+  'passphrase_incorrect',
+  'forwarding_disabled',
+  // Silence or a close after the credential was sent. The protocol cannot tell a
+  // wrong credential from a wrong clock or a server without internet access.
+  'no_response',
+  // The login is proven, and no tunnel resolver is reachable from the server.
+  'server_offline',
+  // A verified connection stopped answering.
+  'connection_lost',
+  // The network stalls each connection after about 16 KB.
+  'connection_frozen',
+  'plan_expired',
+  'unsupported_feature',
+  'invalid_configuration',
+  'no_installed_app',
+  'tun_failed',
+  'internal_error',
+] as const;
+export type FailureCode = (typeof FAILURE_CODES)[number];
+
+export interface ObservedFingerprint {
+  kind: 'certificate' | 'hostKey';
+  /** The value to store in `confirmedCertificateSha256` or `confirmedHostKey`. */
+  pin: string;
+  /** For display: `SHA256:...` as OpenSSH prints it, or colon-separated hex. */
+  observed: string;
+  /** The pinned value in the same display format, when it differs. */
+  expected?: string;
+}
+
+/** Never contains an address or a credential. */
+export interface ConnectionFailure {
+  code: FailureCode;
+  /** Absent when the failure precedes every stage. */
+  stage?: ConnectionStage;
+  httpStatus?: number;
+  /** The unsupported feature, or the ServerConfig field that is invalid. */
+  feature?: string;
+  fingerprint?: ObservedFingerprint;
+}
+
+/** The underlying network, never the VPN interface. */
+export interface NetworkState {
+  /** Changes whenever the network does. Empty when there is none. */
+  id: string;
+  isValidated: boolean;
+  isCaptivePortal: boolean;
+  isMetered: boolean;
+  dnsServers: string[];
+  searchDomains: string[];
+  /** Hostname of strict Private DNS. Empty in the off and automatic modes. */
+  privateDnsName: string;
+}
+
+export interface TrafficStatistics {
+  bytesIn: number;
+  bytesOut: number;
+  /** Bytes per second. */
+  rateIn: number;
+  rateOut: number;
+  /** Time since the session's first verification, suspend included. */
+  elapsedMs: number;
+}
+
+export interface SessionSnapshot {
+  state: SessionState;
+  /** Absent while disconnected. */
+  mode?: SessionMode;
+  activeServerId?: string;
+  /** Set once failover has moved the session away from this server. */
+  failedServerId?: string;
+  /** In `connected`, only ever `connection_frozen`. */
+  failure?: ConnectionFailure;
+  isTunOpen: boolean;
+  /** True in `disconnected` when Android gave the VPN to another app. */
+  isRevoked: boolean;
+  sshBanner?: string;
+  /** The resolver that Control uses. Absent while Auto-fastest measures. */
+  resolver?: { id: string; isEncrypted: boolean };
+  network: NetworkState;
+  statistics: TrafficStatistics;
+}
+
+export type LockdownState = 'on' | 'off' | 'unknown';
