@@ -25,6 +25,9 @@ type Platform interface {
 	GetElapsedRealtimeMs() (int64, error)
 	// UpdateSystemStatus applies a SystemStatus.
 	UpdateSystemStatus(statusJSON string) error
+	// SaveStartProfile stores a Profile that the core changed, as the app's own
+	// saves do. The core has already adopted it.
+	SaveStartProfile(profileJSON string) error
 	// OnEvent forwards one event to the app, if the app is running.
 	OnEvent(eventJSON string) error
 }
