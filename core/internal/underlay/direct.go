@@ -1,0 +1,71 @@
+package underlay
+
+import (
+	"context"
+	"net"
+	"net/netip"
+
+	"homeport/core/internal/outbound"
+)
+
+// direct is an Outbound whose flows use protected sockets and no server.
+type direct struct {
+	network *Network
+	scope   *outbound.Scope
+}
+
+// NewDirect returns an Outbound that reaches destinations on the underlying network.
+func (network *Network) NewDirect() outbound.Outbound {
+	return &direct{network: network, scope: outbound.NewScope()}
+}
+
+func (direct *direct) DialTCP(ctx context.Context, address string) (outbound.Stream, error) {
+	ctx, cancel := direct.scope.BindContext(ctx)
+	defer cancel()
+	socket, err := direct.network.DialTCP(ctx, address)
+	if err != nil {
+		return nil, err
+	}
+	if err := direct.scope.Add(socket); err != nil {
+		return nil, err
+	}
+	return &directStream{socket, direct.scope}, nil
+}
+
+func (direct *direct) ListenUDP(ctx context.Context, _ netip.AddrPort) (outbound.PacketConn, error) {
+	socket, err := direct.network.ListenUDP(ctx)
+	if err != nil {
+		return nil, err
+	}
+	if err := direct.scope.Add(socket); err != nil {
+		return nil, err
+	}
+	return &directPacketConn{socket, direct.scope}, nil
+}
+
+func (direct *direct) Close() error {
+	return direct.scope.Close()
+}
+
+type directStream struct {
+	*net.TCPConn
+	scope *outbound.Scope
+}
+
+func (stream *directStream) Close() error {
+	return stream.scope.Release(stream.TCPConn)
+}
+
+type directPacketConn struct {
+	*net.UDPConn
+	scope *outbound.Scope
+}
+
+func (conn *directPacketConn) ReadFromUDPAddrPort(payload []byte) (int, netip.AddrPort, error) {
+	length, source, err := conn.UDPConn.ReadFromUDPAddrPort(payload)
+	return length, netip.AddrPortFrom(source.Addr().Unmap(), source.Port()), err
+}
+
+func (conn *directPacketConn) Close() error {
+	return conn.scope.Release(conn.UDPConn)
+}
