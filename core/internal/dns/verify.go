@@ -1,0 +1,69 @@
+package dns
+
+import (
+	"context"
+	"time"
+
+	"homeport/core/internal/contract"
+	"homeport/core/internal/outbound"
+)
+
+const (
+	verifyAttemptDelay = 700 * time.Millisecond
+	// maxAttemptsPerResolver bounds the connections that a dead server receives.
+	maxAttemptsPerResolver = 2
+)
+
+// Flow is a connection on which a resolver has answered.
+type Flow struct {
+	conn connection
+	dial dialFunc
+}
+
+// Verify returns nil once any of resolvers has answered a query on a new flow
+// of dialer. ctx must carry the timeout. The error is that of the first failed
+// attempt, unwrapped, or that of ctx when none failed.
+func Verify(ctx context.Context, dialer outbound.Dialer, resolvers []contract.Resolver) error {
+	flow, err := OpenFlow(ctx, dialer, resolvers, verifyAttemptDelay)
+	if err == nil {
+		flow.Close()
+	}
+	return err
+}
+
+// OpenFlow is Verify that keeps the flow. It tries the next resolver when an
+// attempt fails or has been pending for attemptDelay.
+func OpenFlow(ctx context.Context, dialer outbound.Dialer, resolvers []contract.Resolver, attemptDelay time.Duration) (*Flow, error) {
+	endpoints := listEndpoints(dialer, resolvers)
+	return race[*Flow]{
+		attemptCount: min(len(endpoints), max(len(resolvers), 2)*maxAttemptsPerResolver),
+		delay:        attemptDelay,
+		discard:      (*Flow).Close,
+		runAttempt: func(ctx context.Context, index int) (*Flow, error) {
+			return openEndpoint(ctx, endpoints[index])
+		},
+	}.run(ctx)
+}
+
+func openEndpoint(ctx context.Context, dial dialFunc) (*Flow, error) {
+	conn, err := dial(ctx)
+	if err != nil {
+		return nil, err
+	}
+	flow := &Flow{conn, dial}
+	if err := flow.Ping(ctx); err != nil {
+		flow.Close()
+		return nil, err
+	}
+	return flow, nil
+}
+
+// Ping sends one small query and waits for its answer.
+func (flow *Flow) Ping(ctx context.Context) error {
+	return sendTestQuery(ctx, flow.conn.exchange)
+}
+
+// Close ends the flow.
+func (flow *Flow) Close() {
+	flow.conn.close()
+}
