@@ -15,8 +15,9 @@ module.exports = {
         '<rootDir>/__tests__/**/*.test.ts',
         '<rootDir>/server/__tests__/**/*.test.ts',
       ],
+      transformIgnorePatterns: ['/node_modules/(?!rdapper/dist)'],
       transform: {
-        '\\.tsx?$': [
+        '\\.(tsx?|mjs)$': [
           'babel-jest',
           { caller: { name: 'metro', platform: 'android', isServer: true } },
         ],

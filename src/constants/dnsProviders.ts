@@ -1,10 +1,5 @@
-import type { Resolver } from '../types/profile';
+import type { DnsProvider } from '../types/profile';
 import type { DnsProviderId } from '../types/settings';
-
-export interface DnsProvider extends Resolver {
-  id: DnsProviderId;
-  name: string;
-}
 
 /** The unfiltered endpoints of each provider. The order breaks ranking ties. */
 export const DNS_PROVIDERS: DnsProvider[] = [

@@ -2,7 +2,7 @@ import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
 
 import type { NativeCore, Unsubscribe } from './nativeCore';
-import type { ExpiryReminder } from './profile';
+import type { DnsProvider, ExpiryReminder } from './profile';
 
 /** The subset of async-storage that the app uses. */
 export interface KeyValueStore {
@@ -127,6 +127,7 @@ export interface Platform {
   /** Follows the system's routes, so it uses the tunnel while one is open. */
   http: AxiosInstance;
   defaultBackendUrl: string;
+  dnsProviders: DnsProvider[];
   clipboard: Clipboard;
   files: FileExchange;
   camera: Camera;

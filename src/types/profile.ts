@@ -1,6 +1,6 @@
 import type { Server } from './server';
 import type { SessionMode } from './session';
-import type { AppMode, SplitMode } from './settings';
+import type { AppMode, DnsProviderId, SplitMode } from './settings';
 
 export interface Resolver {
   id: string;
@@ -11,6 +11,11 @@ export interface Resolver {
   addresses: string[];
   /** Without `addresses`, the hostname is resolved and nothing downgrades. */
   dohUrl?: string;
+}
+
+export interface DnsProvider extends Resolver {
+  id: DnsProviderId;
+  name: string;
 }
 
 export interface ExpiryReminder {

@@ -103,6 +103,8 @@ export interface SessionSnapshot {
   state: SessionState;
   /** Absent while disconnected. */
   mode?: SessionMode;
+  /** The mode that always-on would start. */
+  lastMode: SessionMode;
   activeServerId?: string;
   /** Set once failover has moved the session away from this server. */
   failedServerId?: string;

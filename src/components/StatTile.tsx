@@ -1,0 +1,74 @@
+import type { PropsWithChildren, ReactNode } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import { useTheme } from '../hooks/useTheme';
+import type { ColorName } from '../theme/colors';
+import { RADII, SPACING } from '../theme/tokens';
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+
+const MIN_TILE_WIDTH = 100;
+
+interface StatTileProps {
+  label: string;
+  value: string;
+  note?: string;
+  icon?: IconName;
+  iconColor?: ColorName;
+  isActive?: boolean;
+}
+
+export function StatTile({
+  label,
+  value,
+  note,
+  icon,
+  iconColor = 'primary',
+  isActive,
+}: StatTileProps): ReactNode {
+  const { colors } = useTheme();
+  const { fontScale } = useWindowDimensions();
+  return (
+    <View
+      accessible
+      accessibilityLabel={[label, value, note].filter(Boolean).join(', ')}
+      style={[
+        styles.tile,
+        {
+          flexBasis: MIN_TILE_WIDTH * fontScale,
+          backgroundColor: colors.field,
+          borderColor: isActive ? colors[iconColor] : colors.field,
+        },
+      ]}
+    >
+      {icon && <Icon name={icon} size={18} color={iconColor} />}
+      <AppText variant="value" isTabular>
+        {value}
+      </AppText>
+      <AppText variant="caption" color="textSecondary">
+        {label}
+      </AppText>
+      {note !== undefined && (
+        <AppText variant="label" isTabular>
+          {note}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+/** Wraps StatTiles onto as many lines as the width and the font scale need. */
+export function StatGrid({ children }: PropsWithChildren): ReactNode {
+  return <View style={styles.grid}>{children}</View>;
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACING.sm },
+  tile: {
+    flexGrow: 1,
+    gap: 2,
+    padding: 10,
+    borderWidth: 2,
+    borderRadius: RADII.innerTile,
+  },
+});

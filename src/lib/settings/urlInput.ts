@@ -1,0 +1,31 @@
+import { parseHostInput } from '../diagnostics/hostInput';
+
+const INVISIBLE_MARKS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
+const URL_PATTERN = /^(https?):\/\/([^\s/?#@]+)([/?][^\s#]*)?(#\S*)?$/i;
+
+export interface UrlInput {
+  isSecure: boolean;
+  origin: string;
+  /** The path and the query as typed. Empty when there is neither. */
+  path: string;
+}
+
+export function formatHostPort(host: string, port?: number): string {
+  const bracketedHost = host.includes(':') ? `[${host}]` : host;
+  return port === undefined ? bracketedHost : `${bracketedHost}:${port}`;
+}
+
+/** Parses a typed http or https URL without credentials. */
+export function parseUrlInput(text: string): UrlInput | null {
+  const [, scheme = '', authority = '', path = ''] =
+    URL_PATTERN.exec(text.replace(INVISIBLE_MARKS, '').trim()) ?? [];
+  const parsed = parseHostInput(authority);
+  if ('error' in parsed) {
+    return null;
+  }
+  return {
+    isSecure: scheme.toLowerCase() === 'https',
+    origin: `${scheme.toLowerCase()}://${formatHostPort(parsed.host, parsed.port)}`,
+    path,
+  };
+}

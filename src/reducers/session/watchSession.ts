@@ -1,0 +1,88 @@
+import { shallowEqual } from 'react-redux';
+
+import {
+  selectFailoverServers,
+  selectSelectedServer,
+} from '../../selectors/serverSelectors';
+import { selectIsReminderActive } from '../../selectors/sessionSelectors';
+import type { AppStore, AppThunk, RootState } from '../../store';
+import type { Unsubscribe } from '../../types/nativeCore';
+import { adoptActiveServer } from '../servers/serverThunks';
+import { getProfile, saveStartProfile } from './profileThunks';
+import { setStartProfileStale } from './sessionSlice';
+
+/** Dispatches `thunk` now, and whenever one of the selected values changes. */
+function watchState(
+  store: AppStore,
+  selectValues: (state: RootState) => unknown[],
+  thunk: AppThunk,
+): Unsubscribe {
+  let previousValues: unknown[] | undefined;
+  function checkState(): void {
+    const values = selectValues(store.getState());
+    if (!shallowEqual(values, previousValues)) {
+      previousValues = values;
+      void store.dispatch(thunk);
+    }
+  }
+  checkState();
+  return store.subscribe(checkState);
+}
+
+function selectProfileValues(state: RootState): unknown[] {
+  return [
+    state.settings,
+    state.session.snapshot.lastMode,
+    selectSelectedServer(state),
+    ...(state.settings.vpn.failover ? selectFailoverServers(state) : []),
+  ];
+}
+
+function selectReminderValues(state: RootState): unknown[] {
+  return [
+    selectIsReminderActive(state) && state.session.hasNotificationPermission,
+    selectSelectedServer(state)?.id,
+    selectSelectedServer(state)?.expiresAt,
+    state.settings.vpn.reminderMinutes,
+    state.settings.preferences.language,
+  ];
+}
+
+function selectFailoverValues({ session }: RootState): unknown[] {
+  return [session.snapshot.activeServerId, session.snapshot.failedServerId];
+}
+
+function updateReminder(): AppThunk {
+  return (dispatch, getState, { notifications }) => {
+    const state = getState();
+    const reminder =
+      selectIsReminderActive(state) &&
+      state.session.hasNotificationPermission &&
+      dispatch(getProfile()).tunnel?.reminder;
+    return reminder
+      ? notifications.scheduleReminder(reminder)
+      : notifications.cancelReminder();
+  };
+}
+
+/** Selects the server that the core's failover has moved the session to. */
+function followFailover(): AppThunk {
+  return async (dispatch, getState) => {
+    const { activeServerId, failedServerId } = getState().session.snapshot;
+    if (activeServerId && failedServerId) {
+      await dispatch(adoptActiveServer(activeServerId)).catch(() =>
+        dispatch(setStartProfileStale(true)),
+      );
+    }
+  };
+}
+
+/** Keeps the selection, the start profile and the reminder in step with the state. */
+export function watchSession(store: AppStore): Unsubscribe {
+  const subscriptions = [
+    watchState(store, selectFailoverValues, followFailover()),
+    watchState(store, selectProfileValues, saveStartProfile()),
+    watchState(store, selectReminderValues, updateReminder()),
+  ];
+  return () => subscriptions.forEach(unsubscribe => unsubscribe());
+}

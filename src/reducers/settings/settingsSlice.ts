@@ -1,0 +1,16 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import { DEFAULT_SETTINGS } from '../../lib/settings/settingsSchema';
+import type { Settings } from '../../types/settings';
+
+export const SETTINGS_DOCUMENT = 'settings';
+
+export const settingsSlice = createSlice({
+  name: 'settings',
+  initialState: DEFAULT_SETTINGS,
+  reducers: {
+    setSettings: (_state, { payload }: PayloadAction<Settings>) => payload,
+  },
+});
+
+export const { setSettings } = settingsSlice.actions;

@@ -1,0 +1,65 @@
+import { RIGHT_TO_LEFT_LANGUAGES } from '../../constants/languages';
+import { resolveLanguage } from '../../lib/language';
+import {
+  DEFAULT_SETTINGS,
+  settingsSchema,
+} from '../../lib/settings/settingsSchema';
+import { activateLanguage } from '../../services/i18n';
+import type { AppThunk } from '../../store';
+import type { Settings } from '../../types/settings';
+import { applyProfile } from '../session/profileThunks';
+import { setSettings, SETTINGS_DOCUMENT } from './settingsSlice';
+
+/** A null `preferredLanguage` selects the phone's language. */
+export function applyLanguage(preferredLanguage: string | null): AppThunk {
+  return (_dispatch, _getState, { i18n, system }) => {
+    const language = resolveLanguage(
+      preferredLanguage ? [preferredLanguage] : system.getLanguageTags(),
+    );
+    system.setRightToLeft(RIGHT_TO_LEFT_LANGUAGES.includes(language));
+    return activateLanguage(i18n, language);
+  };
+}
+
+/** Makes `settings`, which are already stored, the current ones. */
+export function activateSettings(settings: Settings): AppThunk {
+  return async (dispatch, getState) => {
+    const { language } = settings.preferences;
+    if (language !== getState().settings.preferences.language) {
+      await dispatch(applyLanguage(language));
+    }
+    dispatch(setSettings(settings));
+  };
+}
+
+export function loadSettings(): AppThunk {
+  return async (dispatch, _getState, { documents }) => {
+    const settings = await documents.readDocument(SETTINGS_DOCUMENT, value =>
+      settingsSchema.parse(value),
+    );
+    await dispatch(activateSettings(settings ?? DEFAULT_SETTINGS));
+  };
+}
+
+/** Stores `changes`, then applies them to a running session that they concern. */
+export function updateSettings<Section extends keyof Settings>(
+  section: Section,
+  changes: Partial<Settings[Section]>,
+): AppThunk {
+  return async (dispatch, getState, { documents, runTransaction }) => {
+    await runTransaction(async () => {
+      const current = getState().settings;
+      const settings = {
+        ...current,
+        [section]: { ...current[section], ...changes },
+      };
+      await documents.writeDocuments({ [SETTINGS_DOCUMENT]: settings });
+      await dispatch(activateSettings(settings));
+    });
+    const activeSection =
+      getState().session.snapshot.mode === 'control' ? 'control' : 'vpn';
+    if (section === activeSection) {
+      await dispatch(applyProfile());
+    }
+  };
+}

@@ -1,0 +1,41 @@
+import { StorageError } from '../../services/storage/storageError';
+import type { AppThunk } from '../../store';
+import { loadSelectedServer } from '../servers/serverThunks';
+import { setSnapshot } from '../session/sessionSlice';
+import { refreshNotificationPermission } from '../session/sessionThunks';
+import { applyLanguage, loadSettings } from '../settings/settingsThunks';
+import { setStartupStatus } from './startupSlice';
+
+function loadSession(): AppThunk {
+  return async (dispatch, _getState, { tunnel }) => {
+    dispatch(setSnapshot(await tunnel.getSession()));
+  };
+}
+
+/** Loads only what VPN home needs. The server list and History load later. */
+export function startApp(): AppThunk {
+  return async (dispatch, getState) => {
+    await dispatch(applyLanguage(getState().settings.preferences.language));
+    try {
+      await Promise.all([
+        dispatch(loadSettings()),
+        dispatch(loadSelectedServer()),
+        dispatch(loadSession()),
+        dispatch(refreshNotificationPermission()),
+      ]);
+      dispatch(setStartupStatus('ready'));
+    } catch (error) {
+      dispatch(
+        setStartupStatus(
+          error instanceof StorageError ? error.code : 'read_failed',
+        ),
+      );
+    }
+  };
+}
+
+/** Dispatch this only after the user has confirmed it. */
+export function eraseUnreadableData(): AppThunk {
+  return (_dispatch, _getState, { documents }) =>
+    documents.eraseUnreadableDocuments();
+}

@@ -1,0 +1,190 @@
+import { z } from 'zod';
+
+import { createSerialQueue } from '../../lib/serialQueue';
+import { splitText } from '../../lib/splitText';
+import type { Platform } from '../../types/platform';
+import { classifyErrors, StorageError } from './storageError';
+
+const FORMAT_VERSION = 1;
+const ENCRYPTION_KEY_NAME = 'homeport.encryptionKey';
+const INDEX_KEY = 'homeport.index';
+const CHUNK_KEY_PREFIX = 'homeport.chunk.';
+
+/**
+ * async-storage cannot read back a value above about 2 MB. A UTF-16 code unit
+ * takes at most 4 bytes as base64 of UTF-8, so a chunk stays under 1 MB.
+ */
+const MAX_CHUNK_LENGTH = 240_000;
+
+/** Maps each document name to the keys of its chunks, in order. */
+const indexSchema = z.record(z.string(), z.array(z.string()));
+type Index = z.infer<typeof indexSchema>;
+
+const envelopeSchema = z.looseObject({ formatVersion: z.number() });
+
+/** Named JSON documents, encrypted at rest. Every rejection is a StorageError. */
+export interface DocumentStore {
+  listDocuments: () => Promise<string[]>;
+  /**
+   * Resolves to undefined when the document does not exist. `parseDocument`
+   * throws on a wrong shape. A document that failed to read cannot be written.
+   */
+  readDocument: <T>(
+    name: string,
+    parseDocument: (value: unknown) => T,
+  ) => Promise<T | undefined>;
+  /** Writes all of `documents` or none. An undefined value deletes its document. */
+  writeDocuments: (documents: Record<string, unknown>) => Promise<void>;
+  /** Deletes what cannot be read. Call it only after the user has agreed. */
+  eraseUnreadableDocuments: () => Promise<void>;
+}
+
+export function createDocumentStore({
+  keyValueStore,
+  secureStore,
+  cipher,
+}: Pick<Platform, 'keyValueStore' | 'secureStore' | 'cipher'>): DocumentStore {
+  const enqueueTask = createSerialQueue();
+  const unreadableNames = new Set<string>();
+  let encryptionKey: string | null = null;
+
+  async function readIndex(): Promise<Index> {
+    const indexJson = await keyValueStore.getItem(INDEX_KEY);
+    if (indexJson === null) {
+      return {};
+    }
+    return classifyErrors('corrupt_data', () => {
+      const envelope = envelopeSchema.parse(JSON.parse(indexJson));
+      if (envelope.formatVersion > FORMAT_VERSION) {
+        throw new StorageError('newer_format');
+      }
+      return indexSchema.parse(envelope.documents);
+    });
+  }
+
+  /** This single write is the commit point of every change. */
+  function writeIndex(documents: Index): Promise<void> {
+    return keyValueStore.setItem(
+      INDEX_KEY,
+      JSON.stringify({ formatVersion: FORMAT_VERSION, documents }),
+    );
+  }
+
+  /** Creates a key only while no stored document depends on an earlier one. */
+  async function getEncryptionKey(index: Index): Promise<string> {
+    if (Object.keys(index).length === 0) {
+      const newKey = cipher.generateKey();
+      await secureStore.set(ENCRYPTION_KEY_NAME, newKey);
+      encryptionKey = newKey;
+    }
+    encryptionKey ??= await classifyErrors('missing_key', () =>
+      secureStore.get(ENCRYPTION_KEY_NAME),
+    );
+    if (encryptionKey === null) {
+      throw new StorageError('missing_key');
+    }
+    return encryptionKey;
+  }
+
+  async function readDocument<T>(
+    name: string,
+    parseDocument: (value: unknown) => T,
+  ): Promise<T | undefined> {
+    unreadableNames.add(name);
+    const index = await readIndex();
+    let document: T | undefined;
+    if (index[name]) {
+      const key = await getEncryptionKey(index);
+      const chunks = await Promise.all(
+        index[name].map(chunkKey => keyValueStore.getItem(chunkKey)),
+      );
+      document = await classifyErrors('corrupt_data', () => {
+        const parts = chunks.map(chunk => cipher.decryptText(key, chunk ?? ''));
+        return parseDocument(JSON.parse(parts.join('')));
+      });
+    }
+    unreadableNames.delete(name);
+    return document;
+  }
+
+  async function writeChunks(
+    key: string,
+    document: unknown,
+  ): Promise<string[]> {
+    const chunkKeys: string[] = [];
+    for (const part of splitText(JSON.stringify(document), MAX_CHUNK_LENGTH)) {
+      const chunkKey = CHUNK_KEY_PREFIX + cipher.generateUuid();
+      await keyValueStore.setItem(chunkKey, cipher.encryptText(key, part));
+      chunkKeys.push(chunkKey);
+    }
+    return chunkKeys;
+  }
+
+  async function deleteUnreferencedChunks(): Promise<void> {
+    const referencedKeys = new Set(Object.values(await readIndex()).flat());
+    const unreferencedKeys = (await keyValueStore.getAllKeys()).filter(
+      key => key.startsWith(CHUNK_KEY_PREFIX) && !referencedKeys.has(key),
+    );
+    if (unreferencedKeys.length > 0) {
+      await keyValueStore.multiRemove(unreferencedKeys);
+    }
+  }
+
+  async function writeDocuments(
+    documents: Record<string, unknown>,
+  ): Promise<void> {
+    const index = await readIndex();
+    const key = await getEncryptionKey(index);
+    if (Object.keys(documents).some(name => unreadableNames.has(name))) {
+      throw new StorageError('corrupt_data');
+    }
+    try {
+      for (const [name, document] of Object.entries(documents)) {
+        if (document === undefined) {
+          delete index[name];
+        } else {
+          index[name] = await writeChunks(key, document);
+        }
+      }
+      await writeIndex(index);
+    } finally {
+      // The next write deletes whatever this attempt leaves behind.
+      await deleteUnreferencedChunks().catch(() => undefined);
+    }
+  }
+
+  /** Returns the entries of the index whose documents may still be readable. */
+  async function getReadableIndex(): Promise<Index> {
+    try {
+      const index = await readIndex();
+      await getEncryptionKey(index);
+      return Object.fromEntries(
+        Object.entries(index).filter(([name]) => !unreadableNames.has(name)),
+      );
+    } catch (error) {
+      if (error instanceof StorageError && error.code !== 'newer_format') {
+        return {};
+      }
+      throw error;
+    }
+  }
+
+  async function eraseUnreadableDocuments(): Promise<void> {
+    await writeIndex(await getReadableIndex());
+    unreadableNames.clear();
+    await deleteUnreferencedChunks();
+  }
+
+  const runRead = <T>(task: () => Promise<T>): Promise<T> =>
+    enqueueTask(() => classifyErrors('read_failed', task));
+  const runWrite = (task: () => Promise<void>): Promise<void> =>
+    enqueueTask(() => classifyErrors('write_failed', task));
+
+  return {
+    listDocuments: () => runRead(async () => Object.keys(await readIndex())),
+    readDocument: (name, parseDocument) =>
+      runRead(() => readDocument(name, parseDocument)),
+    writeDocuments: documents => runWrite(() => writeDocuments(documents)),
+    eraseUnreadableDocuments: () => runWrite(eraseUnreadableDocuments),
+  };
+}
