@@ -1,5 +1,15 @@
 package contract
 
+import (
+	"encoding/json"
+	"errors"
+	"fmt"
+	"slices"
+)
+
+// ProfileFormatVersion is the only Profile format that this core reads.
+const ProfileFormatVersion = 1
+
 // Mode selects the tunnel or Control.
 type Mode string
 
@@ -7,6 +17,20 @@ type Mode string
 const (
 	ModeTunnel  Mode = "tunnel"
 	ModeControl Mode = "control"
+)
+
+// The values of TunnelProfile.SplitMode.
+const (
+	SplitModeOff     = "off"
+	SplitModeInclude = "include"
+	SplitModeExclude = "exclude"
+)
+
+// The values of ControlProfile.AppMode.
+const (
+	AppModeOff   = "off"
+	AppModeBlock = "block"
+	AppModeAllow = "allow"
 )
 
 // Profile holds everything that a session needs. src/types/profile.ts documents
@@ -19,6 +43,24 @@ type Profile struct {
 	AppPackageName string         `json:"appPackageName"`
 	BackendURL     string         `json:"backendUrl"`
 	Text           SystemText     `json:"text"`
+}
+
+// ParseProfile decodes a Profile. Its errors quote no credential.
+func ParseProfile(profileJSON string) (Profile, error) {
+	var profile Profile
+	switch {
+	case json.Unmarshal([]byte(profileJSON), &profile) != nil:
+		return Profile{}, errors.New("profileJSON is not a JSON profile")
+	case profile.FormatVersion != ProfileFormatVersion:
+		return Profile{}, fmt.Errorf("formatVersion must be %d, got %d", ProfileFormatVersion, profile.FormatVersion)
+	case profile.Mode != ModeTunnel && profile.Mode != ModeControl:
+		return Profile{}, fmt.Errorf("mode must be tunnel or control, got %q", profile.Mode)
+	case !slices.Contains([]string{AppModeOff, AppModeBlock, AppModeAllow}, profile.Control.AppMode):
+		return Profile{}, fmt.Errorf("appMode must be off, block or allow, got %q", profile.Control.AppMode)
+	case profile.Tunnel != nil && !slices.Contains([]string{SplitModeOff, SplitModeInclude, SplitModeExclude}, profile.Tunnel.SplitMode):
+		return Profile{}, fmt.Errorf("splitMode must be off, include or exclude, got %q", profile.Tunnel.SplitMode)
+	}
+	return profile, nil
 }
 
 // TunnelProfile configures ModeTunnel.

@@ -16,6 +16,7 @@ const (
 type Session struct {
 	State          State           `json:"state"`
 	Mode           Mode            `json:"mode,omitempty"`
+	LastMode       Mode            `json:"lastMode"`
 	ActiveServerID string          `json:"activeServerId,omitempty"`
 	FailedServerID string          `json:"failedServerId,omitempty"`
 	Failure        *Failure        `json:"failure,omitempty"`
@@ -40,4 +41,17 @@ type Statistics struct {
 	RateIn    int64 `json:"rateIn"`
 	RateOut   int64 `json:"rateOut"`
 	ElapsedMs int64 `json:"elapsedMs"`
+}
+
+// The types of the events that the session emits.
+const (
+	EventState      = "state"
+	EventStatistics = "statistics"
+)
+
+// SessionEvent has the one optional field that its Type names.
+type SessionEvent struct {
+	Type       string      `json:"type"`
+	Session    *Session    `json:"session,omitempty"`
+	Statistics *Statistics `json:"statistics,omitempty"`
 }

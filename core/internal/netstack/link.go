@@ -1,0 +1,131 @@
+package netstack
+
+import (
+	"encoding/binary"
+	"os"
+	"sync/atomic"
+
+	"gvisor.dev/gvisor/pkg/buffer"
+	"gvisor.dev/gvisor/pkg/tcpip"
+	"gvisor.dev/gvisor/pkg/tcpip/header"
+	"gvisor.dev/gvisor/pkg/tcpip/stack"
+
+	"homeport/core/internal/panics"
+)
+
+const (
+	maxPacketSize = 65535
+	// A TUN device accepts written packets above its MTU, and each packet costs
+	// one system call, so downloads use the largest segment that fits a packet.
+	downloadSegmentSize = maxPacketSize - header.IPv6MinimumSize - header.TCPMinimumSize
+)
+
+// linkEndpoint connects gVisor to a replaceable device.
+type linkEndpoint struct {
+	device     atomic.Pointer[device]
+	dispatcher stack.NetworkDispatcher
+}
+
+var _ stack.LinkEndpoint = (*linkEndpoint)(nil)
+
+func (link *linkEndpoint) replaceDevice(next *device) {
+	previous := link.device.Swap(next)
+	if next != nil {
+		next.startReading(func(packet []byte) {
+			panics.Run(func() { link.deliverPacket(packet) })
+		})
+	}
+	if previous != nil {
+		previous.close()
+	}
+}
+
+func (link *linkEndpoint) stopReading() {
+	if current := link.device.Load(); current != nil {
+		current.stopReading()
+	}
+}
+
+func (link *linkEndpoint) writePacket(parts ...[]byte) error {
+	current := link.device.Load()
+	if current == nil {
+		return os.ErrClosed
+	}
+	return current.writePacket(parts)
+}
+
+func (link *linkEndpoint) deliverPacket(packet []byte) {
+	networkProtocol, transportProtocol, segment := parsePacket(packet)
+	switch transportProtocol {
+	case header.TCPProtocolNumber:
+		raiseSegmentSize(segment)
+	case header.UDPProtocolNumber:
+	default:
+		return
+	}
+	packetBuffer := stack.NewPacketBuffer(stack.PacketBufferOptions{Payload: buffer.MakeWithData(packet)})
+	defer packetBuffer.DecRef()
+	link.dispatcher.DeliverNetworkPacket(networkProtocol, packetBuffer)
+}
+
+// parsePacket returns zero protocols for a malformed packet, and no segment for a fragment.
+func parsePacket(packet []byte) (tcpip.NetworkProtocolNumber, tcpip.TransportProtocolNumber, []byte) {
+	if ip := header.IPv4(packet); ip.IsValid(len(packet)) {
+		if ip.More() || ip.FragmentOffset() != 0 {
+			return header.IPv4ProtocolNumber, ip.TransportProtocol(), nil
+		}
+		return header.IPv4ProtocolNumber, ip.TransportProtocol(), ip.Payload()
+	}
+	if ip := header.IPv6(packet); ip.IsValid(len(packet)) {
+		fragment := header.IPv6Fragment(ip.Payload())
+		if ip.NextHeader() == header.IPv6FragmentHeader && fragment.IsValid() {
+			return header.IPv6ProtocolNumber, fragment.TransportProtocol(), nil
+		}
+		return header.IPv6ProtocolNumber, ip.TransportProtocol(), ip.Payload()
+	}
+	return 0, 0, nil
+}
+
+// raiseSegmentSize rewrites the MSS option of a SYN, which Linux sends as the
+// first option. The checksum is left stale, since the stack does not verify it.
+func raiseSegmentSize(segment header.TCP) {
+	const optionEnd = header.TCPMinimumSize + header.TCPOptionMSSLength
+	if len(segment) < optionEnd || segment.DataOffset() < optionEnd || !segment.Flags().Contains(header.TCPFlagSyn) {
+		return
+	}
+	option := segment[header.TCPMinimumSize:optionEnd]
+	if option[0] == header.TCPOptionMSS {
+		binary.BigEndian.PutUint16(option[2:], downloadSegmentSize)
+	}
+}
+
+// WritePackets treats a failed write as packet loss, which TCP repairs.
+func (link *linkEndpoint) WritePackets(packets stack.PacketBufferList) (int, tcpip.Error) {
+	for _, packet := range packets.AsSlice() {
+		_ = link.writePacket(packet.AsSlices()...)
+	}
+	return packets.Len(), nil
+}
+
+// Capabilities skips the checksums of packets from the local kernel.
+func (*linkEndpoint) Capabilities() stack.LinkEndpointCapabilities {
+	return stack.CapabilityRXChecksumOffload
+}
+
+// Attach is called only while no device is being read.
+func (link *linkEndpoint) Attach(dispatcher stack.NetworkDispatcher) {
+	link.dispatcher = dispatcher
+}
+
+func (link *linkEndpoint) IsAttached() bool                   { return link.dispatcher != nil }
+func (*linkEndpoint) MTU() uint32                             { return maxPacketSize }
+func (*linkEndpoint) SetMTU(uint32)                           {}
+func (*linkEndpoint) MaxHeaderLength() uint16                 { return 0 }
+func (*linkEndpoint) LinkAddress() tcpip.LinkAddress          { return "" }
+func (*linkEndpoint) SetLinkAddress(tcpip.LinkAddress)        {}
+func (*linkEndpoint) ARPHardwareType() header.ARPHardwareType { return header.ARPHardwareNone }
+func (*linkEndpoint) AddHeader(*stack.PacketBuffer)           {}
+func (*linkEndpoint) ParseHeader(*stack.PacketBuffer) bool    { return true }
+func (*linkEndpoint) SetOnCloseAction(func())                 {}
+func (*linkEndpoint) Wait()                                   {}
+func (*linkEndpoint) Close()                                  {}

@@ -1,0 +1,89 @@
+package netstack
+
+import (
+	"math"
+	"net/netip"
+
+	"gvisor.dev/gvisor/pkg/tcpip"
+	"gvisor.dev/gvisor/pkg/tcpip/checksum"
+	"gvisor.dev/gvisor/pkg/tcpip/header"
+)
+
+const (
+	hopLimit = 64
+	// The UDP, ICMPv4 and ICMPv6 error headers all have this size.
+	transportHeaderSize = 8
+)
+
+func convertAddress(address netip.Addr) tcpip.Address {
+	if address.Is4() {
+		return tcpip.AddrFrom4(address.As4())
+	}
+	return tcpip.AddrFrom16(address.As16())
+}
+
+// encodeIPHeader returns headers, an IP header followed by the zeroed transportHeader.
+func encodeIPHeader(source, destination netip.Addr, protocol tcpip.TransportProtocolNumber, payloadSize int) (headers, transportHeader []byte) {
+	if source.Is6() {
+		headers = make([]byte, header.IPv6MinimumSize+transportHeaderSize)
+		header.IPv6(headers).Encode(&header.IPv6Fields{
+			PayloadLength:     uint16(transportHeaderSize + payloadSize),
+			TransportProtocol: protocol,
+			HopLimit:          hopLimit,
+			SrcAddr:           convertAddress(source),
+			DstAddr:           convertAddress(destination),
+		})
+		return headers, headers[header.IPv6MinimumSize:]
+	}
+	ip := make(header.IPv4, header.IPv4MinimumSize+transportHeaderSize)
+	ip.Encode(&header.IPv4Fields{
+		TotalLength: uint16(len(ip) + payloadSize),
+		TTL:         hopLimit,
+		Protocol:    uint8(protocol),
+		SrcAddr:     convertAddress(source),
+		DstAddr:     convertAddress(destination),
+	})
+	ip.SetChecksum(^ip.CalculateChecksum())
+	return ip, ip[header.IPv4MinimumSize:]
+}
+
+// encodeUDPHeaders returns the IP and UDP headers that precede payload.
+func encodeUDPHeaders(source, destination netip.AddrPort, payload []byte) []byte {
+	headers, transportHeader := encodeIPHeader(source.Addr(), destination.Addr(), header.UDPProtocolNumber, len(payload))
+	length := uint16(header.UDPMinimumSize + len(payload))
+	udp := header.UDP(transportHeader)
+	udp.Encode(&header.UDPFields{SrcPort: source.Port(), DstPort: destination.Port(), Length: length})
+	sum := header.PseudoHeaderChecksum(header.UDPProtocolNumber, convertAddress(source.Addr()), convertAddress(destination.Addr()), length)
+	sum = udp.CalculateChecksum(checksum.Checksum(payload, sum))
+	// RFC 768 transmits a checksum of zero as all ones.
+	if sum != math.MaxUint16 {
+		sum = ^sum
+	}
+	udp.SetChecksum(sum)
+	return headers
+}
+
+// encodePortUnreachable returns the IP and ICMP headers that precede quotedHeaders.
+func encodePortUnreachable(source, destination netip.Addr, quotedHeaders []byte) []byte {
+	payloadChecksum := checksum.Checksum(quotedHeaders, 0)
+	if source.Is4() {
+		headers, transportHeader := encodeIPHeader(source, destination, header.ICMPv4ProtocolNumber, len(quotedHeaders))
+		icmp := header.ICMPv4(transportHeader)
+		icmp.SetType(header.ICMPv4DstUnreachable)
+		icmp.SetCode(header.ICMPv4PortUnreachable)
+		icmp.SetChecksum(header.ICMPv4Checksum(icmp, payloadChecksum))
+		return headers
+	}
+	headers, transportHeader := encodeIPHeader(source, destination, header.ICMPv6ProtocolNumber, len(quotedHeaders))
+	icmp := header.ICMPv6(transportHeader)
+	icmp.SetType(header.ICMPv6DstUnreachable)
+	icmp.SetCode(header.ICMPv6PortUnreachable)
+	icmp.SetChecksum(header.ICMPv6Checksum(header.ICMPv6ChecksumParams{
+		Header:      icmp,
+		Src:         convertAddress(source),
+		Dst:         convertAddress(destination),
+		PayloadCsum: payloadChecksum,
+		PayloadLen:  len(quotedHeaders),
+	}))
+	return headers
+}

@@ -1,0 +1,94 @@
+package relay
+
+import (
+	"context"
+	"errors"
+	"syscall"
+	"time"
+
+	"homeport/core/internal/netstack"
+	"homeport/core/internal/outbound"
+	"homeport/core/internal/panics"
+	"homeport/core/internal/policy"
+)
+
+// reopenInterval keeps a socket from dialing a failing server for each datagram.
+const reopenInterval = 500 * time.Millisecond
+
+// udpFlow is the traffic of one association through one upstream.
+type udpFlow struct {
+	*flow
+	association *association
+	upstream    *Upstream
+	openTime    time.Time
+	// conn is nil when opening it failed, and ctx has then ended.
+	conn outbound.PacketConn
+}
+
+// openFlow returns an error only when the app must be told of a refusal.
+func (a *association) openFlow(first *netstack.Datagram, action policy.Action, rules *policy.Policy) (*udpFlow, error) {
+	opened, err := a.relay.openFlow(getFlowID(first), action, rules)
+	if err != nil {
+		return nil, err
+	}
+	current := &udpFlow{flow: opened, association: a, openTime: a.relay.config.Clock.Now()}
+	defer func() {
+		if current.conn == nil {
+			a.relay.closeFlow(opened)
+		}
+	}()
+	if current.upstream, err = a.relay.attachUpstream(opened); err != nil {
+		return nil, errFlowRefused
+	}
+	ctx, cancel := context.WithTimeout(opened.ctx, dialTimeout)
+	defer cancel()
+	conn, err := current.upstream.outbound.ListenUDP(ctx, first.Destination)
+	if isRefusal(err) {
+		return nil, err
+	}
+	if err == nil {
+		current.conn = conn
+		context.AfterFunc(opened.ctx, func() { _ = panics.Catch(conn.Close) })
+		go panics.Run(func() { current.copyReplies(first) })
+	}
+	return current, nil
+}
+
+func (current *udpFlow) isReplaceable() bool {
+	if current.upstream.ctx.Err() != nil {
+		return true
+	}
+	return current.ctx.Err() != nil && current.association.relay.config.Clock.Since(current.openTime) >= reopenInterval
+}
+
+func (current *udpFlow) sendDatagram(datagram *netstack.Datagram) error {
+	if err := current.ctx.Err(); err != nil {
+		return err
+	}
+	size, err := current.conn.WriteToUDPAddrPort(datagram.GetPayload(), datagram.Destination)
+	if err == nil {
+		current.association.relay.bytesOut.Add(int64(size))
+	}
+	return err
+}
+
+func (current *udpFlow) copyReplies(first *netstack.Datagram) {
+	relay := current.association.relay
+	defer relay.closeFlow(current.flow)
+	payload := make([]byte, netstack.MaxDatagramSize)
+	for {
+		size, sender, err := current.conn.ReadFromUDPAddrPort(payload)
+		if err != nil || current.ctx.Err() != nil {
+			return
+		}
+		current.association.hasTraffic.Store(true)
+		current.upstream.recordResponse(sender.Addr())
+		relay.bytesIn.Add(int64(size))
+		_ = first.Reply(sender, payload[:size])
+	}
+}
+
+// isRefusal reports whether err is permanent. Other errors are packet loss.
+func isRefusal(err error) bool {
+	return errors.Is(err, errFlowRefused) || errors.Is(err, outbound.ErrUDPRefused) || errors.Is(err, syscall.ENETUNREACH)
+}

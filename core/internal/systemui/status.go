@@ -1,0 +1,116 @@
+// Package systemui derives the notification and the tile from the session.
+package systemui
+
+import (
+	"strings"
+
+	"homeport/core/internal/contract"
+)
+
+// The app's links, as src/constants/app.ts declares them.
+const (
+	vpnURL         = "homeport://vpn"
+	controlURL     = "homeport://control"
+	switchToVPNURL = "homeport://switch-to-vpn"
+)
+
+// Input is everything that the status depends on.
+type Input struct {
+	Session contract.Session
+	Text    contract.SystemText
+	// ServerName is the name of the active server.
+	ServerName string
+	// HasStoredServer is true when the tile can start the tunnel without the app.
+	HasStoredServer bool
+	// Reminder is nil when the app schedules the reminder itself.
+	Reminder *contract.Reminder
+}
+
+// BuildStatus returns what Android shows outside the app.
+func BuildStatus(input Input) contract.SystemStatus {
+	status := contract.SystemStatus{State: input.Session.State, Tile: buildTile(input)}
+	if input.Session.State != contract.StateDisconnected {
+		status.Notification = buildNotification(input)
+	}
+	if input.Session.State == contract.StateConnected && input.Session.Mode == contract.ModeTunnel {
+		status.Reminder = input.Reminder
+	}
+	return status
+}
+
+func buildTile(input Input) contract.Tile {
+	tile := contract.Tile{Label: input.Text.AppName, Subtitle: getStateText(input), Action: contract.ActionOpen, LaunchURL: vpnURL}
+	switch {
+	case input.Session.Mode == contract.ModeTunnel:
+		tile.IsActive, tile.Action = true, contract.ActionStop
+	case input.Session.Mode == contract.ModeControl:
+		tile.LaunchURL = switchToVPNURL
+	case input.HasStoredServer:
+		tile.Action = contract.ActionStart
+	}
+	return tile
+}
+
+func buildNotification(input Input) *contract.Notification {
+	notification := &contract.Notification{
+		ChannelName: input.Text.ChannelName,
+		Title:       getStateText(input),
+		Body:        getBodyText(input),
+		LaunchURL:   vpnURL,
+	}
+	stopButton := contract.NotificationButton{Action: contract.ActionStop, Label: input.Text.Disconnect}
+	if input.Session.Mode == contract.ModeControl {
+		notification.LaunchURL, stopButton.Label = controlURL, input.Text.TurnOff
+	}
+	if input.Session.State == contract.StateError && !requiresFingerprint(input.Session) {
+		notification.Buttons = []contract.NotificationButton{{Action: contract.ActionRetry, Label: input.Text.Retry}}
+	}
+	notification.Buttons = append(notification.Buttons, stopButton)
+	return notification
+}
+
+func getStateText(input Input) string {
+	switch input.Session.State {
+	case contract.StateConnecting:
+		return input.Text.Connecting
+	case contract.StateReconnecting:
+		return input.Text.Reconnecting
+	case contract.StateError:
+		return input.Text.Error
+	case contract.StateConnected:
+		if input.Session.Mode == contract.ModeControl {
+			return input.Text.ControlOn
+		}
+		return input.Text.Connected
+	default:
+		return input.Text.Disconnected
+	}
+}
+
+func getBodyText(input Input) string {
+	session, text := input.Session, input.Text
+	switch {
+	case requiresFingerprint(session):
+		return joinText(text.TrafficBlocked, text.ConfirmFingerprint)
+	case session.State == contract.StateError && session.IsTunOpen:
+		return text.TrafficBlocked
+	case session.State != contract.StateConnected:
+		return input.ServerName
+	case session.Mode == contract.ModeControl:
+		return text.ControlSummary
+	case session.Failure != nil:
+		return text.ConnectionFrozen
+	case session.FailedServerID != "":
+		return joinText(text.FailedOver, input.ServerName)
+	default:
+		return input.ServerName
+	}
+}
+
+func requiresFingerprint(session contract.Session) bool {
+	return session.Failure != nil && session.Failure.Fingerprint != nil
+}
+
+func joinText(parts ...string) string {
+	return strings.Join(parts, " ")
+}
