@@ -1,15 +1,19 @@
-/** The zero of the Arabic, Persian, Devanagari, Bengali, Thai and full-width digits. */
-const ZERO_CODE_POINTS = [0x660, 0x6f0, 0x966, 0x9e6, 0xe50, 0xff10];
+const DECIMAL_DIGIT = /\p{Nd}/u;
+
+/** Unicode encodes each script's digits as a contiguous range from 0 to 9. */
+function getDigitValue(codePoint: number): number {
+  let offset = 0;
+  while (DECIMAL_DIGIT.test(String.fromCodePoint(codePoint - offset - 1))) {
+    offset += 1;
+  }
+  return offset % 10;
+}
 
 /** Replaces the decimal digits of other scripts with ASCII digits. */
 export function normalizeDigits(text: string): string {
-  return text.replace(/[\u0660-\uff19]/g, character => {
-    const codePoint = character.charCodeAt(0);
-    const zero = ZERO_CODE_POINTS.find(
-      candidate => codePoint >= candidate && codePoint <= candidate + 9,
-    );
-    return zero === undefined ? character : String(codePoint - zero);
-  });
+  return text.replace(/(?!\d)\p{Nd}/gu, digit =>
+    String(getDigitValue(digit.codePointAt(0) ?? 0)),
+  );
 }
 
 /** Returns null unless `text` is a whole number in the range `min` to `max`. */

@@ -3,6 +3,7 @@ import type { i18n } from 'i18next';
 
 import { createSerialQueue, type SerialQueue } from '../lib/serialQueue';
 import type { Platform } from '../types/platform';
+import { type BackendClient, createBackendClient } from './backendClient';
 import { createCoreEvents } from './coreEvents';
 import { createDirectHttp } from './directHttp';
 import { createI18n } from './i18n';
@@ -18,6 +19,7 @@ export interface Services extends Platform {
   tunnel: TunnelEngine;
   probes: ProbeRunner;
   directHttp: AxiosInstance;
+  backend: BackendClient;
   documents: DocumentStore;
   /** Serialises each sequence of reading state, writing it and dispatching it. */
   runTransaction: SerialQueue;
@@ -42,6 +44,7 @@ export function createServices(platform: Platform): Services {
     tunnel,
     probes,
     directHttp,
+    backend: createBackendClient(platform.http, directHttp),
     documents: createDocumentStore(platform),
     runTransaction: createSerialQueue(),
     i18n: createI18n(),
