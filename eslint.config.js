@@ -3,7 +3,7 @@ const { defineConfig, globalIgnores } = require('eslint/config');
 const globals = require('globals');
 const typescriptEslint = require('typescript-eslint');
 
-const TEST_FILES = ['**/__tests__/**', '**/*.test.{ts,tsx}', 'e2e/**'];
+const TEST_FILES = ['**/__tests__/**', '**/*.test.{ts,tsx}', 'e2e/jest/**'];
 
 const NATIVE_ONLY_LIBRARIES = [
   '@notifee/react-native',

@@ -16,6 +16,7 @@ import { IconTile } from './IconTile';
 export interface ListRowProps extends AccessibilityProps {
   title: string;
   note?: string;
+  isNoteLeftToRight?: boolean;
   value?: string;
   icon?: IconName;
   /** Replaces the icon tile. */
@@ -31,6 +32,7 @@ export interface ListRowProps extends AccessibilityProps {
 export function ListRow({
   title,
   note,
+  isNoteLeftToRight,
   value,
   icon,
   leading,
@@ -68,7 +70,11 @@ export function ListRow({
       <View style={styles.texts}>
         <AppText variant="rowTitle">{title}</AppText>
         {note !== undefined && (
-          <AppText variant="note" color="textSecondary">
+          <AppText
+            variant="note"
+            color="textSecondary"
+            isLeftToRight={isNoteLeftToRight}
+          >
             {note}
           </AppText>
         )}

@@ -1,5 +1,6 @@
 import type { RootState } from '../store';
 import type {
+  ConnectionFailure,
   NetworkState,
   SessionSnapshot,
   SessionState,
@@ -40,4 +41,11 @@ export function selectIsReminderActive(state: RootState): boolean {
     tunnelState === 'connected' ||
     (tunnelState !== 'disconnected' && wasConnected)
   );
+}
+
+export function selectTunnelFailure(
+  state: RootState,
+): ConnectionFailure | undefined {
+  const session = selectSession(state);
+  return session.mode === 'tunnel' ? session.failure : undefined;
 }

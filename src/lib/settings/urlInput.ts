@@ -29,3 +29,13 @@ export function parseUrlInput(text: string): UrlInput | null {
     path,
   };
 }
+
+/** Returns an https base URL without a trailing slash. The scheme is optional. */
+export function parseBackendUrl(text: string): string | null {
+  const url = parseUrlInput(
+    text.includes('://') ? text : `https://${text.trim()}`,
+  );
+  return url?.isSecure && !url.path.includes('?')
+    ? url.origin + url.path.replace(/\/+$/, '')
+    : null;
+}

@@ -27,7 +27,7 @@ export interface DocumentStore {
   listDocuments: () => Promise<string[]>;
   /**
    * Resolves to undefined when the document does not exist. `parseDocument`
-   * throws on a wrong shape. A document that failed to read cannot be written.
+   * throws on a wrong shape. A document that was found corrupt cannot be written.
    */
   readDocument: <T>(
     name: string,
@@ -45,7 +45,7 @@ export function createDocumentStore({
   cipher,
 }: Pick<Platform, 'keyValueStore' | 'secureStore' | 'cipher'>): DocumentStore {
   const enqueueTask = createSerialQueue();
-  const unreadableNames = new Set<string>();
+  const corruptNames = new Set<string>();
   let encryptionKey: string | null = null;
 
   async function readIndex(): Promise<Index> {
@@ -90,21 +90,22 @@ export function createDocumentStore({
     name: string,
     parseDocument: (value: unknown) => T,
   ): Promise<T | undefined> {
-    unreadableNames.add(name);
     const index = await readIndex();
-    let document: T | undefined;
-    if (index[name]) {
-      const key = await getEncryptionKey(index);
-      const chunks = await Promise.all(
-        index[name].map(chunkKey => keyValueStore.getItem(chunkKey)),
-      );
-      document = await classifyErrors('corrupt_data', () => {
-        const parts = chunks.map(chunk => cipher.decryptText(key, chunk ?? ''));
-        return parseDocument(JSON.parse(parts.join('')));
-      });
+    if (!index[name]) {
+      return undefined;
     }
-    unreadableNames.delete(name);
-    return document;
+    const key = await getEncryptionKey(index);
+    const chunks = await Promise.all(
+      index[name].map(chunkKey => keyValueStore.getItem(chunkKey)),
+    );
+    try {
+      corruptNames.delete(name);
+      const parts = chunks.map(chunk => cipher.decryptText(key, chunk ?? ''));
+      return parseDocument(JSON.parse(parts.join('')));
+    } catch {
+      corruptNames.add(name);
+      throw new StorageError('corrupt_data');
+    }
   }
 
   async function writeChunks(
@@ -135,7 +136,7 @@ export function createDocumentStore({
   ): Promise<void> {
     const index = await readIndex();
     const key = await getEncryptionKey(index);
-    if (Object.keys(documents).some(name => unreadableNames.has(name))) {
+    if (Object.keys(documents).some(name => corruptNames.has(name))) {
       throw new StorageError('corrupt_data');
     }
     try {
@@ -159,7 +160,7 @@ export function createDocumentStore({
       const index = await readIndex();
       await getEncryptionKey(index);
       return Object.fromEntries(
-        Object.entries(index).filter(([name]) => !unreadableNames.has(name)),
+        Object.entries(index).filter(([name]) => !corruptNames.has(name)),
       );
     } catch (error) {
       if (error instanceof StorageError && error.code !== 'newer_format') {
@@ -171,7 +172,7 @@ export function createDocumentStore({
 
   async function eraseUnreadableDocuments(): Promise<void> {
     await writeIndex(await getReadableIndex());
-    unreadableNames.clear();
+    corruptNames.clear();
     await deleteUnreferencedChunks();
   }
 

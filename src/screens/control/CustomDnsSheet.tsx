@@ -1,0 +1,49 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import {
+  type TextCheck,
+  TextSettingSheet,
+} from '../../components/TextSettingSheet';
+import { useServices } from '../../contexts/ServicesContext';
+import {
+  formatResolverInput,
+  parseResolverInput,
+} from '../../lib/settings/resolverInput';
+import { updateSettings } from '../../reducers/settings/settingsThunks';
+import { checkResolver } from '../../services/resolverCheck';
+
+interface CustomDnsSheetProps {
+  initialText: string;
+  onClose: () => void;
+}
+
+export function CustomDnsSheet(sheetProps: CustomDnsSheetProps): ReactNode {
+  const { t } = useTranslation();
+  const { probes } = useServices();
+
+  async function checkText(text: string): Promise<TextCheck> {
+    const resolver = parseResolverInput(text);
+    if (!resolver) {
+      return { error: t('dns.invalid') };
+    }
+    if (!(await checkResolver(probes, resolver))) {
+      return { error: t('dns.unreachable') };
+    }
+    return {
+      saveValue: updateSettings('control', {
+        dnsProvider: 'custom',
+        customDns: formatResolverInput(resolver),
+      }),
+    };
+  }
+
+  return (
+    <TextSettingSheet
+      {...sheetProps}
+      title={t('control.custom')}
+      label={t('dns.field')}
+      checkText={checkText}
+    />
+  );
+}

@@ -1,0 +1,216 @@
+import {
+  impactAsync,
+  ImpactFeedbackStyle,
+  notificationAsync,
+  NotificationFeedbackType,
+} from 'expo-haptics';
+import { LinearGradient } from 'expo-linear-gradient';
+import { type ReactNode, useEffect, useRef } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { Icon, type IconName } from '../../../components/Icon';
+import { RingGauge } from '../../../components/RingGauge';
+import { ScalePressable } from '../../../components/ScalePressable';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
+import { useFormatter } from '../../../hooks/useFormatter';
+import { useStartSession } from '../../../hooks/useStartSession';
+import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useTheme } from '../../../hooks/useTheme';
+import { stopSession } from '../../../reducers/session/sessionThunks';
+import {
+  selectStatistics,
+  selectTunnelFailure,
+  selectTunnelState,
+} from '../../../selectors/sessionSelectors';
+import { BUTTON_SHEEN, type Tone } from '../../../theme/colors';
+import {
+  DISABLED_OPACITY,
+  LARGE_FONT_SCALE,
+  RADII,
+  SPACING,
+} from '../../../theme/tokens';
+import type { SessionState } from '../../../types/session';
+
+interface Appearance {
+  tone: Tone;
+  buttonIcon: IconName;
+  badgeIcon: IconName;
+  ringFraction: number;
+}
+
+const APPEARANCES: Record<SessionState | 'limited', Appearance> = {
+  disconnected: {
+    tone: 'textSecondary',
+    buttonIcon: 'power-settings-new',
+    badgeIcon: 'remove-moderator',
+    ringFraction: 0,
+  },
+  connecting: {
+    tone: 'primary',
+    buttonIcon: 'power-settings-new',
+    badgeIcon: 'sync',
+    ringFraction: 0.28,
+  },
+  reconnecting: {
+    tone: 'warning',
+    buttonIcon: 'power-settings-new',
+    badgeIcon: 'sync',
+    ringFraction: 0.28,
+  },
+  connected: {
+    tone: 'success',
+    buttonIcon: 'verified-user',
+    badgeIcon: 'check-circle',
+    ringFraction: 1,
+  },
+  limited: {
+    tone: 'warning',
+    buttonIcon: 'gpp-maybe',
+    badgeIcon: 'warning',
+    ringFraction: 1,
+  },
+  error: {
+    tone: 'error',
+    buttonIcon: 'gpp-bad',
+    badgeIcon: 'error',
+    ringFraction: 1,
+  },
+};
+
+const OUTCOME_FEEDBACK: Partial<
+  Record<SessionState, NotificationFeedbackType>
+> = {
+  connected: NotificationFeedbackType.Success,
+  error: NotificationFeedbackType.Error,
+};
+
+function useOutcomeFeedback(state: SessionState): void {
+  const previousState = useRef(state);
+  useEffect(() => {
+    const feedback = OUTCOME_FEEDBACK[state];
+    if (feedback && state !== previousState.current) {
+      void notificationAsync(feedback);
+    }
+    previousState.current = state;
+  }, [state]);
+}
+
+function ElapsedTime(): ReactNode {
+  const { t } = useTranslation();
+  const { formatDuration } = useFormatter();
+  const elapsedMs = useAppSelector(state => selectStatistics(state).elapsedMs);
+  const time = formatDuration(elapsedMs);
+  return (
+    <AppText
+      variant="value"
+      isTabular
+      isLeftToRight
+      accessibilityLabel={t('vpn.elapsed', { time })}
+    >
+      {time}
+    </AppText>
+  );
+}
+
+/** The connect button inside its ring, with the state below. */
+export function ConnectionPanel({
+  isDisabled,
+}: {
+  isDisabled: boolean;
+}): ReactNode {
+  const { t } = useTranslation();
+  const { colors, cardEdge } = useTheme();
+  const dispatch = useAppDispatch();
+  const { requestStart } = useStartSession('tunnel');
+  const state = useAppSelector(selectTunnelState);
+  const hasFailure = useAppSelector(selectTunnelFailure) !== undefined;
+  const shownState = state === 'connected' && hasFailure ? 'limited' : state;
+  const { tone, buttonIcon, badgeIcon, ringFraction } = APPEARANCES[shownState];
+  const isOff = state === 'disconnected';
+  const stateLabel = t(`vpn.states.${shownState}`);
+  const buttonLabel = isOff ? t('vpn.connect') : t('vpn.disconnect');
+  useAnnouncement(stateLabel);
+  useOutcomeFeedback(state);
+
+  function toggleConnection(): Promise<void> {
+    void impactAsync(ImpactFeedbackStyle.Medium);
+    return isOff ? requestStart() : dispatch(stopSession());
+  }
+
+  return (
+    <View style={styles.panel}>
+      <RingGauge
+        isLarge
+        color={tone}
+        fraction={ringFraction}
+        isRotating={state === 'connecting' || state === 'reconnecting'}
+      >
+        <ScalePressable
+          accessibilityLabel={buttonLabel}
+          disabled={isDisabled}
+          onPress={toggleConnection}
+          style={[
+            styles.button,
+            cardEdge,
+            { backgroundColor: isOff ? colors.primary : colors.control },
+            shownState === 'connected' && {
+              boxShadow: `0 0 48px ${colors.success}59`,
+            },
+            isDisabled && styles.disabled,
+          ]}
+        >
+          {isOff && (
+            <LinearGradient
+              colors={BUTTON_SHEEN}
+              locations={[0, 0.45]}
+              style={[StyleSheet.absoluteFill, styles.sheen]}
+            />
+          )}
+          <Icon name={buttonIcon} size={60} color={isOff ? 'onAccent' : tone} />
+          <AppText
+            variant="button"
+            color={isOff ? 'onAccent' : 'textPrimary'}
+            isCentered
+            maxFontSizeMultiplier={LARGE_FONT_SCALE}
+          >
+            {buttonLabel}
+          </AppText>
+        </ScalePressable>
+      </RingGauge>
+      <View style={styles.status}>
+        <Badge isCentered tone={tone} icon={badgeIcon} label={stateLabel} />
+        {state === 'connected' && <ElapsedTime />}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    flexGrow: 1,
+    justifyContent: 'center',
+    gap: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  button: {
+    width: 168,
+    height: 168,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    padding: SPACING.md,
+    borderRadius: RADII.capsule,
+  },
+  sheen: { borderRadius: RADII.capsule },
+  disabled: { opacity: DISABLED_OPACITY },
+  status: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.md,
+  },
+});
