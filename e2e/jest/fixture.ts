@@ -1,8 +1,13 @@
+import type { TunnelProfile } from '../../src/types/profile';
 import {
   createTestNetwork,
+  createTunnelProfile,
+  type DebianProtocol,
+  type LinkedVpnServer,
   type NetworkOptions,
   type Phone,
   startPhone,
+  startVpnServer,
   type TestNetwork,
 } from '../support';
 
@@ -20,4 +25,15 @@ export function setUpFixture(options?: NetworkOptions): Fixture {
   });
   afterEach(() => fixture.network?.close());
   return fixture;
+}
+
+/** Starts Debian's server for `protocol`, and connects the phone to it. */
+export async function connectToNewServer(
+  { network, phone }: Fixture,
+  protocol: DebianProtocol,
+  settings?: Partial<TunnelProfile>,
+): Promise<LinkedVpnServer> {
+  const vpnServer = await startVpnServer(network, protocol);
+  await phone.connect(createTunnelProfile(network, vpnServer.server, settings));
+  return vpnServer;
 }

@@ -17,8 +17,10 @@ export const DESTINATION_PORTS = {
   echo: 7,
   /** UDP: answers each datagram with one line, the sender's address and port. */
   peer: 7001,
-  /** TCP: at EOF, prints `received SHA256`, and sends the SHA-256 3 s later. */
+  /** TCP: prints `received SHA256` at EOF. */
   checksum: 7002,
+  /** TCP: returns the first line 3 s after it arrived. */
+  delayedEcho: 7003,
 };
 
 export function startDestination(

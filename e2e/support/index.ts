@@ -1,6 +1,7 @@
 export * from './addresses';
 export * from './appHttp';
 export * from './apps';
+export * from './backgroundTraffic';
 export * from './certificates';
 export * from './destination';
 export * from './host';

@@ -106,6 +106,11 @@ export class Phone {
     this.setVpn(undefined);
   }
 
+  async restartProcess(): Promise<void> {
+    await this.killProcess();
+    await this.startProcess();
+  }
+
   /** Ends the process, and leaves the network ready for another phone. */
   async close(): Promise<void> {
     await this.killProcess();
@@ -121,9 +126,29 @@ export class Phone {
     return this.nativeCore.startSession(JSON.stringify(profile));
   }
 
+  /** Returns the states of `sessionHistory`, without repetitions. */
+  getStateChanges(): SessionState[] {
+    const states = this.sessionHistory.map(({ state }) => state);
+    return states.filter(
+      (state, index) => state !== (states[index - 1] ?? 'disconnected'),
+    );
+  }
+
+  saveStartProfile(profile: SessionProfile): Promise<void> {
+    return this.nativeCore.saveStartProfile(JSON.stringify(profile));
+  }
+
   /** Starts or applies `profile`, and waits for the state `connected`. */
   async connect(profile: SessionProfile): Promise<SessionSnapshot> {
     await this.startSession(profile);
+    return this.waitForState('connected');
+  }
+
+  /** Starts the stored profile, and waits for the state `connected`. */
+  async connectWithoutApp(
+    trigger: 'tile' | 'system',
+  ): Promise<SessionSnapshot> {
+    await this.callHost('startStoredSession', trigger);
     return this.waitForState('connected');
   }
 

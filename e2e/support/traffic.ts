@@ -1,10 +1,9 @@
-import { formatEndpoint, HOSTNAMES } from './addresses';
+import { ADDRESSES, formatEndpoint, HOSTNAMES } from './addresses';
 import { DESTINATION_PORTS } from './destination';
 import type { Runner } from './host';
 import type { RunningProcess } from './runningProcess';
 
-/** curl's exit code when the connection is refused or has no route. */
-export const CURL_CONNECT_FAILED = 7;
+const ECHO_LINE = 'echoed\n';
 
 /** Returns a curl command that prints only the body, and fails on an error status. */
 export function formatCurlCommand(...options: string[]): string[] {
@@ -20,30 +19,87 @@ export function getTcpPeerAddress(app: Runner, host?: string): Promise<string> {
   return app.run(formatCurlCommand(getPeerUrl(host)));
 }
 
-/** Connects the stdin and stdout of the returned process to a socket. */
-export function openSocket(
+/** Returns the IPv4 address under which `app` appears on the internet. */
+export function getExitAddress(app: Runner): Promise<string> {
+  return getTcpPeerAddress(app, ADDRESSES.destination.ipv4);
+}
+
+export interface UdpOptions {
+  /** The number of datagrams to each endpoint. */
+  count?: number;
+  intervalMs?: number;
+  /** How long to wait for each reply. */
+  timeoutMs?: number;
+  /** Sends DNS queries for this name, in which `*` is a random label. */
+  queryName?: string;
+}
+
+export interface UdpReply {
+  rttMs: number;
+  /** The payload, or the rcode of a DNS response. */
+  text: string;
+}
+
+export function formatUdpClientCommand(
+  endpoints: string[],
+  {
+    count = 1,
+    intervalMs = 10,
+    timeoutMs = 20_000,
+    queryName = '',
+  }: UdpOptions,
+): string[] {
+  return [
+    ...['nettool', 'udp-client', `-count=${count}`, `-query=${queryName}`],
+    ...[`-interval=${intervalMs}ms`, `-timeout=${timeoutMs}ms`, ...endpoints],
+  ];
+}
+
+/** Sends datagrams to each of `endpoints` from one socket, and returns the replies. */
+export async function exchangeDatagrams(
   app: Runner,
-  protocol: 'TCP' | 'UDP',
-  host: string,
-  port: number,
-): RunningProcess {
-  const address = `${protocol}:${formatEndpoint(host, port)}`;
-  return app.spawn(['socat', 'STDIO', address]);
+  endpoints: string[],
+  options: UdpOptions = {},
+): Promise<UdpReply[]> {
+  const output = await app.run(formatUdpClientCommand(endpoints, options));
+  return output
+    .split('\n')
+    .filter(Boolean)
+    .map(line => JSON.parse(line) as UdpReply);
 }
 
 /** Returns the source address that `host` sees on a datagram from `app`. */
 export async function getUdpPeerAddress(
   app: Runner,
   host: string,
-): Promise<string> {
-  const socket = openSocket(app, 'UDP', host, DESTINATION_PORTS.peer);
-  try {
-    socket.child.stdin.write('?');
-    await socket.waitUntilReady(() => /^\S+:\d+\n/.test(socket.getOutput()));
-    return socket.getOutput().replace(/[[\]]|:\d+\n/g, '');
-  } finally {
-    await socket.kill();
-  }
+): Promise<string | undefined> {
+  const endpoint = formatEndpoint(host, DESTINATION_PORTS.peer);
+  const [reply] = await exchangeDatagrams(app, [endpoint]);
+  return reply?.text.replace(/[[\]]|:\d+\n/g, '');
+}
+
+/** Connects the stdio of the returned process to the echo service, and sends a line. */
+export function openEchoSocket(
+  app: Runner,
+  protocol: 'TCP' | 'UDP',
+  host: string,
+  ...socketOptions: string[]
+): RunningProcess {
+  const address = `${protocol}:${formatEndpoint(host, DESTINATION_PORTS.echo)}`;
+  const socket = app.spawn([
+    'socat',
+    'STDIO',
+    [address, ...socketOptions].join(','),
+  ]);
+  socket.child.stdin.write(ECHO_LINE);
+  return socket;
+}
+
+/** Returns `echoed`, or an error such as `Connection refused`. */
+export async function getEchoOutcome(socket: RunningProcess): Promise<string> {
+  await socket.waitForOutput('\n');
+  // The last field of socat's message is the text of errno.
+  return socket.getOutput().replace(/^.*: /, '').trim();
 }
 
 /** Runs dig with the app's DNS server, and returns the value of each record. */

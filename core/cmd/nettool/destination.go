@@ -3,6 +3,7 @@
 package main
 
 import (
+	"bufio"
 	"crypto/sha256"
 	"flag"
 	"fmt"
@@ -16,12 +17,13 @@ import (
 
 // e2e/support/destination.ts documents the service on each port.
 const (
-	httpPort       = "80"
-	httpsPort      = "443"
-	echoPort       = "7"
-	peerPort       = "7001"
-	checksumPort   = "7002"
-	halfCloseDelay = 3 * time.Second
+	httpPort        = "80"
+	httpsPort       = "443"
+	echoPort        = "7"
+	peerPort        = "7001"
+	checksumPort    = "7002"
+	delayedEchoPort = "7003"
+	echoDelay       = 3 * time.Second
 )
 
 // runDestination serves on each IP address among the positional arguments.
@@ -56,10 +58,11 @@ func runDestination(arguments []string) error {
 func newTCPServices(certificatePath string, keyPath string) map[string]func(net.Listener) error {
 	handler := newHTTPHandler()
 	return map[string]func(net.Listener) error{
-		httpPort:     func(listener net.Listener) error { return http.Serve(listener, handler) },
-		httpsPort:    func(listener net.Listener) error { return http.ServeTLS(listener, handler, certificatePath, keyPath) },
-		echoPort:     func(listener net.Listener) error { return serveTCP(listener, echoStream) },
-		checksumPort: func(listener net.Listener) error { return serveTCP(listener, reportChecksum) },
+		httpPort:        func(listener net.Listener) error { return http.Serve(listener, handler) },
+		httpsPort:       func(listener net.Listener) error { return http.ServeTLS(listener, handler, certificatePath, keyPath) },
+		echoPort:        func(listener net.Listener) error { return serveTCP(listener, echoStream) },
+		checksumPort:    func(listener net.Listener) error { return serveTCP(listener, reportChecksum) },
+		delayedEchoPort: func(listener net.Listener) error { return serveTCP(listener, echoAfterDelay) },
 	}
 }
 
@@ -97,10 +100,13 @@ func echoStream(connection net.Conn) {
 }
 
 func reportChecksum(connection net.Conn) {
-	checksum := getChecksum(connection)
-	fmt.Println("received", checksum)
-	time.Sleep(halfCloseDelay)
-	fmt.Fprintln(connection, checksum)
+	fmt.Println("received", getChecksum(connection))
+}
+
+func echoAfterDelay(connection net.Conn) {
+	line, _ := bufio.NewReader(connection).ReadString('\n')
+	time.Sleep(echoDelay)
+	fmt.Fprint(connection, line)
 }
 
 // getChecksum returns the SHA-256 of what reader yields before its EOF or error.

@@ -14,6 +14,8 @@ import (
 var subcommands = map[string]func(arguments []string) error{
 	"relay":       runRelay,
 	"destination": runDestination,
+	"poll":        runPoll,
+	"udp-client":  runUDPClient,
 }
 
 func main() {
