@@ -1,0 +1,40 @@
+import ipaddr from 'ipaddr.js';
+
+import { parseHostInput } from '../diagnostics/hostInput';
+import { parseInteger } from '../digits';
+
+export const MAX_PORT = 65_535;
+
+/** Returns `text` in the form of `ServerConfig.host`. Null unless it is a bare host. */
+export function parseHost(text: string): string | null {
+  const result = parseHostInput(text);
+  const isBareHost =
+    'host' in result && result.port === undefined && !/[/?#@]/.test(text);
+  return isBareHost ? result.host : null;
+}
+
+export function parsePort(text: string): number | null {
+  return parseInteger(text, 1, MAX_PORT);
+}
+
+function parsePortRange(text: string): string | null {
+  const ports = text.split(/[-:]/).map(parsePort);
+  const [firstPort, lastPort = firstPort] = ports;
+  return ports.length <= 2 && firstPort && lastPort && firstPort <= lastPort
+    ? ports.join('-')
+    : null;
+}
+
+/** Returns a list such as `443,5000-6000`, or null when it is invalid. */
+export function parsePortRanges(text: string): string | null {
+  const ranges = text.split(/[,/]/).map(parsePortRange);
+  return ranges.includes(null) ? null : ranges.join(',');
+}
+
+/** Returns whether `host` is a loopback or an unspecified address. */
+export function isLocalHost(host: string): boolean {
+  if (host.includes(':') && ipaddr.IPv6.isValid(host)) {
+    return ['loopback', 'unspecified'].includes(ipaddr.process(host).range());
+  }
+  return /^(localhost|0\.0\.0\.0|127(\.\d+){3})$/i.test(host);
+}

@@ -1,0 +1,69 @@
+import { decodeLongBase64 } from '../encoding';
+import { exceedsByteLimit, MAX_BODY_BYTES, MAX_SERVER_COUNT } from '../limits';
+import type { HeaderList } from '../metadata';
+import { trimBlanks } from '../text';
+import type { BodyContent } from '../types';
+import { readClashBody } from './clashBody';
+import { readJsonBody } from './jsonBody';
+import { readLinkLines } from './linkLines';
+
+const FIRST_CONTENT_LINE = /^[ \t]*(?!#|\/\/)\S/m;
+const COMMENT_HEADERS = /^[ \t]*(?:#|\/\/) *([\w-]+) *:(.*)$/gm;
+/** A panel's web page can quote links, and is still no subscription. */
+const HTML_START = /^<(!|\?xml|(html|head|body|meta|script|title|div|h1)\b)/i;
+
+export interface Body extends BodyContent {
+  /** The headers that the body states in its leading comment lines. */
+  headers: HeaderList;
+}
+
+function splitLeadingComments(body: string): {
+  headers: HeaderList;
+  text: string;
+} {
+  const text = trimBlanks(body).replace(/\r\n?/g, '\n');
+  const start = FIRST_CONTENT_LINE.exec(text)?.index ?? text.length;
+  const matches = text.slice(0, start).matchAll(COMMENT_HEADERS);
+  return {
+    headers: Array.from(matches, ([, name = '', value = '']) => [name, value]),
+    text: trimBlanks(text.slice(start)),
+  };
+}
+
+async function readPlainContent(
+  text: string,
+  signal?: AbortSignal,
+): Promise<BodyContent | null> {
+  if (text === '') {
+    return { entries: [] };
+  }
+  if (HTML_START.test(text)) {
+    return null;
+  }
+  return (
+    readJsonBody(text) ?? readClashBody(text) ?? readLinkLines(text, signal)
+  );
+}
+
+/** Detects the format of `body` from its content, and applies the size limits. */
+export async function readBody(
+  body: string,
+  signal?: AbortSignal,
+): Promise<Body> {
+  if (exceedsByteLimit(body, MAX_BODY_BYTES)) {
+    return { headers: [], entries: [], error: 'body_too_large' };
+  }
+  const outer = splitLeadingComments(body);
+  const decodedBody = await decodeLongBase64(outer.text, signal);
+  // Every plain format holds a character outside the base64 alphabets.
+  const inner = decodedBody === null ? null : splitLeadingComments(decodedBody);
+  const headers = [...(inner?.headers ?? []), ...outer.headers];
+  const content = await readPlainContent((inner ?? outer).text, signal);
+  if (!content) {
+    return { headers, entries: [], error: 'not_a_subscription' };
+  }
+  if (content.entries.length > MAX_SERVER_COUNT) {
+    return { headers, entries: [], error: 'too_many_servers' };
+  }
+  return { ...content, headers };
+}

@@ -1,0 +1,98 @@
+import base64 from 'base-64';
+
+import { splitText } from '../splitText';
+import { processInBatches } from './scheduler';
+import { trimTrailing } from './text';
+
+/** A multiple of 4, so that each chunk holds whole bytes. */
+const BASE64_CHUNK_LENGTH = 65_536;
+const SURROGATES = /[\ud800-\udbff][\udc00-\udfff]|[\ud800-\udfff]/g;
+
+const utf8Decoder = new TextDecoder();
+
+/** Returns unpadded standard base64, or null when `text` is not base64. */
+function normalizeBase64(text: string): string | null {
+  if (/[^\w+/=\s-]/.test(text)) {
+    return null;
+  }
+  const digits = trimTrailing(text.replace(/\s+/g, ''), /=/);
+  if (digits.includes('=') || digits.length % 4 === 1) {
+    return null;
+  }
+  return digits.replaceAll('-', '+').replaceAll('_', '/');
+}
+
+function decodeDigits(digits: string): Uint8Array {
+  const binary = base64.decode(digits);
+  return new Uint8Array(binary.length).map((_, index) =>
+    binary.charCodeAt(index),
+  );
+}
+
+/** Accepts both alphabets, any padding and inner whitespace. Null if invalid. */
+export function decodeBase64Bytes(text: string): Uint8Array | null {
+  const digits = normalizeBase64(text);
+  return digits === null ? null : decodeDigits(digits);
+}
+
+export function decodeBase64(text: string): string | null {
+  const bytes = decodeBase64Bytes(text);
+  return bytes && utf8Decoder.decode(bytes);
+}
+
+/** Like `decodeBase64`, and yields to the event loop between chunks. */
+export async function decodeLongBase64(
+  text: string,
+  signal?: AbortSignal,
+): Promise<string | null> {
+  const digits = normalizeBase64(text);
+  if (digits === null) {
+    return null;
+  }
+  const decoder = new TextDecoder();
+  const parts: string[] = [];
+  await processInBatches(
+    splitText(digits, BASE64_CHUNK_LENGTH),
+    1,
+    chunk => parts.push(decoder.decode(decodeDigits(chunk), { stream: true })),
+    { signal },
+  );
+  return parts.join('');
+}
+
+export function encodeBase64(text: string): string {
+  const bytes = new TextEncoder().encode(text);
+  return base64.encode(
+    Array.from(bytes, byte => String.fromCharCode(byte)).join(''),
+  );
+}
+
+export function encodeBase64Url(text: string): string {
+  return encodeBase64(text)
+    .replaceAll('+', '-')
+    .replaceAll('/', '_')
+    .replaceAll('=', '');
+}
+
+/** Decodes once. `+`, a stray `%` and escapes that are not UTF-8 stay as written. */
+export function decodePercent(text: string): string {
+  return text.replace(/(?:%[0-9a-f]{2})+/gi, escapes => {
+    try {
+      return decodeURIComponent(escapes);
+    } catch {
+      return escapes;
+    }
+  });
+}
+
+/** Also escapes the punctuation that chat apps take for the end of a link. */
+export function encodePercent(text: string): string {
+  // encodeURIComponent throws on a lone surrogate, which JSON input can hold.
+  const wellFormedText = text.replace(SURROGATES, match =>
+    match.length === 2 ? match : '\ufffd',
+  );
+  return encodeURIComponent(wellFormedText).replace(
+    /[!'()*]|\.$/g,
+    character => `%${character.charCodeAt(0).toString(16).toUpperCase()}`,
+  );
+}

@@ -1,0 +1,114 @@
+import {
+  isCommentLine,
+  splitAtFirst,
+  trimBlanks,
+  trimTrailing,
+  truncateAt,
+} from '../text';
+import { LINK_SCHEMES } from './schemes';
+
+/** A scheme that follows one of these characters is part of a word or of another URL. */
+function createLinkStartPattern(schemes: string[]): RegExp {
+  const alternatives = schemes.join('|').replaceAll('+', '\\+');
+  return new RegExp(`(?<![a-z0-9/=%+&?#@])(?:${alternatives})://`, 'gi');
+}
+
+const SERVER_LINK_START = createLinkStartPattern(LINK_SCHEMES);
+const SUBSCRIPTION_URL_START = createLinkStartPattern([
+  'https',
+  'http',
+  'ssconf',
+]);
+
+const CLOSING_QUOTES: Record<string, string> = {
+  '"': '"',
+  "'": "'",
+  '`': '`',
+  '*': '*',
+  '<': '>',
+  '«': '»',
+  '“': '”',
+  '„': '“',
+  '‘': '’',
+  '「': '」',
+};
+const CLOSING_BRACKETS: Record<string, string> = {
+  '(': ')',
+  '[': ']',
+  '（': '）',
+};
+
+/** A query pair, a fragment or an address: text that continues a link after a raw space. */
+const LINK_SYNTAX = /&[\w;-]+=|\S#|@[\w.-]+:\d|\.[a-z]+:\d/i;
+const WEB_URLS = /https?:\/\/\S+/gi;
+const SENTENCE_END = /[.,;!?،](?:\s|$)|[。，！]/;
+const PUNCTUATION = /[.,;:!?…،。，！]/;
+const LIST_SEPARATOR = /[\s,;]/;
+
+/** Ends `text` at the counterpart of the quote or bracket that precedes it. */
+function truncateAtClosingMark(text: string, openingMark: string): string {
+  const quote = CLOSING_QUOTES[openingMark];
+  const bracket = CLOSING_BRACKETS[openingMark];
+  if (bracket && text.includes(bracket)) {
+    return text.slice(0, text.lastIndexOf(bracket));
+  }
+  return quote ? splitAtFirst(text, quote)[0] : text;
+}
+
+function extractName(text: string, isInSentence: boolean): string {
+  const firstWord = truncateAt(text, /\s/);
+  // A name that encodes its spaces cannot continue after a raw one.
+  const name = firstWord.includes('%20') ? firstWord : text;
+  return isInSentence ? truncateAt(name, SENTENCE_END) : name;
+}
+
+/** Returns the link at the start of `text`, without the prose that follows it. */
+function extractLink(text: string, isInSentence: boolean): string {
+  const [address, name] = splitAtFirst(text, '#');
+  const firstWord = truncateAt(address, /[\s。，]/);
+  const hasProseAfter =
+    firstWord !== address &&
+    !LINK_SYNTAX.test(text.slice(firstWord.length).replace(WEB_URLS, ''));
+  if (name && !hasProseAfter) {
+    return `${address}#${extractName(name, isInSentence)}`;
+  }
+  const link = hasProseAfter ? firstWord : address;
+  // On a line of its own, punctuation at the end of a query value is data.
+  const endsWithData = link.includes('?') && !isInSentence && !hasProseAfter;
+  return endsWithData ? link : trimTrailing(link, PUNCTUATION);
+}
+
+function findLinks(line: string, startPattern: RegExp): string[] {
+  const startIndexes = Array.from(
+    line.matchAll(startPattern),
+    match => match.index,
+  );
+  const hasTextBefore = startIndexes[0] !== 0;
+  return startIndexes.map((start, index) => {
+    const text = truncateAt(line.slice(start, startIndexes[index + 1]), /\t/);
+    const enclosedText = truncateAtClosingMark(text, line.charAt(start - 1));
+    return enclosedText === text
+      ? extractLink(trimTrailing(text, LIST_SEPARATOR), hasTextBefore)
+      : extractLink(enclosedText, false);
+  });
+}
+
+/** Returns the server links in one line of a list or of a chat message. */
+export function findServerLinks(line: string): string[] {
+  const text = trimBlanks(line);
+  return isCommentLine(text) || !text.includes('://')
+    ? []
+    : findLinks(text, SERVER_LINK_START);
+}
+
+/** Returns the distinct http, https and ssconf URLs in `text`. */
+export function findSubscriptionUrls(text: string): string[] {
+  const lines = text.split(/[\r\n]+/);
+  return [
+    ...new Set(
+      lines.flatMap(line =>
+        findLinks(trimBlanks(line), SUBSCRIPTION_URL_START),
+      ),
+    ),
+  ];
+}

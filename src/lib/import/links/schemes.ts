@@ -1,0 +1,26 @@
+const SUPPORTED_SCHEMES = [
+  'vless',
+  'vmess',
+  'trojan',
+  'ss',
+  'ssh',
+  'hysteria2',
+  'hy2',
+];
+
+/** Recognised, so that they are reported and not ignored as plain text. */
+const UNSUPPORTED_SCHEMES = [
+  'ssr',
+  'tuic',
+  'hysteria',
+  'wireguard',
+  'wg',
+  'socks',
+  'socks5',
+  'anytls',
+  'naive+https',
+  'juicity',
+  'mierus',
+];
+
+export const LINK_SCHEMES = [...SUPPORTED_SCHEMES, ...UNSUPPORTED_SCHEMES];
