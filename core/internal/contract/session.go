@@ -42,16 +42,3 @@ type Statistics struct {
 	RateOut   int64 `json:"rateOut"`
 	ElapsedMs int64 `json:"elapsedMs"`
 }
-
-// The types of the events that the session emits.
-const (
-	EventState      = "state"
-	EventStatistics = "statistics"
-)
-
-// SessionEvent has the one optional field that its Type names.
-type SessionEvent struct {
-	Type       string      `json:"type"`
-	Session    *Session    `json:"session,omitempty"`
-	Statistics *Statistics `json:"statistics,omitempty"`
-}

@@ -1,0 +1,147 @@
+package tunnel
+
+import (
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/assert"
+
+	"homeport/core/internal/contract"
+)
+
+func (f *fixture) respondFor(duration time.Duration, respond func()) {
+	for range duration / time.Second {
+		respond()
+		f.advanceClock(time.Second)
+	}
+}
+
+func TestIdleTunnelSendsNoProbe(t *testing.T) {
+	runTest(t, func(t *testing.T, f *fixture) {
+		f.startWith(working)
+		f.openFlow()()
+
+		f.advanceClock(5 * time.Minute)
+
+		assert.EqualValues(t, 1, f.verifyCount.Load())
+	})
+}
+
+func TestSilentServerIsNoticedWithinEightSeconds(t *testing.T) {
+	runTest(t, func(_ *testing.T, f *fixture) {
+		f.startWith(working)
+		f.setBehavior("first", silent)
+
+		f.openFlow()
+		f.advanceClock(8 * time.Second)
+
+		f.requireStatus(contract.StateReconnecting, contract.FailureConnectionLost)
+	})
+}
+
+func TestDropWithoutAutoReconnectEndsInError(t *testing.T) {
+	runTest(t, func(t *testing.T, f *fixture) {
+		f.profile.AutoReconnect = false
+		f.startWith(working)
+		f.setBehavior("first", silent)
+
+		f.openFlowsFor(time.Minute)
+
+		assert.Equal(t, []contract.State{contract.StateError}, f.states)
+		assert.True(t, f.proxies[0].isClosed.Load())
+	})
+}
+
+func TestDeadDestinationIsNoDrop(t *testing.T) {
+	runTest(t, func(t *testing.T, f *fixture) {
+		f.startWith(working)
+
+		f.openFlowsFor(time.Minute)
+
+		assert.Empty(t, f.states)
+	})
+}
+
+func TestSlowProbeOnASaturatedLinkIsNoDrop(t *testing.T) {
+	runTest(t, func(t *testing.T, f *fixture) {
+		f.startWith(working)
+		f.setBehavior("first", behavior{delay: 15 * time.Second, roundTripTime: 2 * time.Second})
+
+		f.openFlowsFor(time.Minute)
+
+		assert.Empty(t, f.states)
+	})
+}
+
+func TestOneLostProbeIsNoDrop(t *testing.T) {
+	runTest(t, func(t *testing.T, f *fixture) {
+		f.startWith(working)
+		f.setBehavior("first", silent)
+		f.openFlow()
+		f.advanceClock(3 * time.Second)
+
+		f.setBehavior("first", working)
+		f.advanceClock(time.Minute)
+
+		assert.Empty(t, f.states)
+	})
+}
+
+func TestProbeTimeoutIsNoDropWhileAFlowMakesProgress(t *testing.T) {
+	runTest(t, func(t *testing.T, f *fixture) {
+		f.startWith(working)
+		f.setBehavior("first", silent)
+		respond := f.openFlow()
+		f.advanceClock(3 * time.Second)
+
+		f.respondFor(time.Minute, respond)
+
+		assert.Empty(t, f.states)
+	})
+}
+
+func TestFlowThatMakesProgressOutlivesAFailedProbe(t *testing.T) {
+	runTest(t, func(t *testing.T, f *fixture) {
+		f.startWith(working)
+		f.setBehavior("first", refusing)
+		respond := f.openFlow()
+		respond()
+		f.openFlow()
+		f.advanceClock(3 * time.Second)
+		f.setBehavior("first", working)
+
+		f.respondFor(time.Minute, respond)
+		assert.Equal(t, reconnectStates, f.states)
+		assert.False(t, f.proxies[0].isClosed.Load())
+
+		f.advanceClock(time.Minute)
+		assert.True(t, f.proxies[0].isClosed.Load())
+	})
+}
+
+func TestResponseOnAnOldFlowTriggersVerification(t *testing.T) {
+	runTest(t, func(t *testing.T, f *fixture) {
+		f.startWith(working)
+		f.openFlow()()
+		f.setBehavior("first", silent)
+		respond := f.openFlow()
+		f.advanceClock(8 * time.Second)
+		f.setBehavior("first", working)
+
+		respond()
+
+		assert.Equal(t, reconnectStates, f.states)
+	})
+}
+
+func TestLoginRejectedDuringAHealthCheckIsNotRepeated(t *testing.T) {
+	runTest(t, func(t *testing.T, f *fixture) {
+		f.startWith(working)
+		f.setBehavior("first", rejecting)
+
+		f.openFlowsFor(time.Minute)
+
+		f.requireStatus(contract.StateError, contract.FailureLoginRejected)
+		assert.EqualValues(t, 2, f.verifyCount.Load())
+	})
+}
