@@ -7,12 +7,30 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 
+import { serversSlice } from './reducers/servers/serversSlice';
+import { serverTestsSlice } from './reducers/serverTests/serverTestsSlice';
 import { sessionSlice } from './reducers/session/sessionSlice';
 import { settingsSlice } from './reducers/settings/settingsSlice';
 import { startupSlice } from './reducers/startup/startupSlice';
+import { subscriptionsSlice } from './reducers/subscriptions/subscriptionsSlice';
 import type { Services } from './services/services';
 
-const rootReducer = combineSlices(sessionSlice, settingsSlice, startupSlice);
+const rootReducer = combineSlices(
+  serversSlice,
+  serverTestsSlice,
+  subscriptionsSlice,
+  sessionSlice,
+  settingsSlice,
+  startupSlice,
+);
+
+/** The development checks would traverse up to 20,000 entries of each per action. */
+const LARGE_STATE_PATHS = [
+  'servers.catalog.groups',
+  'serverTests.measurements',
+  'serverTests.unsavedMeasurements',
+  'serverTests.activeServerIds',
+];
 
 export type RootState = ReturnType<typeof rootReducer>;
 export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
@@ -30,6 +48,13 @@ export function createStore(services: Services): AppStore {
     // The state holds credentials, which must not reach a debugging tool.
     devTools: false,
     middleware: getDefaultMiddleware =>
-      getDefaultMiddleware({ thunk: { extraArgument: services } }),
+      getDefaultMiddleware({
+        thunk: { extraArgument: services },
+        immutableCheck: { ignoredPaths: LARGE_STATE_PATHS },
+        serializableCheck: {
+          ignoredPaths: LARGE_STATE_PATHS,
+          ignoredActionPaths: ['payload.groups'],
+        },
+      }),
   });
 }

@@ -1,7 +1,9 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet } from 'react-native';
-import Swipeable from 'react-native-gesture-handler/ReanimatedSwipeable';
+import Swipeable, {
+  type SwipeableMethods,
+} from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { useTheme } from '../hooks/useTheme';
 import { SPACING } from '../theme/tokens';
@@ -9,19 +11,25 @@ import { AppText } from './AppText';
 import { Icon } from './Icon';
 
 interface SwipeToDeleteProps {
+  /** A change closes the row, for lists that recycle rows between items. */
+  itemId?: string;
   onDelete: () => void;
   children: ReactNode;
 }
 
 /** TalkBack cannot swipe, so the row must also offer deletion as an action. */
 export function SwipeToDelete({
+  itemId,
   onDelete,
   children,
 }: SwipeToDeleteProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const swipeableRef = useRef<SwipeableMethods>(null);
+  useEffect(() => swipeableRef.current?.reset(), [itemId]);
   return (
     <Swipeable
+      ref={swipeableRef}
       overshootRight={false}
       childrenContainerStyle={{ backgroundColor: colors.card }}
       renderRightActions={(_progress, _translation, swipeable) => (

@@ -1,0 +1,121 @@
+import { z } from 'zod';
+
+import type { Cipher, PickedFile } from '../../types/platform';
+import { measurementsSchema } from '../servers/measurements';
+import { serverSchema, serversSchema } from '../servers/serverSchema';
+import { settingsSchema } from '../settings/settingsSchema';
+import { subscriptionsSchema } from '../subscriptions/subscriptionSchema';
+
+const FORMAT_NAME = 'homeport-backup';
+const FORMAT_VERSION = 1;
+
+export const MAX_BACKUP_BYTES = 64_000_000;
+export const MIN_PASSPHRASE_LENGTH = 8;
+
+const headerSchema = z.looseObject({
+  format: z.literal(FORMAT_NAME),
+  formatVersion: z.int(),
+});
+
+const envelopeSchema = z.object({ salt: z.string(), ciphertext: z.string() });
+
+const contentSchema = z.object({
+  createdAt: z.iso.datetime(),
+  catalog: z.object({
+    selectedServer: serverSchema.nullable(),
+    groups: z.record(z.string(), serversSchema),
+    subscriptions: subscriptionsSchema,
+  }),
+  measurements: measurementsSchema,
+  settings: settingsSchema,
+});
+
+export type BackupEnvelope = z.infer<typeof envelopeSchema>;
+export type BackupContent = z.infer<typeof contentSchema>;
+
+export type BackupErrorCode =
+  | 'unreadable'
+  | 'not_a_backup'
+  | 'newer_format'
+  | 'too_large'
+  | 'wrong_passphrase';
+
+/** Carries no cause, because a parser's message can quote decrypted data. */
+export class BackupError extends Error {
+  constructor(readonly code: BackupErrorCode) {
+    super(`backup failed with code ${code}`);
+  }
+}
+
+function classifyError<T>(code: BackupErrorCode, operation: () => T): T {
+  try {
+    return operation();
+  } catch {
+    throw new BackupError(code);
+  }
+}
+
+function checkBackupSize(byteCount: number): void {
+  if (byteCount > MAX_BACKUP_BYTES) {
+    throw new BackupError('too_large');
+  }
+}
+
+/** Keyboards append a space to a suggested word, so the ends are ignored. */
+function deriveBackupKey(
+  cipher: Cipher,
+  passphrase: string,
+  salt: string,
+): Promise<string> {
+  return cipher.deriveKey(passphrase.trim(), salt);
+}
+
+/** Returns the text of a backup file, never one that is too large to restore. */
+export async function encryptBackup(
+  cipher: Cipher,
+  content: BackupContent,
+  passphrase: string,
+): Promise<string> {
+  const salt = cipher.generateKey();
+  const key = await deriveBackupKey(cipher, passphrase, salt);
+  const fileText = JSON.stringify({
+    format: FORMAT_NAME,
+    formatVersion: FORMAT_VERSION,
+    salt,
+    ciphertext: cipher.encryptText(key, JSON.stringify(content)),
+  });
+  checkBackupSize(fileText.length);
+  return fileText;
+}
+
+/** Checks everything that needs no passphrase. Rejects with a BackupError. */
+export async function readBackupEnvelope(
+  file: PickedFile,
+): Promise<BackupEnvelope> {
+  checkBackupSize(file.sizeBytes);
+  const fileText = await file.readText().catch(() => {
+    throw new BackupError('unreadable');
+  });
+  const header = classifyError('not_a_backup', () =>
+    headerSchema.parse(JSON.parse(fileText.trim())),
+  );
+  if (header.formatVersion > FORMAT_VERSION) {
+    throw new BackupError('newer_format');
+  }
+  return classifyError('not_a_backup', () => envelopeSchema.parse(header));
+}
+
+/** AES-GCM cannot tell a wrong passphrase from a modified ciphertext. */
+export async function decryptBackup(
+  cipher: Cipher,
+  { salt, ciphertext }: BackupEnvelope,
+  passphrase: string,
+): Promise<BackupContent> {
+  const key = await deriveBackupKey(cipher, passphrase, salt);
+  const plaintext = classifyError('wrong_passphrase', () =>
+    cipher.decryptText(key, ciphertext),
+  );
+  return classifyError('not_a_backup', () =>
+    contentSchema.parse(JSON.parse(plaintext)),
+  );
+}

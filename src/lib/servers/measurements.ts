@@ -1,0 +1,56 @@
+import { z } from 'zod';
+
+import type { Server } from '../../types/server';
+import { FAILURE_CODES } from '../../types/session';
+
+const measurementSchema = z.object({
+  latencyMs: z.number().optional(),
+  speedMbps: z.number().optional(),
+  failureCode: z.enum(FAILURE_CODES).optional(),
+});
+
+export const measurementsSchema = z.record(z.string(), measurementSchema);
+
+/** A server's latest test: a latency with an optional speed, or a failure. */
+export type Measurement = z.infer<typeof measurementSchema>;
+
+/** Keyed by server id. */
+export type Measurements = Record<string, Measurement>;
+
+const UNTESTED_RANK = Number.MAX_SAFE_INTEGER - 1;
+const FAILED_RANK = Number.MAX_SAFE_INTEGER;
+
+function getLatencyRank(measurement: Measurement | undefined): number {
+  return measurement ? (measurement.latencyMs ?? FAILED_RANK) : UNTESTED_RANK;
+}
+
+/** Lowest latency first, then untested servers, then failed ones. */
+export function sortByLatency(
+  servers: Server[],
+  measurements: Measurements,
+): Server[] {
+  return [...servers].sort(
+    (left, right) =>
+      getLatencyRank(measurements[left.id]) -
+      getLatencyRank(measurements[right.id]),
+  );
+}
+
+/** Highest speed first. Servers without a speed follow in latency order. */
+export function sortBySpeed(
+  servers: Server[],
+  measurements: Measurements,
+): Server[] {
+  const getSpeed = ({ id }: Server): number => measurements[id]?.speedMbps ?? 0;
+  return sortByLatency(servers, measurements).sort(
+    (left, right) => getSpeed(right) - getSpeed(left),
+  );
+}
+
+/** Returns the servers whose latest test succeeded. */
+export function filterReachable(
+  servers: Server[],
+  measurements: Measurements,
+): Server[] {
+  return servers.filter(({ id }) => measurements[id]?.latencyMs !== undefined);
+}

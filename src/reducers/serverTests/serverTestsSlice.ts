@@ -1,0 +1,74 @@
+import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { Measurements } from '../../lib/servers/measurements';
+
+export interface TestProgress {
+  phase: 'latency' | 'speed';
+  completedCount: number;
+  totalCount: number;
+  usedBytes: number;
+}
+
+interface ServerTestsState {
+  /** The stored measurements, which order the list. */
+  measurements: Measurements;
+  /** Results of the running phase. Only their own rows read them. */
+  unsavedMeasurements: Measurements;
+  activeServerIds: Record<string, true>;
+  /** Null while no test runs. */
+  progress: TestProgress | null;
+}
+
+const initialState: ServerTestsState = {
+  measurements: {},
+  unsavedMeasurements: {},
+  activeServerIds: {},
+  progress: null,
+};
+
+export const serverTestsSlice = createSlice({
+  name: 'serverTests',
+  initialState,
+  reducers: {
+    setMeasurements(state, { payload }: PayloadAction<Measurements>) {
+      state.measurements = payload;
+    },
+    startTestPhase(
+      state,
+      { payload }: PayloadAction<Pick<TestProgress, 'phase' | 'totalCount'>>,
+    ) {
+      state.progress = { ...payload, completedCount: 0, usedBytes: 0 };
+      state.unsavedMeasurements = {};
+    },
+    setActiveServers(state, { payload }: PayloadAction<string[]>) {
+      state.activeServerIds = Object.fromEntries(payload.map(id => [id, true]));
+    },
+    addTestResults(state, { payload }: PayloadAction<Measurements>) {
+      const serverIds = Object.keys(payload);
+      Object.assign(state.unsavedMeasurements, payload);
+      serverIds.forEach(serverId => delete state.activeServerIds[serverId]);
+      if (state.progress) {
+        state.progress.completedCount += serverIds.length;
+      }
+    },
+    setUsedBytes(state, { payload }: PayloadAction<number>) {
+      if (state.progress) {
+        state.progress.usedBytes = payload;
+      }
+    },
+    endTest(state) {
+      state.unsavedMeasurements = {};
+      state.activeServerIds = {};
+      state.progress = null;
+    },
+  },
+});
+
+export const {
+  setMeasurements,
+  startTestPhase,
+  setActiveServers,
+  addTestResults,
+  setUsedBytes,
+  endTest,
+} = serverTestsSlice.actions;

@@ -1,0 +1,57 @@
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+
+import { Button } from '../../../components/Button';
+import { useConfirm } from '../../../contexts/ConfirmContext';
+import { useSave } from '../../../hooks/useSave';
+import { useAppSelector } from '../../../hooks/useStore';
+import { getSubscriptionName } from '../../../lib/subscriptions/plan';
+import { useAppNavigation } from '../../../navigation/routes';
+import { deleteSubscription } from '../../../reducers/subscriptions/subscriptionThunks';
+import { selectIsActiveSubscription } from '../../../selectors/subscriptionSelectors';
+import type { Subscription } from '../../../types/subscription';
+
+interface DeleteSubscriptionButtonProps {
+  subscription: Subscription;
+  serverCount: number;
+}
+
+export function DeleteSubscriptionButton({
+  subscription,
+  serverCount,
+}: DeleteSubscriptionButtonProps): ReactNode {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const requestConfirmation = useConfirm();
+  const save = useSave();
+  const isActive = useAppSelector(state =>
+    selectIsActiveSubscription(state, subscription.id),
+  );
+
+  async function requestDeletion(): Promise<void> {
+    const sentences = [
+      t('subscription.deleteMessage', { count: serverCount }),
+      ...(isActive ? [t('serverList.deleteActiveMessage')] : []),
+    ];
+    const isConfirmed = await requestConfirmation({
+      title: t('serverList.deleteTitle', {
+        name: getSubscriptionName(subscription),
+      }),
+      message: sentences.join('\n'),
+      confirmLabel: t('common.delete'),
+      isDestructive: true,
+    });
+    if (isConfirmed && (await save(deleteSubscription(subscription.id)))) {
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <Button
+      variant="destructive"
+      icon="delete"
+      label={t('common.delete')}
+      onPress={requestDeletion}
+    />
+  );
+}
