@@ -7,6 +7,7 @@ import {
   type UnknownAction,
 } from '@reduxjs/toolkit';
 
+import { historySlice } from './reducers/history/historySlice';
 import { serversSlice } from './reducers/servers/serversSlice';
 import { serverTestsSlice } from './reducers/serverTests/serverTestsSlice';
 import { sessionSlice } from './reducers/session/sessionSlice';
@@ -16,6 +17,7 @@ import { subscriptionsSlice } from './reducers/subscriptions/subscriptionsSlice'
 import type { Services } from './services/services';
 
 const rootReducer = combineSlices(
+  historySlice,
   serversSlice,
   serverTestsSlice,
   subscriptionsSlice,

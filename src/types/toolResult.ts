@@ -112,6 +112,13 @@ export interface DnsLookupPayload {
   backend?: DnsOutcome;
 }
 
+export type DnsBenchmarkPayload = ProbeResult<'dnsBenchmark'>;
+
+export interface SslCheckPayload extends ProbeResult<'sslCheck'> {
+  /** Of the leaf certificate at the time of the check. Negative after expiry. */
+  daysLeft: number;
+}
+
 export interface WifiPayload {
   locationAccess: LocationAccess;
   ssid: string | null;
@@ -127,10 +134,10 @@ export interface ToolPayloads {
   diagnose: DiagnosePayload;
   speedTest: SpeedTestPayload;
   ping: PingPayload;
-  dnsBenchmark: ProbeResult<'dnsBenchmark'>;
+  dnsBenchmark: DnsBenchmarkPayload;
   dnsLookup: DnsLookupPayload;
   whois: WhoisRecord;
-  sslCheck: ProbeResult<'sslCheck'>;
+  sslCheck: SslCheckPayload;
   traceroute: TraceroutePayload;
   wifi: WifiPayload;
   ipInfo: IpInfo;

@@ -1,0 +1,47 @@
+import type { Language } from '../../constants/languages';
+
+interface CldrTerritories {
+  main: Record<
+    string,
+    { localeDisplayNames: { territories: Record<string, string> } }
+  >;
+}
+
+// Hermes has no Intl.DisplayNames. Each table is evaluated on its first use.
+/* eslint-disable @typescript-eslint/no-require-imports */
+const TERRITORY_LOADERS: Record<Language, () => unknown> = {
+  en: (): unknown => require('cldr-localenames-full/main/en/territories.json'),
+  ru: (): unknown => require('cldr-localenames-full/main/ru/territories.json'),
+  'zh-Hans': (): unknown =>
+    require('cldr-localenames-full/main/zh/territories.json'),
+  'zh-Hant': (): unknown =>
+    require('cldr-localenames-full/main/zh-Hant/territories.json'),
+  ar: (): unknown => require('cldr-localenames-full/main/ar/territories.json'),
+  fa: (): unknown => require('cldr-localenames-full/main/fa/territories.json'),
+  es: (): unknown => require('cldr-localenames-full/main/es/territories.json'),
+  fr: (): unknown => require('cldr-localenames-full/main/fr/territories.json'),
+  'pt-BR': (): unknown =>
+    require('cldr-localenames-full/main/pt/territories.json'),
+  tr: (): unknown => require('cldr-localenames-full/main/tr/territories.json'),
+  uk: (): unknown => require('cldr-localenames-full/main/uk/territories.json'),
+  de: (): unknown => require('cldr-localenames-full/main/de/territories.json'),
+  it: (): unknown => require('cldr-localenames-full/main/it/territories.json'),
+  ko: (): unknown => require('cldr-localenames-full/main/ko/territories.json'),
+  ja: (): unknown => require('cldr-localenames-full/main/ja/territories.json'),
+  id: (): unknown => require('cldr-localenames-full/main/id/territories.json'),
+  hi: (): unknown => require('cldr-localenames-full/main/hi/territories.json'),
+  vi: (): unknown => require('cldr-localenames-full/main/vi/territories.json'),
+};
+
+/** Returns the name of the ISO 3166-1 `countryCode`, or the code when it is unknown. */
+export function getCountryName(
+  countryCode: string,
+  language: Language,
+): string {
+  const { main } = TERRITORY_LOADERS[language]() as CldrTerritories;
+  const [locale] = Object.values(main);
+  return (
+    locale?.localeDisplayNames.territories[countryCode.toUpperCase()] ??
+    countryCode
+  );
+}
