@@ -104,10 +104,11 @@ function isTransportSupported(
     !values[field] ||
     !isFieldApplicable(field, values) ||
     allowedValues.includes(values[field]);
-  const isPlainTcp = values.network === 'tcp' && !values.headerType;
+
   return (
     !values.hasUnsupportedOption &&
-    (isPlainTcp || isFieldApplicable('network', values)) &&
+    (values.network === 'tcp' || isFieldApplicable('network', values)) &&
+    (values.security === 'none' || isFieldApplicable('security', values)) &&
     PROTOCOL_SECURITY_LAYERS[protocol].some(
       layer => layer === values.security,
     ) &&

@@ -53,7 +53,10 @@ function formatShadowsocksLink(config: ServerConfig): string {
   const plugin = [config.plugin, config.pluginOptions]
     .filter(Boolean)
     .join(';');
-  return formatUri('ss', userinfo, { ...config, plugin }, [
+  // `type` and `security` are not part of SIP002, so their defaults are left out.
+  const network = config.network === 'tcp' ? undefined : config.network;
+  const security = config.security === 'none' ? undefined : config.security;
+  return formatUri('ss', userinfo, { ...config, plugin, network, security }, [
     ['plugin', 'plugin'],
     ...getUriKeys(config.network),
   ]);

@@ -18,7 +18,7 @@ export const PROTOCOL_SECURITY_LAYERS: Record<Protocol, SecurityLayer[]> = {
   vless: ['none', 'tls', 'reality'],
   vmess: ['none', 'tls', 'reality'],
   trojan: ['tls', 'reality', 'none'],
-  shadowsocks: ['none'],
+  shadowsocks: ['none', 'tls', 'reality'],
   ssh: ['none', 'tls'],
   hysteria2: ['tls'],
 };
@@ -48,7 +48,11 @@ const isAlwaysApplicable: Condition = () => true;
 const isSsh = requireProtocol('ssh');
 const isShadowsocks = requireProtocol('shadowsocks');
 const isHysteria = requireProtocol('hysteria2');
+const hasPlugin = requireValue('plugin', ...SHADOWSOCKS_PLUGINS);
 const hasTls = requireValue('security', 'tls');
+const hasCertificate: Condition = values =>
+  hasTls(values) ||
+  (hasPlugin(values) && /(^|;)tls\b/.test(values.pluginOptions ?? ''));
 const hasReality = requireValue('security', 'reality');
 const hasHandshake = requireValue('security', 'tls', 'reality');
 const hasGrpc = requireValue('network', 'grpc');
@@ -72,7 +76,8 @@ const FIELD_CONDITIONS: Record<ConfigField, Condition> = {
   alterId: requireProtocol('vmess'),
   flow: requireProtocol('vless'),
 
-  network: requireProtocol('vless', 'vmess', 'trojan'),
+  network: values =>
+    !isSsh(values) && !isHysteria(values) && !hasPlugin(values),
   path: hasPath,
   hostHeader: values => hasPath(values) || hasGrpc(values),
   serviceName: hasGrpc,
@@ -81,19 +86,19 @@ const FIELD_CONDITIONS: Record<ConfigField, Condition> = {
   xhttpOptions: requireValue('network', 'xhttp'),
   finalMask: values => !isSsh(values),
   plugin: isShadowsocks,
-  pluginOptions: requireValue('plugin', ...SHADOWSOCKS_PLUGINS),
+  pluginOptions: hasPlugin,
   prefix: isShadowsocks,
   obfs: isHysteria,
   obfsPassword: requireValue('obfs', ...HYSTERIA_OBFUSCATIONS),
   portRanges: isHysteria,
 
-  security: values => !isShadowsocks(values),
+  security: values => !hasPlugin(values),
   sni: hasHandshake,
   alpn: hasHandshake,
   clientHelloFingerprint: values => hasHandshake(values) && !isHysteria(values),
-  allowInsecure: hasTls,
-  pinnedCertificateSha256: hasTls,
-  certificateVerifyName: hasTls,
+  allowInsecure: hasCertificate,
+  pinnedCertificateSha256: hasCertificate,
+  certificateVerifyName: hasCertificate,
   echConfigList: hasTls,
   publicKey: hasReality,
   shortId: hasReality,

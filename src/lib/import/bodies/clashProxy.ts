@@ -109,6 +109,8 @@ function readPlugin(proxy: JsonObject): EntryFields {
       path: readText(options.path),
       mux: 'mux' in options && !readBoolean(options.mux) && '0',
     }),
+    allowInsecure: readText(options['skip-cert-verify']),
+    pinnedCertificateSha256: readText(options.fingerprint),
     hasUnsupportedOption:
       hasCustomHeaders(options.headers) ||
       readBoolean(options['v2ray-http-upgrade']),

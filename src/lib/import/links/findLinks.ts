@@ -5,7 +5,7 @@ import {
   trimTrailing,
   truncateAt,
 } from '../text';
-import { LINK_SCHEMES } from './schemes';
+import { LINK_SCHEMES, SUBSCRIPTION_SCHEMES } from './schemes';
 
 /** A scheme that follows one of these characters is part of a word or of another URL. */
 function createLinkStartPattern(schemes: string[]): RegExp {
@@ -14,11 +14,7 @@ function createLinkStartPattern(schemes: string[]): RegExp {
 }
 
 const SERVER_LINK_START = createLinkStartPattern(LINK_SCHEMES);
-const SUBSCRIPTION_URL_START = createLinkStartPattern([
-  'https',
-  'http',
-  'ssconf',
-]);
+const SUBSCRIPTION_URL_START = createLinkStartPattern(SUBSCRIPTION_SCHEMES);
 
 const CLOSING_QUOTES: Record<string, string> = {
   '"': '"',

@@ -24,3 +24,18 @@ const UNSUPPORTED_SCHEMES = [
 ];
 
 export const LINK_SCHEMES = [...SUPPORTED_SCHEMES, ...UNSUPPORTED_SCHEMES];
+
+export const SUBSCRIPTION_SCHEMES = ['https', 'http', 'ssconf'];
+
+function hasScheme(url: string, schemes: string[]): boolean {
+  const lowerCaseUrl = url.toLowerCase();
+  return schemes.some(scheme => lowerCaseUrl.startsWith(`${scheme}://`));
+}
+
+export function isServerLink(url: string): boolean {
+  return hasScheme(url, LINK_SCHEMES);
+}
+
+export function isSubscriptionUrl(url: string): boolean {
+  return hasScheme(url, SUBSCRIPTION_SCHEMES);
+}

@@ -1,0 +1,21 @@
+import { CommonActions } from '@react-navigation/native';
+
+import { useAppNavigation } from '../../../navigation/routes';
+
+/** Returns a function that shows Server list and closes every screen but the tabs. */
+export function useReturnToServerList(): () => void {
+  const navigation = useAppNavigation();
+  return () => {
+    const { routes } = navigation.getState();
+    if (routes.some(({ name }) => name === 'ServerList')) {
+      navigation.popTo('ServerList');
+    } else {
+      navigation.dispatch(
+        CommonActions.reset({
+          index: 1,
+          routes: [...routes.slice(0, 1), { name: 'ServerList' }],
+        }),
+      );
+    }
+  };
+}
