@@ -131,7 +131,8 @@ export interface ServerLatency {
 export interface ProbeMessages {
   ping: {
     request: { host: string; count: number };
-    sample: PingReply;
+    /** `summary` covers the requests that have ended, for a run that is stopped. */
+    sample: PingReply & { summary?: LatencySummary };
     result: { address: string; replies: PingReply[]; summary: LatencySummary };
   };
   traceroute: {
@@ -183,7 +184,7 @@ export interface ProbeMessages {
     sample: never;
     result: { dnsMs: number | null };
   };
-  /** The latency check of Diagnose. Without `backendUrl` it uses `resolvers`. */
+  /** The latency check of Diagnose. Without an answering backend it uses `resolvers`. */
   latencyCheck: {
     request: { route: Route; backendUrl?: string; resolvers: Resolver[] };
     sample: never;
@@ -193,7 +194,7 @@ export interface ProbeMessages {
       lossPct: number;
     };
   };
-  /** Times one DNS query to `resolvers` through each server. */
+  /** Times a DNS query to `resolvers` on a verified flow through each server. */
   serverLatency: {
     request: { servers: Server[]; resolvers: Resolver[] };
     sample: ServerLatency;

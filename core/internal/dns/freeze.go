@@ -66,7 +66,7 @@ func (detector *freezeDetector) detect(ctx context.Context) bool {
 	ctx, reportRecovery := context.WithCancel(ctx)
 	defer reportRecovery()
 	go func() {
-		if flow.Ping(ctx) == nil {
+		if sendTestQuery(ctx, flow.conn.exchange) == nil {
 			reportRecovery()
 		}
 	}()

@@ -136,7 +136,7 @@ func (selector *selector) measureProviders() []Timing {
 // failures. It leaves a working currentID only for a gain of 20% and 5 ms.
 func chooseResolver(timings []Timing, currentID string) Timing {
 	best := slices.MinFunc(timings, func(left, right Timing) int {
-		return cmp.Or(left.FailureCount-right.FailureCount, cmp.Compare(left.getMedianOrInfinity(), right.getMedianOrInfinity()))
+		return cmp.Or(left.FailureCount-right.FailureCount, compareMedians(left, right))
 	})
 	currentIndex := slices.IndexFunc(timings, func(timing Timing) bool { return timing.ID == currentID })
 	if currentIndex < 0 || timings[currentIndex].FailureCount > best.FailureCount {

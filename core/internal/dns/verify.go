@@ -6,6 +6,7 @@ import (
 
 	"homeport/core/internal/contract"
 	"homeport/core/internal/outbound"
+	"homeport/core/internal/statistics"
 )
 
 const (
@@ -51,16 +52,19 @@ func openEndpoint(ctx context.Context, dial dialFunc) (*Flow, error) {
 		return nil, err
 	}
 	flow := &Flow{conn, dial}
-	if err := flow.Ping(ctx); err != nil {
+	if err := sendTestQuery(ctx, conn.exchange); err != nil {
 		flow.Close()
 		return nil, err
 	}
 	return flow, nil
 }
 
-// Ping sends one small query and waits for its answer.
-func (flow *Flow) Ping(ctx context.Context) error {
-	return sendTestQuery(ctx, flow.conn.exchange)
+// MeasureRoundTrip returns the milliseconds that one small query takes, or
+// statistics.Lost with an error.
+func (flow *Flow) MeasureRoundTrip(ctx context.Context) (float64, error) {
+	ctx, cancel := context.WithTimeout(ctx, QueryTimeout)
+	defer cancel()
+	return statistics.MeasureSample(func() error { return sendTestQuery(ctx, flow.conn.exchange) })
 }
 
 // Close ends the flow.

@@ -29,6 +29,19 @@ func ToMilliseconds(duration time.Duration) float64 {
 	return float64(duration.Microseconds()) / 1000
 }
 
+// ToSample returns Lost for nil.
+func ToSample(milliseconds *float64) float64 {
+	if milliseconds == nil {
+		return Lost
+	}
+	return *milliseconds
+}
+
+// CountLost returns the number of samples that are Lost.
+func CountLost(samples []float64) int {
+	return len(samples) - len(removeLost(samples))
+}
+
 // MeasureSample returns the duration of roundTrip, or Lost with its error.
 func MeasureSample(roundTrip func() error) (float64, error) {
 	startTime := time.Now()
@@ -55,7 +68,7 @@ func GetMedian(samples []float64) *float64 {
 // Summarize describes samples, which are in sequence order. The times cover the
 // answered samples only.
 func Summarize(samples []float64) Summary {
-	answered := slices.DeleteFunc(slices.Clone(samples), func(sample float64) bool { return sample == Lost })
+	answered := removeLost(samples)
 	summary := Summary{SentCount: len(samples), ReceivedCount: len(answered)}
 	if len(samples) > 0 {
 		summary.LossPct = 100 * float64(len(samples)-len(answered)) / float64(len(samples))
@@ -73,6 +86,10 @@ func Summarize(samples []float64) Summary {
 	summary.MaxMs = new(slices.Max(answered))
 	summary.JitterMs = getMean(differences)
 	return summary
+}
+
+func removeLost(samples []float64) []float64 {
+	return slices.DeleteFunc(slices.Clone(samples), func(sample float64) bool { return sample == Lost })
 }
 
 func getMean(values []float64) *float64 {
