@@ -1,0 +1,226 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { AppText } from '../../../components/AppText';
+import { Badge } from '../../../components/Badge';
+import { FieldError } from '../../../components/FieldError';
+import { Icon } from '../../../components/Icon';
+import { ListGroup } from '../../../components/ListGroup';
+import { useTheme } from '../../../hooks/useTheme';
+import {
+  compareDnsAnswers,
+  type DnsRow,
+} from '../../../lib/diagnostics/dnsComparison';
+import { MISSING_VALUE } from '../../../lib/format/formatter';
+import { getTint } from '../../../theme/colors';
+import { SPACING } from '../../../theme/tokens';
+import type { DnsRecord } from '../../../types/probes';
+import type { DnsLookupPayload, DnsOutcome } from '../../../types/toolResult';
+import {
+  joinParts,
+  type Presenter,
+  type ReportLine,
+  type ResultViewProps,
+  type TextContext,
+  useTextContext,
+} from '../shared/presenter';
+
+const SIDES = ['device', 'backend'] as const;
+
+function describeOutcome(
+  outcome: DnsOutcome | undefined,
+  { t }: TextContext,
+): string {
+  if (!outcome) {
+    return MISSING_VALUE;
+  }
+  if ('error' in outcome) {
+    return t(`tools.errors.${outcome.error}`);
+  }
+  switch (outcome.rcode) {
+    case 'NOERROR':
+      return outcome.records.length === 0
+        ? t('dnsLookup.noRecords')
+        : t('dnsLookup.recordCount', { total: outcome.records.length });
+    case 'NXDOMAIN':
+      return t('dnsLookup.nameMissing');
+    default:
+      return t('dnsLookup.resolverError', { rcode: outcome.rcode });
+  }
+}
+
+function describeRecord({ type, ttl }: DnsRecord, { t }: TextContext): string {
+  return joinParts(type, t('tools.ttl', { ttl }));
+}
+
+function formatSummary(payload: DnsLookupPayload, text: TextContext): string {
+  const { t } = text;
+  const { agreement, rows } = compareDnsAnswers(payload);
+  const isComparisonUseful =
+    agreement === 'different' || (agreement === 'same' && rows.length > 0);
+  return joinParts(
+    payload.recordType,
+    isComparisonUseful
+      ? t(`dnsLookup.agreement.${agreement}`)
+      : describeOutcome(payload.device, text),
+  );
+}
+
+function listReportLines(
+  payload: DnsLookupPayload,
+  text: TextContext,
+): ReportLine[] {
+  const { t } = text;
+  const { rows } = compareDnsAnswers(payload);
+  const sideLines = SIDES.flatMap(side => [
+    joinParts(
+      t(`dnsLookup.sides.${side}`),
+      describeOutcome(payload[side], text),
+    ),
+    ...rows.map(
+      ({ [side]: record, isDifferent }) =>
+        record &&
+        `  ${joinParts(record.value, describeRecord(record, text), isDifferent && t('dnsLookup.differs'))}`,
+    ),
+  ]);
+  return [formatSummary(payload, text), ...sideLines];
+}
+
+function ColumnHeader({
+  title,
+  outcome,
+}: {
+  title: string;
+  outcome?: DnsOutcome;
+}): ReactNode {
+  const description = describeOutcome(outcome, useTextContext());
+  const isFailed =
+    outcome && 'error' in outcome && outcome.error !== 'private_name';
+  return (
+    <View accessible style={styles.cell}>
+      <AppText variant="rowTitle">{title}</AppText>
+      {isFailed ? (
+        <FieldError message={description} />
+      ) : (
+        <AppText variant="note" color="textSecondary">
+          {description}
+        </AppText>
+      )}
+    </View>
+  );
+}
+
+function RecordCell({
+  record,
+  isDifferent,
+}: {
+  record?: DnsRecord;
+  isDifferent: boolean;
+}): ReactNode {
+  const text = useTextContext();
+  const { t } = text;
+  return (
+    <View style={styles.cell}>
+      <AppText variant="label" isLeftToRight selectable>
+        {record?.value ?? MISSING_VALUE}
+      </AppText>
+      {record && (
+        <AppText variant="caption" color="textSecondary">
+          {describeRecord(record, text)}
+        </AppText>
+      )}
+      {record && isDifferent && (
+        <View style={styles.differenceMark}>
+          <Icon name="warning" size={16} color="warning" />
+          <AppText variant="label" color="warning" style={styles.cell}>
+            {t('dnsLookup.differs')}
+          </AppText>
+        </View>
+      )}
+    </View>
+  );
+}
+
+function RecordRow({ row }: { row: DnsRow }): ReactNode {
+  const { t } = useTextContext();
+  const { colors } = useTheme();
+  const sideLabels = SIDES.map(
+    side => row[side] && t(`dnsLookup.sides.${side}`),
+  );
+  return (
+    <View
+      accessible
+      accessibilityLabel={joinParts(
+        row.key,
+        ...sideLabels,
+        row.isDifferent && t('dnsLookup.differs'),
+      )}
+      style={[
+        styles.row,
+        row.isDifferent && { backgroundColor: getTint(colors.warning) },
+      ]}
+    >
+      {SIDES.map(side => (
+        <RecordCell
+          key={side}
+          record={row[side]}
+          isDifferent={row.isDifferent}
+        />
+      ))}
+    </View>
+  );
+}
+
+function DnsLookupResult({
+  payload,
+}: ResultViewProps<DnsLookupPayload>): ReactNode {
+  const { t } = useTextContext();
+  const { rows, agreement, hasDifferentAddresses } = compareDnsAnswers(payload);
+  return (
+    <>
+      {agreement !== 'unknown' && (
+        <Badge
+          tone={agreement === 'same' ? 'success' : 'warning'}
+          label={t(`dnsLookup.agreement.${agreement}`)}
+        />
+      )}
+      <ListGroup
+        note={hasDifferentAddresses ? t('dnsLookup.regionNote') : undefined}
+      >
+        <View style={styles.row}>
+          {SIDES.map(side => (
+            <ColumnHeader
+              key={side}
+              title={t(`dnsLookup.sides.${side}`)}
+              outcome={payload[side]}
+            />
+          ))}
+        </View>
+        {rows.map(row => (
+          <RecordRow key={row.key} row={row} />
+        ))}
+      </ListGroup>
+    </>
+  );
+}
+
+export const dnsLookupPresenter: Presenter<DnsLookupPayload> = {
+  ResultView: DnsLookupResult,
+  formatSummary,
+  listReportLines,
+};
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    gap: SPACING.md,
+    paddingHorizontal: SPACING.lg,
+    paddingVertical: SPACING.md,
+  },
+  cell: { flex: 1, gap: 2 },
+  differenceMark: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACING.xs,
+  },
+});

@@ -1,0 +1,92 @@
+import {
+  getLatencyIncreaseMs,
+  hasBufferbloat,
+} from '../../../lib/diagnostics/speedMetrics';
+import type { SpeedPhase } from '../../../types/probes';
+import type { SpeedTestPayload } from '../../../types/toolResult';
+import type { Field, TextContext } from '../shared/presenter';
+
+export const DIRECTIONS = ['download', 'upload'] as const;
+export const PHASES = ['ping', ...DIRECTIONS] as const;
+
+export const PHASE_STYLES = {
+  ping: { icon: 'network-ping', color: 'success' },
+  download: { icon: 'arrow-downward', color: 'primary' },
+  upload: { icon: 'arrow-upward', color: 'upload' },
+} as const;
+
+/** Returns the final value of `phase`, or its latest sample in an unfinished run. */
+export function getPhaseValue(
+  { series, summary }: SpeedTestPayload,
+  phase: SpeedPhase,
+): number | null | undefined {
+  if (!summary) {
+    return series[phase].at(-1)?.[1];
+  }
+  return phase === 'ping' ? summary.pingMs : summary[phase].mbps;
+}
+
+export function describePhase(
+  payload: SpeedTestPayload,
+  phase: SpeedPhase,
+  { t, formatMs, formatMbps }: TextContext,
+): Field {
+  const label = t(`speedTest.phases.${phase}`);
+  const measurement = getPhaseValue(payload, phase);
+  if (measurement === null) {
+    return { label, value: t('tools.failed') };
+  }
+  if (phase === 'ping') {
+    return { label, value: formatMs(measurement) };
+  }
+  const value = formatMbps(measurement);
+  return {
+    label,
+    value: payload.summary?.[phase].isApproximate
+      ? t('speedTest.approximate', { value })
+      : value,
+  };
+}
+
+export function listDetails(
+  { summary, usedBytes }: SpeedTestPayload,
+  { t, formatMs, formatBytes }: TextContext,
+): Field[] {
+  const dataUsed = {
+    label: t('speedTest.dataUsed'),
+    value: formatBytes(usedBytes),
+  };
+  if (!summary) {
+    return [dataUsed];
+  }
+  const loadedLatencies = DIRECTIONS.map(direction => {
+    const latency = formatMs(summary[direction].loadedLatencyMs);
+    const increaseMs = getLatencyIncreaseMs(summary[direction], summary.pingMs);
+    return {
+      label: t(`speedTest.loadedLatency.${direction}`),
+      value:
+        increaseMs === null ? latency : `${latency} (+${formatMs(increaseMs)})`,
+    };
+  });
+  return [
+    { label: t('tools.jitter'), value: formatMs(summary.jitterMs) },
+    ...loadedLatencies,
+    dataUsed,
+  ];
+}
+
+/** Lists the cause of each failed direction, then the note on latency under load. */
+export function listWarnings(
+  payload: SpeedTestPayload,
+  { t }: TextContext,
+): string[] {
+  const errorCodes = DIRECTIONS.flatMap(
+    direction => payload.summary?.[direction].error ?? [],
+  );
+  const errors = [...new Set(errorCodes)].map(code =>
+    t(`tools.errors.${code}`),
+  );
+  return hasBufferbloat(payload)
+    ? [...errors, t('speedTest.bufferbloat')]
+    : errors;
+}
