@@ -7,6 +7,7 @@ import (
 	"errors"
 	"net"
 	"net/netip"
+	"time"
 
 	"homeport/core/internal/contract"
 )
@@ -65,6 +66,9 @@ type Proxy interface {
 	// EnablePreconnect permits opening server connections in advance while
 	// flows are being opened. The session calls it after verification.
 	EnablePreconnect()
+	// GetRoundTripTime returns the largest smoothed RTT among the TCP connections
+	// to the server that were acknowledged in the last 3 seconds, or 0.
+	GetRoundTripTime() time.Duration
 	// GetBanner returns the SSH server's banner, or an empty string.
 	GetBanner() string
 }

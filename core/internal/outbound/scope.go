@@ -3,7 +3,9 @@ package outbound
 import (
 	"context"
 	"io"
+	"maps"
 	"net"
+	"slices"
 	"sync"
 )
 
@@ -12,14 +14,16 @@ type Scope struct {
 	ctx    context.Context
 	cancel context.CancelFunc
 
-	mutex     sync.Mutex
-	resources map[io.Closer]struct{}
+	mutex sync.Mutex
+	// resources maps each resource to its position in the order of registration.
+	resources map[io.Closer]int
+	addCount  int
 }
 
 // NewScope returns an open Scope.
 func NewScope() *Scope {
 	ctx, cancel := context.WithCancel(context.Background())
-	return &Scope{ctx: ctx, cancel: cancel, resources: map[io.Closer]struct{}{}}
+	return &Scope{ctx: ctx, cancel: cancel, resources: map[io.Closer]int{}}
 }
 
 // GetContext returns a context that Close cancels.
@@ -45,7 +49,8 @@ func (scope *Scope) Add(resource io.Closer) error {
 	scope.mutex.Lock()
 	isOpen := scope.resources != nil
 	if isOpen {
-		scope.resources[resource] = struct{}{}
+		scope.addCount++
+		scope.resources[resource] = scope.addCount
 	}
 	scope.mutex.Unlock()
 	if !isOpen {
@@ -63,14 +68,23 @@ func (scope *Scope) Release(resource io.Closer) error {
 	return resource.Close()
 }
 
-// Close cancels the contexts and closes every registered resource.
+// ListResources returns the registered resources.
+func (scope *Scope) ListResources() []io.Closer {
+	scope.mutex.Lock()
+	defer scope.mutex.Unlock()
+	return slices.Collect(maps.Keys(scope.resources))
+}
+
+// Close cancels the contexts and closes every registered resource, newest
+// first, so that a connection can still use the socket beneath it.
 func (scope *Scope) Close() error {
 	scope.cancel()
 	scope.mutex.Lock()
 	resources := scope.resources
 	scope.resources = nil
 	scope.mutex.Unlock()
-	for resource := range resources {
+	compareNewestFirst := func(first, second io.Closer) int { return resources[second] - resources[first] }
+	for _, resource := range slices.SortedFunc(maps.Keys(resources), compareNewestFirst) {
 		resource.Close()
 	}
 	return nil

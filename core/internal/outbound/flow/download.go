@@ -1,0 +1,128 @@
+package flow
+
+import (
+	"errors"
+	"io"
+	"net"
+	"os"
+	"sync"
+
+	"homeport/core/internal/outbound"
+)
+
+// maxDiscardedBytes is the download after Close at which lingering is abandoned.
+const maxDiscardedBytes = 64 << 10
+
+// Read copies downloaded bytes to buffer. It can be repeated after a timeout.
+func (stream *Stream) Read(buffer []byte) (int, error) {
+	if err := stream.getReadError(); err != nil {
+		return 0, err
+	}
+	select {
+	case chunk := <-stream.chunks:
+		length := copy(buffer, chunk)
+		stream.consumedCounts <- length
+		return length, nil
+	case <-stream.readDeadline.Done():
+		return 0, os.ErrDeadlineExceeded
+	case <-stream.downloadDone:
+	case <-stream.ctx.Done():
+	}
+	return 0, stream.getReadError()
+}
+
+// WriteTo makes the download goroutine write to writer, which avoids the copy
+// and the goroutine switches of Read.
+func (stream *Stream) WriteTo(writer io.Writer) (int64, error) {
+	target := &sink{writer: writer, failures: make(chan error, 1)}
+	err := stream.feedSink(target)
+	if errors.Is(err, io.EOF) {
+		err = nil
+	}
+	return target.detachWriter(), err
+}
+
+func (stream *Stream) feedSink(target *sink) error {
+	for sinks := stream.sinks; ; {
+		select {
+		case sinks <- target:
+			sinks = nil
+		case err := <-target.failures:
+			return err
+		case <-stream.readDeadline.Done():
+			return os.ErrDeadlineExceeded
+		case <-stream.downloadDone:
+			return stream.getReadError()
+		case <-stream.ctx.Done():
+			return net.ErrClosed
+		}
+	}
+}
+
+func (stream *Stream) getReadError() error {
+	if stream.ctx.Err() != nil {
+		return net.ErrClosed
+	}
+	select {
+	case <-stream.downloadDone:
+		return stream.downloadErr
+	case <-stream.readDeadline.Done():
+		return os.ErrDeadlineExceeded
+	default:
+		return nil
+	}
+}
+
+func (stream *Stream) runDownload() {
+	defer close(stream.downloadDone)
+	defer outbound.RecoverPanic(&stream.downloadErr)
+	target := &sink{}
+	for discardedCount := 0; stream.downloadErr == nil && discardedCount < maxDiscardedBytes; {
+		var chunk []byte
+		chunk, stream.downloadErr = stream.channel.ReadChunk()
+		for chunk = target.writeChunk(chunk); len(chunk) > 0; {
+			select {
+			case stream.chunks <- chunk:
+				chunk = chunk[<-stream.consumedCounts:]
+			case target = <-stream.sinks:
+				chunk = target.writeChunk(chunk)
+			case <-stream.ctx.Done():
+				discardedCount += len(chunk)
+				chunk = nil
+			}
+		}
+	}
+}
+
+// sink lends the writer of one WriteTo call to the download goroutine.
+type sink struct {
+	failures chan error
+
+	mutex     sync.Mutex
+	writer    io.Writer
+	byteCount int64
+}
+
+// writeChunk returns the part of chunk that was not written.
+func (sink *sink) writeChunk(chunk []byte) []byte {
+	sink.mutex.Lock()
+	defer sink.mutex.Unlock()
+	if sink.writer == nil || len(chunk) == 0 {
+		return chunk
+	}
+	length, err := sink.writer.Write(chunk)
+	sink.byteCount += int64(length)
+	if err != nil {
+		sink.writer = nil
+		sink.failures <- err
+	}
+	return chunk[length:]
+}
+
+// detachWriter waits for a running write and returns the number of bytes written.
+func (sink *sink) detachWriter() int64 {
+	sink.mutex.Lock()
+	defer sink.mutex.Unlock()
+	sink.writer = nil
+	return sink.byteCount
+}

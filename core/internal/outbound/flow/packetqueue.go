@@ -1,0 +1,79 @@
+package flow
+
+import (
+	"context"
+	"errors"
+	"net"
+	"net/netip"
+)
+
+const packetQueueLength = 128
+
+type datagram struct {
+	payload []byte
+	source  netip.AddrPort
+}
+
+// PacketQueue is the receiving half of an outbound.PacketConn.
+type PacketQueue struct {
+	ctx       context.Context
+	cancel    context.CancelCauseFunc
+	datagrams chan datagram
+}
+
+// NewPacketQueue returns a queue that the end of ctx closes.
+func NewPacketQueue(ctx context.Context) *PacketQueue {
+	ctx, cancel := context.WithCancelCause(ctx)
+	return &PacketQueue{ctx: ctx, cancel: cancel, datagrams: make(chan datagram, packetQueueLength)}
+}
+
+// GetContext returns a context that ends when the queue is closed.
+func (queue *PacketQueue) GetContext() context.Context {
+	return queue.ctx
+}
+
+// PushDatagram takes ownership of payload, and blocks while the queue is full.
+func (queue *PacketQueue) PushDatagram(payload []byte, source netip.AddrPort) {
+	select {
+	case queue.datagrams <- datagram{payload, source}:
+	case <-queue.ctx.Done():
+	}
+}
+
+// OfferDatagram takes ownership of payload, and drops it if the queue is full.
+func (queue *PacketQueue) OfferDatagram(payload []byte, source netip.AddrPort) {
+	select {
+	case queue.datagrams <- datagram{payload, source}:
+	default:
+	}
+}
+
+// ReadFromUDPAddrPort returns the next datagram, truncated to len(payload).
+func (queue *PacketQueue) ReadFromUDPAddrPort(payload []byte) (int, netip.AddrPort, error) {
+	select {
+	case next := <-queue.datagrams:
+		return copy(payload, next.payload), netip.AddrPortFrom(next.source.Addr().Unmap(), next.source.Port()), nil
+	case <-queue.ctx.Done():
+		return 0, netip.AddrPort{}, queue.GetError()
+	}
+}
+
+// GetError returns why the queue was closed, or nil while it is open.
+func (queue *PacketQueue) GetError() error {
+	err := context.Cause(queue.ctx)
+	if errors.Is(err, context.Canceled) {
+		return net.ErrClosed
+	}
+	return err
+}
+
+// CloseWithError makes reads return err.
+func (queue *PacketQueue) CloseWithError(err error) {
+	queue.cancel(err)
+}
+
+// Close makes reads return net.ErrClosed.
+func (queue *PacketQueue) Close() error {
+	queue.cancel(nil)
+	return nil
+}

@@ -1,0 +1,114 @@
+package transport
+
+import (
+	"errors"
+	"io"
+	"net"
+	"os"
+	"sync"
+
+	"golang.org/x/sys/unix"
+
+	"homeport/core/internal/outbound"
+)
+
+// ReadBufferSize is the most that a Socket reads with one system call.
+const ReadBufferSize = 64 << 10
+
+var readBuffers = sync.Pool{New: func() any { return new([ReadBufferSize]byte) }}
+
+// Socket is a TCP connection to a server. It reads many TLS records with one
+// system call, and holds a buffer only while that buffer has data. It hides the
+// file descriptor, since reading from that would skip the buffer.
+type Socket struct {
+	net.Conn
+	tcp   *net.TCPConn
+	scope *outbound.Scope
+
+	buffer        *[ReadBufferSize]byte
+	unread        []byte
+	isNonblocking bool
+}
+
+// Read must not be called concurrently with itself.
+func (socket *Socket) Read(payload []byte) (int, error) {
+	if !socket.HasBufferedData() {
+		if socket.isNonblocking {
+			return 0, os.ErrDeadlineExceeded
+		}
+		if err := socket.fillBuffer(); err != nil {
+			return 0, err
+		}
+	}
+	length := copy(payload, socket.unread)
+	socket.setUnread(socket.unread[length:])
+	return length, nil
+}
+
+// HasBufferedData reports whether Read would return without a system call.
+func (socket *Socket) HasBufferedData() bool {
+	return len(socket.unread) > 0
+}
+
+// ReadBuffered fills payload with what reader yields without blocking. reader
+// is the socket or a layer on it that can resume after a timeout, such as TLS.
+func (socket *Socket) ReadBuffered(reader io.Reader, payload []byte) int {
+	socket.isNonblocking = true
+	defer func() { socket.isNonblocking = false }()
+	// An error other than the timeout is permanent, so the next read repeats it.
+	length, _ := io.ReadFull(reader, payload)
+	return length
+}
+
+// CloseWrite sends a FIN after the pending data.
+func (socket *Socket) CloseWrite() error {
+	return socket.tcp.CloseWrite()
+}
+
+// Close closes the socket and removes it from its Connector.
+func (socket *Socket) Close() error {
+	return socket.scope.Release(socket.tcp)
+}
+
+func (socket *Socket) fillBuffer() error {
+	rawConn, err := socket.tcp.SyscallConn()
+	if err != nil {
+		return err
+	}
+	var readErr error
+	err = rawConn.Read(func(fileDescriptor uintptr) bool {
+		socket.buffer = readBuffers.Get().(*[ReadBufferSize]byte)
+		var length int
+		length, readErr = unix.Read(int(fileDescriptor), socket.buffer[:])
+		socket.setUnread(socket.buffer[:max(length, 0)])
+		return !errors.Is(readErr, unix.EAGAIN)
+	})
+	switch {
+	case err != nil:
+		return err
+	case readErr != nil:
+		return os.NewSyscallError("read", readErr)
+	case !socket.HasBufferedData():
+		return io.EOF
+	}
+	return nil
+}
+
+func (socket *Socket) setUnread(unread []byte) {
+	socket.unread = unread
+	if len(unread) == 0 {
+		readBuffers.Put(socket.buffer)
+		socket.buffer, socket.unread = nil, nil
+	}
+}
+
+// PacketSocket is an unconnected UDP socket for datagrams to a server.
+type PacketSocket struct {
+	*net.UDPConn
+	scope *outbound.Scope
+}
+
+// Close closes the socket and removes it from its Connector.
+func (socket *PacketSocket) Close() error {
+	return socket.scope.Release(socket.UDPConn)
+}

@@ -1,0 +1,103 @@
+package xray
+
+import (
+	"slices"
+	"sync"
+	"time"
+
+	"github.com/xtls/xray-core/common/buf"
+)
+
+const (
+	// headerDelay is how long the request header waits for a first payload. A
+	// header alone has a recognisable length, but some destinations speak first.
+	headerDelay = 25 * time.Millisecond
+	// halfCloseDelay is the download silence after which the end of the upload
+	// is passed on. Servers end the whole flow within 2 seconds of receiving it.
+	halfCloseDelay = 5 * time.Second
+	maxPayloadSize = 64 << 10
+)
+
+// channel is the flow.Channel of a TCP request.
+type channel struct {
+	request *request
+	chunk   *buf.Buffer
+
+	writeMutex   sync.Mutex
+	isHeaderSent bool
+	headerTimer  *time.Timer
+
+	halfCloseMutex sync.Mutex
+	isDelivering   bool
+	halfCloseTimer *time.Timer
+}
+
+func newChannel(request *request) *channel {
+	created := &channel{request: request}
+	created.headerTimer = time.AfterFunc(headerDelay, created.sendHeader)
+	return created
+}
+
+func (channel *channel) ReadChunk() ([]byte, error) {
+	channel.chunk.Release()
+	channel.setDelivering(false)
+	payload, err := channel.request.readPayload()
+	channel.setDelivering(err == nil)
+	channel.chunk = mergeBuffers(payload)
+	return channel.chunk.Bytes(), err
+}
+
+func (channel *channel) WriteChunk(chunk []byte) error {
+	channel.writeMutex.Lock()
+	defer channel.writeMutex.Unlock()
+	for payload := range slices.Chunk(chunk, maxPayloadSize) {
+		channel.isHeaderSent = true
+		if err := channel.request.writePayload(buf.MultiBuffer{buf.FromBytes(payload)}); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
+func (channel *channel) CloseWrite() error {
+	channel.halfCloseMutex.Lock()
+	defer channel.halfCloseMutex.Unlock()
+	channel.halfCloseTimer = time.AfterFunc(halfCloseDelay, func() { _ = channel.request.closeWrite() })
+	if channel.isDelivering {
+		channel.halfCloseTimer.Stop()
+	}
+	return nil
+}
+
+func (channel *channel) Close() error {
+	channel.headerTimer.Stop()
+	channel.halfCloseMutex.Lock()
+	defer channel.halfCloseMutex.Unlock()
+	if channel.halfCloseTimer != nil {
+		channel.halfCloseTimer.Stop()
+		channel.halfCloseTimer = nil
+	}
+	return channel.request.Close()
+}
+
+func (channel *channel) sendHeader() {
+	channel.writeMutex.Lock()
+	defer channel.writeMutex.Unlock()
+	if !channel.isHeaderSent && channel.request.writePayload(nil) != nil {
+		channel.request.Close()
+	}
+}
+
+// setDelivering pauses halfCloseTimer while the app has not taken a chunk.
+func (channel *channel) setDelivering(isDelivering bool) {
+	channel.halfCloseMutex.Lock()
+	defer channel.halfCloseMutex.Unlock()
+	channel.isDelivering = isDelivering
+	switch {
+	case channel.halfCloseTimer == nil:
+	case isDelivering:
+		channel.halfCloseTimer.Stop()
+	default:
+		channel.halfCloseTimer.Reset(halfCloseDelay)
+	}
+}
