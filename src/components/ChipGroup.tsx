@@ -84,7 +84,7 @@ export function ChipGroup<T>({
       <View role="radiogroup" style={styles.group}>
         {options.map(option => (
           <Chip
-            key={String(option.value)}
+            key={option.label}
             label={option.label}
             isSelected={option.value === value}
             onPress={() => onChange(option.value)}

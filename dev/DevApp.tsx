@@ -1,0 +1,72 @@
+import { type ReactNode, useEffect } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+
+import { App } from '../App';
+import { useAppDispatch, useAppSelector } from '../src/hooks/useStore';
+import type { Services } from '../src/services/services';
+import type { AppDispatch } from '../src/store';
+import { setUpBrowserPreview } from './browserPreview';
+import { createDevServices } from './devServices';
+import { createFakePlatform, type FakePlatform } from './fakes/fakePlatform';
+import { createSimulation, type Simulation } from './fakes/simulation';
+import { addSampleData } from './sampleData';
+import { SimulationPanel } from './SimulationPanel';
+
+/** What the debugger console and the screenshot scenes can control. */
+export interface DevControls {
+  simulation: Simulation;
+  platform: FakePlatform;
+  services: Services;
+  dispatch: AppDispatch;
+  addSampleData: () => Promise<void>;
+}
+
+declare global {
+  var homeport: DevControls;
+}
+
+const simulation = createSimulation();
+const platform = createFakePlatform(simulation);
+const services = createDevServices(
+  platform,
+  simulation,
+  Platform.OS === 'web' ? setUpBrowserPreview() : {},
+);
+
+function DevTools(): ReactNode {
+  const dispatch = useAppDispatch();
+  const isReady = useAppSelector(state => state.startup === 'ready');
+  useEffect(() => {
+    globalThis.homeport = {
+      simulation,
+      platform,
+      services,
+      dispatch,
+      addSampleData: () => dispatch(addSampleData()),
+    };
+  }, [dispatch]);
+  return (
+    isReady && (
+      <SimulationPanel
+        simulation={simulation}
+        session={platform.nativeCore.session}
+      />
+    )
+  );
+}
+
+export function DevApp(): ReactNode {
+  // react-native-web resolves `start` and `end` from the nearest `dir`.
+  const directionProps = {
+    dir: services.system.isRightToLeft() ? 'rtl' : 'ltr',
+  };
+  return (
+    <View {...directionProps} style={styles.root}>
+      <App services={services}>
+        <DevTools />
+      </App>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ root: { flex: 1 } });

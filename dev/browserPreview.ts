@@ -1,0 +1,35 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
+import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
+import { Asset } from 'expo-asset';
+
+import { RIGHT_TO_LEFT_LANGUAGES } from '../src/constants/languages';
+import { resolveLanguage } from '../src/lib/language';
+import type { System } from '../src/types/platform';
+
+const FONTS_BY_WEIGHT = {
+  400: Inter_400Regular,
+  600: Inter_600SemiBold,
+  700: Inter_700Bold,
+};
+
+/**
+ * Gives the page what Android gives the app: the embedded font, the layout
+ * direction, and text that aligns with that direction.
+ */
+export function setUpBrowserPreview(): Partial<System> {
+  for (const [weight, font] of Object.entries(FONTS_BY_WEIGHT)) {
+    const source = `url("${Asset.fromModule(font).uri}")`;
+    document.fonts.add(new FontFace('Inter', source, { weight }));
+  }
+  const language = resolveLanguage([...navigator.languages]);
+  const isRightToLeft = RIGHT_TO_LEFT_LANGUAGES.includes(language);
+  document.documentElement.lang = language;
+  document.dir = isRightToLeft ? 'rtl' : 'ltr';
+  const style = document.createElement('style');
+  style.textContent = `
+    :where([dir='auto']) { text-align: ${isRightToLeft ? 'right' : 'left'} }
+    input, textarea { outline: none }`;
+  document.head.append(style);
+  return { isRightToLeft: () => isRightToLeft };
+}
