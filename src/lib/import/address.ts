@@ -3,10 +3,15 @@ import ipaddr from 'ipaddr.js';
 import { parseHostInput } from '../diagnostics/hostInput';
 import { parseInteger } from '../digits';
 
-export const MAX_PORT = 65_535;
+const MAX_PORT = 65_535;
+/** Most hosts of a long list. They need no Unicode normalisation, which is slow. */
+const PLAIN_HOSTNAME = /^(?=.{1,63}$)(?:[a-z0-9-]*[a-z0-9]\.)+[a-z]+$/;
 
 /** Returns `text` in the form of `ServerConfig.host`. Null unless it is a bare host. */
 export function parseHost(text: string): string | null {
+  if (PLAIN_HOSTNAME.test(text)) {
+    return text;
+  }
   const result = parseHostInput(text);
   const isBareHost =
     'host' in result && result.port === undefined && !/[/?#@]/.test(text);

@@ -24,9 +24,11 @@ function normalizeBase64(text: string): string | null {
 
 function decodeDigits(digits: string): Uint8Array {
   const binary = base64.decode(digits);
-  return new Uint8Array(binary.length).map((_, index) =>
-    binary.charCodeAt(index),
-  );
+  const bytes = new Uint8Array(binary.length);
+  for (let index = 0; index < bytes.length; index += 1) {
+    bytes[index] = binary.charCodeAt(index);
+  }
+  return bytes;
 }
 
 /** Accepts both alphabets, any padding and inner whitespace. Null if invalid. */
@@ -76,6 +78,9 @@ export function encodeBase64Url(text: string): string {
 
 /** Decodes once. `+`, a stray `%` and escapes that are not UTF-8 stay as written. */
 export function decodePercent(text: string): string {
+  if (!text.includes('%')) {
+    return text;
+  }
   return text.replace(/(?:%[0-9a-f]{2})+/gi, escapes => {
     try {
       return decodeURIComponent(escapes);

@@ -2,6 +2,7 @@ import type { ServerConfig } from '../../types/server';
 import { formatHostPort } from '../settings/urlInput';
 import { encodeBase64, encodeBase64Url, encodePercent } from './encoding';
 import {
+  defineKey,
   getUriKeys,
   HYSTERIA_KEYS,
   listQueryPairs,
@@ -57,7 +58,7 @@ function formatShadowsocksLink(config: ServerConfig): string {
   const network = config.network === 'tcp' ? undefined : config.network;
   const security = config.security === 'none' ? undefined : config.security;
   return formatUri('ss', userinfo, { ...config, plugin, network, security }, [
-    ['plugin', 'plugin'],
+    defineKey('plugin', 'plugin'),
     ...getUriKeys(config.network),
   ]);
 }

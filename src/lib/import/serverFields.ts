@@ -13,6 +13,12 @@ export const SHADOWSOCKS_METHODS = [
 export const SHADOWSOCKS_PLUGINS = ['obfs-local', 'v2ray-plugin'];
 export const HYSTERIA_OBFUSCATIONS = ['salamander', 'gecko'];
 
+export const DEFAULT_PORTS: Partial<Record<Protocol, string>> = {
+  trojan: '443',
+  hysteria2: '443',
+  ssh: '22',
+};
+
 /** The first layer is the default of an entry that names none. */
 export const PROTOCOL_SECURITY_LAYERS: Record<Protocol, SecurityLayer[]> = {
   vless: ['none', 'tls', 'reality'],
@@ -74,7 +80,9 @@ const FIELD_CONDITIONS: Record<ConfigField, Condition> = {
   method: isShadowsocks,
   encryption: requireProtocol('vless', 'vmess'),
   alterId: requireProtocol('vmess'),
-  flow: requireProtocol('vless'),
+  // A flow on Trojan is kept, so that the server is marked as unsupported.
+  flow: ({ protocol, flow }) =>
+    protocol === 'vless' || (protocol === 'trojan' && Boolean(flow)),
 
   network: values =>
     !isSsh(values) && !isHysteria(values) && !hasPlugin(values),
@@ -138,5 +146,6 @@ export function getFieldValues(
 
 /** Returns text that is equal for configs that are equal in every field. */
 export function getConfigKey(config: ServerConfig): string {
-  return JSON.stringify(config, CONFIG_FIELDS);
+  const fields = CONFIG_FIELDS.filter(field => config[field] !== undefined);
+  return JSON.stringify([fields, fields.map(field => config[field])]);
 }

@@ -1,7 +1,11 @@
 import type { Protocol } from '../../types/server';
-import { buildConfig } from '../import/buildConfig';
+import { buildConfig, trimFieldValue } from '../import/buildConfig';
 import { decodePercent, encodePercent } from '../import/encoding';
-import { getFieldValues } from '../import/serverFields';
+import {
+  CONFIG_FIELDS,
+  getFieldValues,
+  isFieldApplicable,
+} from '../import/serverFields';
 import type { FieldValues, LinkResult } from '../import/types';
 import type { ServerInput } from '../servers/catalog';
 
@@ -84,9 +88,11 @@ export function changeField(
 
 /** Converts `draft` with the checks of an import only. Save uses `validateServer`. */
 export function convertDraft(draft: ServerDraft): LinkResult {
-  return buildConfig({
-    ...draft,
-    prefix: decodePercent(draft.prefix),
-    portRanges: draft.portRanges.trim(),
-  });
+  const values: FieldValues = {};
+  for (const field of CONFIG_FIELDS) {
+    values[field] = isFieldApplicable(field, draft)
+      ? trimFieldValue(field, draft[field])
+      : '';
+  }
+  return buildConfig({ ...values, prefix: decodePercent(draft.prefix) });
 }

@@ -3,7 +3,12 @@ import { FAILSAFE_SCHEMA, load, mergeTag, nullCoreTag } from 'js-yaml';
 import { isObject, readList } from '../json';
 import { MAX_BODY_BYTES, MAX_SERVER_COUNT } from '../limits';
 import { truncateAt } from '../text';
-import type { BodyContent, EntryFields, LinkError } from '../types';
+import type {
+  BodyContent,
+  EntryFields,
+  EntryReader,
+  LinkError,
+} from '../types';
 import { readClashProxy } from './clashProxy';
 
 const PROXIES_KEY = /^["']?proxies["']? *:/m;
@@ -13,6 +18,8 @@ const ALIAS = /[\s[{,]\*\S/;
 /** Fewer bytes than any key or list item takes in YAML text. */
 const MIN_BYTES_PER_NODE = 4;
 const MAX_MERGED_KEYS_PER_SERVER = 50;
+
+const ITEMS_PER_PARSE = 100;
 
 const LOAD_OPTIONS = {
   // Scalars stay strings, so that `00123456` and `12e345` keep their text.
@@ -78,7 +85,30 @@ function splitProxies(text: string): string[] | null {
   const indentWidth = firstItem[0].length - 1;
   return block
     .slice(firstItem.index)
-    .split(new RegExp(`\\n(?= {${indentWidth}}-\\s)`));
+    .split(new RegExp(`\\n(?= {${indentWidth}}-\\s)`), MAX_SERVER_COUNT + 1);
+}
+
+/** Parses `items` in one call, and one by one only when some are malformed. */
+function parseItems(items: string[]): unknown[] {
+  const proxies = readList(parseYaml(items.join('\n')));
+  return proxies.length === items.length
+    ? proxies
+    : items.map(item => readList(parseYaml(item))[0]);
+}
+
+function listItemEntries(items: string[]): EntryReader[] {
+  const entries: EntryReader[] = [];
+  for (let start = 0; start < items.length; start += ITEMS_PER_PARSE) {
+    const batch = items.slice(start, start + ITEMS_PER_PARSE);
+    let proxies: unknown[] | undefined;
+    batch.forEach((_, index) =>
+      entries.push(() => {
+        proxies ??= parseItems(batch);
+        return readProxy(proxies[index]);
+      }),
+    );
+  }
+  return entries;
 }
 
 /** Returns null when `text` is not a YAML document with a top-level `proxies` list. */
@@ -89,7 +119,7 @@ export function readClashBody(text: string): BodyContent | null {
   const items = splitProxies(text);
   if (items) {
     return {
-      entries: items.map(item => () => readProxy(readList(parseYaml(item))[0])),
+      entries: listItemEntries(items),
     };
   }
   const document = parseYaml(text);

@@ -12,6 +12,7 @@ import type {
   FieldValues,
   PlanUsage,
 } from '../types';
+import { readClashProxy } from './clashProxy';
 import { listLineEntries } from './linkLines';
 import { listSingBoxEntries } from './singBox';
 import { listXrayEntries } from './xray';
@@ -59,6 +60,11 @@ function listItemEntries(item: unknown): EntryReader[] | null {
       ...listXrayEntries(outbounds, readText(document.remarks)),
     ];
   }
+  if (Array.isArray(document.proxies)) {
+    return document.proxies.map(
+      proxy => () => readClashProxy(readObject(proxy)),
+    );
+  }
   if (Array.isArray(document.servers)) {
     return document.servers.map(
       server => () => readSip008Server(readObject(server)),
@@ -69,7 +75,7 @@ function listItemEntries(item: unknown): EntryReader[] | null {
     : null;
 }
 
-/** Reads a list of links, sing-box, Xray or SIP008. Null when `text` is not JSON-like. */
+/** Reads links, sing-box, Xray, Clash or SIP008. Null when `text` is not JSON-like. */
 export function readJsonBody(text: string): BodyContent | null {
   // A chat export also starts with `[`, followed by a date.
   if (!/^(\{|\[\s*["{\]])/.test(text)) {

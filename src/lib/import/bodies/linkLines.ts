@@ -17,7 +17,7 @@ export async function readLinkLines(
 ): Promise<BodyContent | null> {
   const entries: EntryReader[] = [];
   await processInBatches(
-    text.split('\n').filter(line => line.includes('://')),
+    text.split(/\n+/).filter(line => line.includes('://')),
     LINES_PER_BATCH,
     line => {
       if (entries.length <= MAX_SERVER_COUNT) {

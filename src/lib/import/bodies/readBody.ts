@@ -8,6 +8,7 @@ import { readJsonBody } from './jsonBody';
 import { readLinkLines } from './linkLines';
 
 const FIRST_CONTENT_LINE = /^[ \t]*(?!#|\/\/)\S/m;
+const TITLE_LINE = /^(?![<[{#/]|.*:\/\/).*[\r\n]/;
 const COMMENT_HEADERS = /^[ \t]*(?:#|\/\/) *([\w-]+) *:(.*)$/gm;
 /** A panel's web page can quote links, and is still no subscription. */
 const HTML_START = /^<(!|\?xml|(html|head|body|meta|script|title|div|h1)\b)/i;
@@ -45,6 +46,35 @@ async function readPlainContent(
   );
 }
 
+async function detectBody(body: string, signal?: AbortSignal): Promise<Body> {
+  const outer = splitLeadingComments(body);
+  // Every plain format holds a character outside the base64 alphabets.
+  const decodedBody = await decodeLongBase64(outer.text, signal);
+  const inner = decodedBody === null ? null : splitLeadingComments(decodedBody);
+  const content = await readPlainContent((inner ?? outer).text, signal);
+  return {
+    ...(content ?? { entries: [], error: 'not_a_subscription' }),
+    headers: [...(inner?.headers ?? []), ...outer.headers],
+  };
+}
+
+/** Retries without the first line, which in a saved file can be a title. */
+async function detectTitledBody(
+  body: string,
+  signal?: AbortSignal,
+): Promise<Body> {
+  const text = trimBlanks(body);
+  const remainder = text.replace(TITLE_LINE, '');
+  // Under a title, a JSON array would be read as lines, with its escapes undecoded.
+  const isJsonArray = /^\s*\[\s*"/.test(remainder);
+  const content = await detectBody(isJsonArray ? remainder : text, signal);
+  if (content.error !== 'not_a_subscription' || remainder === text) {
+    return content;
+  }
+  const untitledContent = await detectBody(remainder, signal);
+  return untitledContent.entries.length > 0 ? untitledContent : content;
+}
+
 /** Detects the format of `body` from its content, and applies the size limits. */
 export async function readBody(
   body: string,
@@ -53,17 +83,8 @@ export async function readBody(
   if (exceedsByteLimit(body, MAX_BODY_BYTES)) {
     return { headers: [], entries: [], error: 'body_too_large' };
   }
-  const outer = splitLeadingComments(body);
-  const decodedBody = await decodeLongBase64(outer.text, signal);
-  // Every plain format holds a character outside the base64 alphabets.
-  const inner = decodedBody === null ? null : splitLeadingComments(decodedBody);
-  const headers = [...(inner?.headers ?? []), ...outer.headers];
-  const content = await readPlainContent((inner ?? outer).text, signal);
-  if (!content) {
-    return { headers, entries: [], error: 'not_a_subscription' };
-  }
-  if (content.entries.length > MAX_SERVER_COUNT) {
-    return { headers, entries: [], error: 'too_many_servers' };
-  }
-  return { ...content, headers };
+  const content = await detectTitledBody(body, signal);
+  return content.entries.length > MAX_SERVER_COUNT
+    ? { ...content, entries: [], error: 'too_many_servers' }
+    : content;
 }

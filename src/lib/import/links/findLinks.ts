@@ -1,3 +1,4 @@
+import { MAX_SERVER_COUNT } from '../limits';
 import {
   isCommentLine,
   splitAtFirst,
@@ -28,11 +29,8 @@ const CLOSING_QUOTES: Record<string, string> = {
   '‘': '’',
   '「': '」',
 };
-const CLOSING_BRACKETS: Record<string, string> = {
-  '(': ')',
-  '[': ']',
-  '（': '）',
-};
+const BRACKETS = /[()[\]（）]/g;
+const CLOSING_BRACKETS = ')]）';
 
 /** A query pair, a fragment or an address: text that continues a link after a raw space. */
 const LINK_SYNTAX = /&[\w;-]+=|\S#|@[\w.-]+:\d|\.[a-z]+:\d/i;
@@ -41,14 +39,16 @@ const SENTENCE_END = /[.,;!?،](?:\s|$)|[。，！]/;
 const PUNCTUATION = /[.,;:!?…،。，！]/;
 const LIST_SEPARATOR = /[\s,;]/;
 
-/** Ends `text` at the counterpart of the quote or bracket that precedes it. */
-function truncateAtClosingMark(text: string, openingMark: string): string {
-  const quote = CLOSING_QUOTES[openingMark];
-  const bracket = CLOSING_BRACKETS[openingMark];
-  if (bracket && text.includes(bracket)) {
-    return text.slice(0, text.lastIndexOf(bracket));
+/** Ends `text` at the first bracket that closes one from before the link. */
+function truncateAtUnmatchedBracket(text: string): string {
+  let depth = 0;
+  for (const { 0: bracket, index } of text.matchAll(BRACKETS)) {
+    depth += CLOSING_BRACKETS.includes(bracket) ? -1 : 1;
+    if (depth < 0) {
+      return text.slice(0, index);
+    }
   }
-  return quote ? splitAtFirst(text, quote)[0] : text;
+  return text;
 }
 
 function extractName(text: string, isInSentence: boolean): string {
@@ -74,18 +74,29 @@ function extractLink(text: string, isInSentence: boolean): string {
   return endsWithData ? link : trimTrailing(link, PUNCTUATION);
 }
 
+/** Stops one match past MAX_SERVER_COUNT, which is enough to refuse the list. */
+function findStartIndexes(line: string, startPattern: RegExp): number[] {
+  const indexes: number[] = [];
+  for (const { index } of line.matchAll(startPattern)) {
+    indexes.push(index);
+    if (indexes.length > MAX_SERVER_COUNT) {
+      break;
+    }
+  }
+  return indexes;
+}
+
 function findLinks(line: string, startPattern: RegExp): string[] {
-  const startIndexes = Array.from(
-    line.matchAll(startPattern),
-    match => match.index,
-  );
+  const startIndexes = findStartIndexes(line, startPattern);
   const hasTextBefore = startIndexes[0] !== 0;
   return startIndexes.map((start, index) => {
     const text = truncateAt(line.slice(start, startIndexes[index + 1]), /\t/);
-    const enclosedText = truncateAtClosingMark(text, line.charAt(start - 1));
-    return enclosedText === text
-      ? extractLink(trimTrailing(text, LIST_SEPARATOR), hasTextBefore)
-      : extractLink(enclosedText, false);
+    const closingQuote = CLOSING_QUOTES[line.charAt(start - 1)];
+    if (closingQuote && text.includes(closingQuote)) {
+      return extractLink(splitAtFirst(text, closingQuote)[0], false);
+    }
+    const candidate = hasTextBefore ? truncateAtUnmatchedBracket(text) : text;
+    return extractLink(trimTrailing(candidate, LIST_SEPARATOR), hasTextBefore);
   });
 }
 

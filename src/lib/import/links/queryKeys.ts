@@ -1,48 +1,65 @@
 import type { ConfigField, FieldValues } from '../types';
 import type { Query } from './linkParts';
 
-/** A field and its keys. The first key wins on reading, and is the one written. */
-export type QueryKeys = [
+interface QueryKey {
+  field: ConfigField;
+  key: string;
+  lowerCaseKeys: string[];
+}
+
+export type QueryKeys = QueryKey[];
+
+/** `key` is the one that is written, and it wins over `aliases` on reading. */
+export function defineKey(
   field: ConfigField,
   key: string,
-  ...aliases: string[],
-][];
+  ...aliases: string[]
+): QueryKey {
+  return {
+    field,
+    key,
+    lowerCaseKeys: [key, ...aliases].map(name => name.toLowerCase()),
+  };
+}
 
 const SHARED_KEYS: QueryKeys = [
-  ['sni', 'sni', 'peer'],
-  ['alpn', 'alpn'],
-  ['certificateVerifyName', 'vcn'],
-  ['echConfigList', 'ech'],
-  ['finalMask', 'fm'],
+  defineKey('sni', 'sni', 'peer'),
+  defineKey('alpn', 'alpn'),
+  defineKey('certificateVerifyName', 'vcn'),
+  defineKey('echConfigList', 'ech'),
+  defineKey('finalMask', 'fm'),
 ];
 
 const STREAM_KEYS: QueryKeys = [
-  ['path', 'path'],
-  ['mode', 'mode'],
-  ['xhttpOptions', 'extra'],
+  defineKey('path', 'path'),
+  defineKey('mode', 'mode'),
+  defineKey('xhttpOptions', 'extra'),
   ...SHARED_KEYS,
-  ['clientHelloFingerprint', 'fp'],
-  ['allowInsecure', 'allowInsecure', 'insecure', 'allow_insecure'],
-  ['pinnedCertificateSha256', 'pcs', 'pinSHA256'],
-  ['publicKey', 'pbk'],
-  ['shortId', 'sid'],
-  ['spiderX', 'spx'],
-  ['mldsa65VerifyKey', 'pqv'],
+  defineKey('clientHelloFingerprint', 'fp'),
+  defineKey('allowInsecure', 'allowInsecure', 'insecure', 'allow_insecure'),
+  defineKey('pinnedCertificateSha256', 'pcs', 'pinSHA256'),
+  defineKey('publicKey', 'pbk'),
+  defineKey('shortId', 'sid'),
+  defineKey('spiderX', 'spx'),
+  defineKey('mldsa65VerifyKey', 'pqv'),
 ];
 
 const URI_KEYS: QueryKeys = [
-  ['network', 'type'],
-  ['security', 'security'],
-  ['encryption', 'encryption'],
-  ['alterId', 'alterId', 'aid'],
-  ['flow', 'flow'],
-  ['headerType', 'headerType'],
-  ['serviceName', 'serviceName'],
-  ['prefix', 'prefix'],
+  defineKey('network', 'type'),
+  defineKey('security', 'security'),
+  defineKey('encryption', 'encryption'),
+  defineKey('alterId', 'alterId', 'aid'),
+  defineKey('flow', 'flow'),
+  defineKey('headerType', 'headerType'),
+  defineKey('serviceName', 'serviceName'),
+  defineKey('prefix', 'prefix'),
   ...STREAM_KEYS,
 ];
-const HTTP_URI_KEYS: QueryKeys = [...URI_KEYS, ['hostHeader', 'host']];
-const GRPC_URI_KEYS: QueryKeys = [...URI_KEYS, ['hostHeader', 'authority']];
+const HTTP_URI_KEYS: QueryKeys = [...URI_KEYS, defineKey('hostHeader', 'host')];
+const GRPC_URI_KEYS: QueryKeys = [
+  ...URI_KEYS,
+  defineKey('hostHeader', 'authority'),
+];
 
 export function getUriKeys(network = ''): QueryKeys {
   return network.toLowerCase() === 'grpc' ? GRPC_URI_KEYS : HTTP_URI_KEYS;
@@ -50,41 +67,41 @@ export function getUriKeys(network = ''): QueryKeys {
 
 export const SSH_KEYS: QueryKeys = [
   ...URI_KEYS,
-  ['privateKey', 'pk'],
-  ['privateKeyPassphrase', 'passphrase'],
-  ['hostKeys', 'hk'],
-  ['udpgwPort', 'udpgw'],
-  ['connectionPool', 'pool'],
+  defineKey('privateKey', 'pk'),
+  defineKey('privateKeyPassphrase', 'passphrase'),
+  defineKey('hostKeys', 'hk'),
+  defineKey('udpgwPort', 'udpgw'),
+  defineKey('connectionPool', 'pool'),
 ];
 
 export const HYSTERIA_KEYS: QueryKeys = [
   ...SHARED_KEYS,
-  ['allowInsecure', 'insecure', 'allowInsecure', 'allow_insecure'],
-  ['pinnedCertificateSha256', 'pinSHA256', 'pcs'],
-  ['obfs', 'obfs'],
-  ['obfsPassword', 'obfs-password'],
-  ['portRanges', 'mport'],
+  defineKey('allowInsecure', 'insecure', 'allowInsecure', 'allow_insecure'),
+  defineKey('pinnedCertificateSha256', 'pinSHA256', 'pcs'),
+  defineKey('obfs', 'obfs'),
+  defineKey('obfsPassword', 'obfs-password'),
+  defineKey('portRanges', 'mport'),
 ];
 
 export const VMESS_JSON_KEYS: QueryKeys = [
-  ['name', 'ps'],
-  ['host', 'add'],
-  ['port', 'port'],
-  ['uuid', 'id'],
-  ['alterId', 'aid'],
-  ['encryption', 'scy'],
-  ['network', 'net'],
-  ['headerType', 'type'],
-  ['security', 'tls'],
-  ['hostHeader', 'host', 'authority'],
+  defineKey('name', 'ps'),
+  defineKey('host', 'add'),
+  defineKey('port', 'port'),
+  defineKey('uuid', 'id'),
+  defineKey('alterId', 'aid'),
+  defineKey('encryption', 'scy'),
+  defineKey('network', 'net'),
+  defineKey('headerType', 'type'),
+  defineKey('security', 'tls'),
+  defineKey('hostHeader', 'host', 'authority'),
   ...STREAM_KEYS,
 ];
 
 export const SHADOWROCKET_KEYS: QueryKeys = [
-  ['name', 'remarks'],
-  ['alterId', 'alterId'],
-  ['network', 'obfs'],
-  ['hostHeader', 'obfsParam'],
+  defineKey('name', 'remarks'),
+  defineKey('alterId', 'alterId'),
+  defineKey('network', 'obfs'),
+  defineKey('hostHeader', 'obfsParam'),
   ...STREAM_KEYS,
 ];
 
@@ -93,8 +110,9 @@ export function readQueryFields(
   queryKeys: QueryKeys,
 ): FieldValues {
   const values: FieldValues = {};
-  for (const [field, ...keys] of queryKeys) {
-    const value = keys.map(key => query.get(key.toLowerCase())).find(Boolean);
+  for (const { field, lowerCaseKeys } of queryKeys) {
+    const key = lowerCaseKeys.find(candidate => query.get(candidate));
+    const value = key && query.get(key);
     if (value) {
       values[field] = value;
     }
@@ -107,7 +125,7 @@ export function listQueryPairs(
   values: FieldValues,
   queryKeys: QueryKeys,
 ): [string, string][] {
-  return queryKeys.flatMap(([field, key]) =>
+  return queryKeys.flatMap(({ field, key }) =>
     values[field] ? [[key, values[field]]] : [],
   );
 }

@@ -1,5 +1,6 @@
 import { decodeBase64, decodePercent } from '../encoding';
 import { exceedsByteLimit, MAX_LINK_BYTES } from '../limits';
+import { DEFAULT_PORTS } from '../serverFields';
 import { splitAtFirst, trimBlanks } from '../text';
 import type { FieldValues, LinkError } from '../types';
 import {
@@ -21,14 +22,16 @@ function readUriLink({ payload, query }: LinkParts): FieldValues {
   const { userinfo, host, port } = splitAuthority(payload);
   const credential = decodePercent(userinfo);
   const values = readQueryFields(query, getUriKeys(query.get('type')));
-  return { ...values, host, port, uuid: credential, password: credential };
+  return { host, port, uuid: credential, password: credential, ...values };
 }
 
 function readHysteriaLink({ payload, query }: LinkParts): FieldValues {
   const { userinfo, host, port } = splitAuthority(payload);
   return {
     ...readQueryFields(query, HYSTERIA_KEYS),
-    ...(/[,-]/.test(port) ? { portRanges: port } : { port }),
+    ...(/[,-]/.test(port)
+      ? { portRanges: port }
+      : { port: port || DEFAULT_PORTS.hysteria2 }),
     host,
     password: decodePercent(userinfo),
   };
@@ -66,7 +69,7 @@ function readShadowsocksLink({
   const [method, password] = splitAtFirst(userinfo, ':');
   const [plugin, pluginOptions] = splitAtFirst(query.get('plugin') ?? '', ';');
   const values = readQueryFields(query, getUriKeys(query.get('type')));
-  return { ...values, host, port, method, password, plugin, pluginOptions };
+  return { host, port, method, password, plugin, pluginOptions, ...values };
 }
 
 function readSchemeFields(parts: LinkParts): FieldValues | null {

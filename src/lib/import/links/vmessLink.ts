@@ -28,13 +28,12 @@ function readJsonForm(json: JsonObject): FieldValues {
   const security = parseBoolean(values.security)
     ? 'tls'
     : (values.security ?? '');
-  return {
-    ...values,
+  return Object.assign(values, {
     security: /^(tls|reality)$/i.test(security) ? security : 'none',
     // The keys `type` and `path` have a different meaning for each network.
     mode: values.mode ?? values.headerType,
     serviceName: values.path,
-  };
+  });
 }
 
 function readShadowrocketForm(text: string, query: Query): FieldValues | null {
@@ -52,6 +51,7 @@ function readShadowrocketForm(text: string, query: Query): FieldValues | null {
     port,
     encryption,
     uuid,
+    serviceName: values.path,
     hostHeader: readText(headers.Host) || values.hostHeader,
     security: parseBoolean(query.get('tls')) ? 'tls' : 'none',
   };

@@ -10,10 +10,12 @@ export function useReturnToServerList(): () => void {
     if (routes.some(({ name }) => name === 'ServerList')) {
       navigation.popTo('ServerList');
     } else {
+      // With its key, the tab navigator stays mounted and does not reopen the launch link.
+      const tabsRoute = { name: 'Tabs', key: routes[0]?.key };
       navigation.dispatch(
         CommonActions.reset({
           index: 1,
-          routes: [...routes.slice(0, 1), { name: 'ServerList' }],
+          routes: [tabsRoute, { name: 'ServerList' }],
         }),
       );
     }

@@ -1,0 +1,138 @@
+import { parseLink } from '../../../src/lib/import/parseLink';
+import { parseUserInput } from '../../../src/lib/import/parseUserInput';
+import linkCases from '../../fixtures/links.json';
+import subscriptionCases from '../../fixtures/subscriptions.json';
+
+const NAMED_LINK = 'trojan://fake@a.example.com:443?type=ws#Home%20server';
+const UNNAMED_LINK = 'vless://fake-id@b.example.com:8443?type=ws&path=/ws';
+const EXPECTED_INPUT = {
+  kind: 'entries',
+  servers: [NAMED_LINK, UNNAMED_LINK].map(link => parseLink(link).config),
+  skipped: [],
+};
+
+describe.each([
+  'sub-mixed-lines-1',
+  'sub-base64-wrapped-crlf-1',
+  'sub-clash-block-1',
+  'sub-xray-config-1',
+  'sub-json-link-array-1',
+])('the file %s imports like the clean one', id => {
+  const { body } = subscriptionCases.find(candidate => candidate.id === id);
+
+  test.each([
+    ['a BOM', `\ufeff${body}`],
+    ['CRLF', body.replaceAll('\n', '\r\n')],
+    ['CR', body.replaceAll('\n', '\r')],
+    ['blank lines', `\n \n${body.replaceAll('\n', '\n\n')}\n\n`],
+    ['trailing spaces', body.replaceAll('\n', '  \n')],
+    ['a title line', `My servers\n${body}`],
+    [
+      'upper-case schemes',
+      body.replace(/\w+:\/\//g, scheme => scheme.toUpperCase()),
+    ],
+  ])('with %s', async (_, variant) => {
+    const expected = await parseUserInput(body);
+
+    expect(await parseUserInput(variant)).toEqual({
+      ...expected,
+      kind: 'entries',
+    });
+  });
+});
+
+test.each([
+  [
+    'in the middle of a sentence',
+    `Use ${NAMED_LINK} or else ${UNNAMED_LINK} if it is slow`,
+  ],
+  ['followed by punctuation', `First: ${NAMED_LINK}. Second: ${UNNAMED_LINK}!`],
+  ['in a numbered list', `Servers:\n1. ${NAMED_LINK}\n2)${UNNAMED_LINK}`],
+  ['after bullets and emoji', `• ${NAMED_LINK}\n🇩🇪${UNNAMED_LINK}`],
+  ['in quotes', `"${NAMED_LINK}" and «${UNNAMED_LINK}»`],
+  ['in a quoted reply', `> ${NAMED_LINK}\n>${UNNAMED_LINK}`],
+  ['in brackets', `[home](${NAMED_LINK}) <${UNNAMED_LINK}>`],
+  [
+    'at the end of a parenthesis',
+    `One (at ${NAMED_LINK}) and another (at ${UNNAMED_LINK}).`,
+  ],
+  ['in Markdown', `\`\`\`${NAMED_LINK}\`\`\` **${UNNAMED_LINK}**`],
+  [
+    'in a chat export',
+    `[07/01/2030, 10:00] Sam: ${NAMED_LINK}\n[07/01/2030, 10:01] Sam: ${UNNAMED_LINK} #vpn`,
+  ],
+  ['in Chinese text', `节点：${NAMED_LINK}，备用：${UNNAMED_LINK}。谢谢`],
+  [
+    'before a web address',
+    `${NAMED_LINK}\n${UNNAMED_LINK} help: https://example.com/a?b=1&c=2#faq`,
+  ],
+  ['separated by commas', `${NAMED_LINK},${UNNAMED_LINK},`],
+  [
+    'in spreadsheet rows',
+    `Home\t${NAMED_LINK}\tfast\nSpare\t${UNNAMED_LINK}\tslow`,
+  ],
+])('finds links %s', async (_, message) => {
+  expect(await parseUserInput(message)).toEqual(EXPECTED_INPUT);
+});
+
+test('keeps the raw spaces in the name of a numbered link', async () => {
+  const { servers } = await parseUserInput(
+    '1. trojan://fake@a.example.com#Office (backup) 2',
+  );
+
+  expect(servers[0].name).toBe('Office (backup) 2');
+});
+
+test('keeps punctuation at the end of a password when the link stands alone', async () => {
+  const { servers } = await parseUserInput(
+    'hy2://a.example.com?obfs=salamander&obfs-password=fake!',
+  );
+
+  expect(servers[0].obfsPassword).toBe('fake!');
+});
+
+test('joins a base64 link that was wrapped over several lines', async () => {
+  const { input } = linkCases.find(({ id }) => id === 'vmess-json-ws-1');
+
+  const { servers } = await parseUserInput(input.replace(/.{72}/g, '$&\n'));
+
+  expect(servers).toEqual([parseLink(input).config]);
+});
+
+test('accepts a loopback server, which only a subscription treats as a placeholder', async () => {
+  const { servers } = await parseUserInput('trojan://fake@127.0.0.1:8443');
+
+  expect(servers).toHaveLength(1);
+});
+
+test.each([
+  [
+    ' https://panel.example.com/sub/token\n',
+    'https://panel.example.com/sub/token',
+  ],
+  [
+    'ssconf://panel.example.com/key#Plan',
+    'ssconf://panel.example.com/key#Plan',
+  ],
+  [
+    'Your plan: http://panel.example.com/sub?token=a. Enjoy',
+    'http://panel.example.com/sub?token=a',
+  ],
+  [
+    'https://panel.example.com/sub?url=trojan://a@b',
+    'https://panel.example.com/sub?url=trojan://a@b',
+  ],
+])('offers %j as a subscription', async (text, url) => {
+  expect(await parseUserInput(text)).toEqual({ kind: 'subscription', url });
+});
+
+test.each([
+  ['Here is your server', 'no_servers'],
+  ['<html><a href="https://example.com/">Sign in</a></html>', 'no_servers'],
+  [
+    'Plan: https://a.example.com/sub Help: https://b.example.com/',
+    'several_urls',
+  ],
+])('refuses %j with %s', async (text, error) => {
+  expect(await parseUserInput(text)).toEqual({ kind: 'error', error });
+});
