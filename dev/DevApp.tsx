@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { App } from '../App';
@@ -25,15 +25,20 @@ declare global {
   var homeport: DevControls;
 }
 
-const simulation = createSimulation();
-const platform = createFakePlatform(simulation);
-const services = createDevServices(
-  platform,
-  simulation,
-  Platform.OS === 'web' ? setUpBrowserPreview() : {},
-);
+type DevRuntime = Pick<DevControls, 'simulation' | 'platform' | 'services'>;
 
-function DevTools(): ReactNode {
+function createRuntime(): DevRuntime {
+  const simulation = createSimulation();
+  const platform = createFakePlatform(simulation);
+  const services = createDevServices(
+    platform,
+    simulation,
+    Platform.OS === 'web' ? setUpBrowserPreview() : {},
+  );
+  return { simulation, platform, services };
+}
+
+function DevTools({ simulation, platform, services }: DevRuntime): ReactNode {
   const dispatch = useAppDispatch();
   const isReady = useAppSelector(state => state.startup === 'ready');
   useEffect(() => {
@@ -44,7 +49,7 @@ function DevTools(): ReactNode {
       dispatch,
       addSampleData: () => dispatch(addSampleData()),
     };
-  }, [dispatch]);
+  }, [dispatch, platform, services, simulation]);
   return (
     isReady && (
       <SimulationPanel
@@ -56,6 +61,9 @@ function DevTools(): ReactNode {
 }
 
 export function DevApp(): ReactNode {
+  // State survives Fast Refresh, as the App's store does.
+  const [runtime] = useState(createRuntime);
+  const { services } = runtime;
   // react-native-web resolves `start` and `end` from the nearest `dir`.
   const directionProps = {
     dir: services.system.isRightToLeft() ? 'rtl' : 'ltr',
@@ -63,7 +71,7 @@ export function DevApp(): ReactNode {
   return (
     <View {...directionProps} style={styles.root}>
       <App services={services}>
-        <DevTools />
+        <DevTools {...runtime} />
       </App>
     </View>
   );

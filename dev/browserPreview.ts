@@ -28,7 +28,7 @@ export function setUpBrowserPreview(): Partial<System> {
   document.dir = isRightToLeft ? 'rtl' : 'ltr';
   const style = document.createElement('style');
   style.textContent = `
-    :where([dir='auto']) { text-align: ${isRightToLeft ? 'right' : 'left'} }
+    [dir='auto']:not([class*='r-textAlign']) { text-align: ${isRightToLeft ? 'right' : 'left'} }
     input, textarea { outline: none }`;
   document.head.append(style);
   return { isRightToLeft: () => isRightToLeft };
