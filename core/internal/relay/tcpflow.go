@@ -11,17 +11,14 @@ import (
 	"homeport/core/internal/netstack"
 	"homeport/core/internal/outbound"
 	"homeport/core/internal/panics"
-	"homeport/core/internal/policy"
 )
 
 const (
 	uploadBufferSize = 64 << 10
 	// halfCloseTimeout ends a flow that is closed in one direction and silent in the other.
 	halfCloseTimeout = 2 * time.Minute
-	// Most proxy protocols cannot forward a FIN, so the server never closes its
-	// side. An app that closes after a response is very likely finished.
-	answeredHalfCloseTimeout = 10 * time.Second
-	flushTimeout             = 10 * time.Second
+	// flushTimeout bounds the delivery of the last data of a broken stream.
+	flushTimeout = 10 * time.Second
 )
 
 var uploadBuffers = sync.Pool{New: func() any { return new([uploadBufferSize]byte) }}
@@ -34,9 +31,7 @@ type tcpFlow struct {
 	app      *netstack.TCPConn
 	stream   outbound.Stream
 
-	byteCount atomic.Int64
-	// isAnswered is true while the last data went to the app.
-	isAnswered atomic.Bool
+	byteCount  atomic.Int64
 	isComplete bool
 }
 
@@ -70,10 +65,10 @@ func (connection *tcpFlow) copyUpload() error {
 		readErr, writeErr := connection.copyUploadChunk()
 		switch {
 		case writeErr != nil:
-			connection.cancelWhenIdle(answeredHalfCloseTimeout)
+			connection.cancelWhenIdle(flushTimeout)
 			return writeErr
 		case errors.Is(readErr, io.EOF):
-			connection.cancelWhenIdle(connection.getReplyTimeout())
+			connection.cancelWhenIdle(halfCloseTimeout)
 			// A stream that has already ended needs no FIN.
 			_ = connection.stream.CloseWrite()
 			return nil
@@ -91,7 +86,6 @@ func (connection *tcpFlow) copyUploadChunk() (readErr, writeErr error) {
 	if readErr != nil {
 		return readErr, nil
 	}
-	connection.isAnswered.Store(false)
 	size, writeErr = connection.stream.Write(buffer[:size])
 	connection.byteCount.Add(int64(size))
 	connection.relay.bytesOut.Add(int64(size))
@@ -116,18 +110,10 @@ func (connection *tcpFlow) copyDownload() error {
 // Write sends downloaded data to the app.
 func (connection *tcpFlow) Write(data []byte) (int, error) {
 	connection.upstream.recordResponse(connection.id.destination.Addr())
-	connection.isAnswered.Store(true)
 	connection.relay.bytesIn.Add(int64(len(data)))
 	size, err := connection.app.Write(data)
 	connection.byteCount.Add(int64(size))
 	return size, err
-}
-
-func (connection *tcpFlow) getReplyTimeout() time.Duration {
-	if connection.action == policy.ActionProxy && connection.isAnswered.Load() {
-		return answeredHalfCloseTimeout
-	}
-	return halfCloseTimeout
 }
 
 // cancelWhenIdle ends the flow unless data moves within timeout, and from then

@@ -13,9 +13,13 @@ import (
 // PollInterval separates the checks of a condition that a test waits for.
 const PollInterval = 2 * time.Millisecond
 
+const message = "test message"
+
+// MessageSize is the number of bytes that RequireDelivery writes.
+const MessageSize = int64(len(message))
+
 // RequireDelivery writes a message to sender and expects it from receiver.
 func RequireDelivery(t require.TestingT, sender io.Writer, receiver io.Reader) {
-	const message = "test message"
 	_, err := io.WriteString(sender, message)
 	require.NoError(t, err)
 	received := make([]byte, len(message))
