@@ -5,12 +5,13 @@ import Fastify, {
 } from 'fastify';
 import { z } from 'zod';
 
-import { getClientAddress, getClientKey } from './clientAddress';
+import { createProxyCheck, getClientKey } from './clientAddress';
 import type { Config } from './config';
 import { runWithDeadline } from './deadline';
 import { lookupDns } from './dns/lookup';
 import { RECORD_TYPES } from './dns/records';
 import { ApiError } from './errors';
+import { createIpHandler } from './geoip/handler';
 import type { IpLookup } from './geoip/lookup';
 import { domainNameSchema, parseQuery } from './query';
 import { COMMON_HEADERS, sendError, sendParserError } from './responses';
@@ -71,8 +72,10 @@ function registerLookupRoutes(
       reply.code(204).send();
     },
   );
-  app.get('/ip', limitPerMinute(config.RATE_LIMIT_IP), request =>
-    lookupIp(getClientAddress(request)),
+  app.get(
+    '/ip',
+    limitPerMinute(config.RATE_LIMIT_IP),
+    createIpHandler(lookupIp),
   );
   app.get('/dns', limitPerMinute(config.RATE_LIMIT_DNS), request => {
     const question = parseQuery(dnsQuerySchema, request.query);
@@ -93,7 +96,9 @@ export async function createApp(
   const { config } = dependencies;
   const app = Fastify({
     logger: false,
-    trustProxy: config.TRUSTED_PROXIES.length > 0 && config.TRUSTED_PROXIES,
+    trustProxy:
+      config.TRUSTED_PROXIES.length > 0 &&
+      createProxyCheck(config.TRUSTED_PROXIES),
     connectionTimeout: IDLE_TIMEOUT_MS,
     requestTimeout: REQUEST_TIMEOUT_MS,
     exposeHeadRoutes: false,

@@ -1,10 +1,20 @@
+import proxyAddr from '@fastify/proxy-addr';
 import type { FastifyRequest } from 'fastify';
 import ipaddr from 'ipaddr.js';
 import { isIPv4, isIPv6 } from 'node:net';
 
 import { ApiError } from './errors';
+import { memoizeByAddress } from './memoize';
 
 const IPV6_CLIENT_PREFIX_GROUP_COUNT = 4;
+
+/** Returns Fastify's `trustProxy` predicate, which runs for every hop of a request. */
+export function createProxyCheck(
+  trustedProxies: string[],
+): (address: string) => boolean {
+  const isTrusted = proxyAddr.compile(trustedProxies);
+  return memoizeByAddress(address => isTrusted(address, 0));
+}
 
 /** Returns the client's canonical address. An IPv4-mapped address is unmapped. */
 export function getClientAddress(request: FastifyRequest): string {

@@ -9,10 +9,14 @@ export const COMMON_HEADERS = {
   'access-control-allow-origin': '*',
 };
 
-const ERROR_HEADERS = {
+export const JSON_HEADERS = {
   ...COMMON_HEADERS,
-  'access-control-expose-headers': 'Retry-After',
   'content-type': 'application/json; charset=utf-8',
+};
+
+const ERROR_HEADERS = {
+  ...JSON_HEADERS,
+  'access-control-expose-headers': 'Retry-After',
 };
 
 const LINGER_TIMEOUT_MS = 2000;

@@ -10,43 +10,55 @@ export interface AutonomousSystem {
 /** Returns the system that announces the address with this integer value. */
 export type AsnTable = (addressValue: bigint) => AutonomousSystem | null;
 
-/** Binary search for the last row whose first column is at most addressValue. */
-function findRow(csv: string, addressValue: bigint): string {
-  let row = '';
-  let lowOffset = 0;
-  let highOffset = csv.length;
-  while (lowOffset < highOffset) {
-    const middleOffset = (lowOffset + highOffset) >>> 1;
-    const rowStart = csv.lastIndexOf('\n', middleOffset - 1) + 1;
-    const rangeStart = BigInt(csv.slice(rowStart, csv.indexOf(',', rowStart)));
-    if (rangeStart > addressValue) {
-      highOffset = rowStart;
-    } else {
-      lowOffset = csv.indexOf('\n', rowStart) + 1 || csv.length;
-      row = csv.slice(rowStart, lowOffset);
-    }
+/** Returns each row's first column and byte offset. */
+function indexRows(csv: string): { starts: bigint[]; offsets: number[] } {
+  const starts: bigint[] = [];
+  const offsets: number[] = [];
+  let offset = 0;
+  while (offset < csv.length) {
+    starts.push(BigInt(csv.slice(offset, csv.indexOf(',', offset))));
+    offsets.push(offset);
+    offset = csv.indexOf('\n', offset) + 1 || csv.length;
   }
-  return row;
+  return { starts, offsets };
 }
 
-function decodeName(field: string): string {
-  const unquoted = field.replace(/^"(.*)"$/, '$1').replaceAll('""', '"');
-  return Buffer.from(unquoted, 'latin1').toString('utf8');
+/** Binary search for the last index whose value is at most `limit`, or -1. */
+function findFloorIndex(sortedValues: bigint[], limit: bigint): number {
+  let low = 0;
+  let high = sortedValues.length;
+  while (low < high) {
+    const middle = (low + high) >>> 1;
+    if (sortedValues[middle]! > limit) high = middle;
+    else low = middle + 1;
+  }
+  return low - 1;
+}
+
+function unquoteField(field: string): string {
+  return field.startsWith('"')
+    ? field.slice(1, -1).replaceAll('""', '"')
+    : field;
 }
 
 /**
- * Loads a CSV file of `start,end,asn,name` rows sorted by `start`. The text is
- * searched unparsed, as a one-byte string, to keep start time and memory low.
+ * Loads a CSV file of `start,end,asn,name` rows sorted by `start`. Only that
+ * column is parsed in advance, to keep start time and memory low.
  */
 export async function loadAsnTable(path: string): Promise<AsnTable> {
-  const csv = (await readFile(path)).toString('latin1').trimEnd();
+  const bytes = await readFile(path);
+  // In latin1, character offsets equal byte offsets.
+  const csv = bytes.toString('latin1').trimEnd();
   if (!ROW_PATTERN.test(csv)) {
     throw new Error(`${path} must have numeric rows of start,end,asn,name`);
   }
+  const { starts, offsets } = indexRows(csv);
   return addressValue => {
-    const match = ROW_PATTERN.exec(findRow(csv, addressValue));
-    const [, rangeEnd, asn, name = ''] = match ?? [];
-    if (!rangeEnd || BigInt(rangeEnd) < addressValue) return null;
-    return { asn: Number(asn), name: decodeName(name) };
+    const index = findFloorIndex(starts, addressValue);
+    if (index < 0) return null;
+    const row = bytes.toString('utf8', offsets[index], offsets[index + 1]);
+    const [, end, asn, name = ''] = ROW_PATTERN.exec(row) ?? [];
+    if (!end || BigInt(end) < addressValue) return null;
+    return { asn: Number(asn), name: unquoteField(name) };
   };
 }
