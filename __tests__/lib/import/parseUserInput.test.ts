@@ -26,6 +26,8 @@ describe.each([
     ['CR', body.replaceAll('\n', '\r')],
     ['blank lines', `\n \n${body.replaceAll('\n', '\n\n')}\n\n`],
     ['trailing spaces', body.replaceAll('\n', '  \n')],
+    ['no-break spaces', body.replaceAll(' ', '\u00a0')],
+    ['a Markdown fence', ['```text', body, '```'].join('\n')],
     ['a title line', `My servers\n${body}`],
     [
       'upper-case schemes',

@@ -159,6 +159,8 @@ function convertField(
         .split(/[\s,]+/)
         .filter(Boolean)
         .join(',');
+    case 'clientHelloFingerprint':
+      return text.toLowerCase();
     case 'connectionPool':
       return text === 'on' || text === 'off' ? text : null;
     case 'host':

@@ -1,3 +1,5 @@
+import JSON5 from 'json5';
+
 import {
   type JsonObject,
   parseJson,
@@ -16,6 +18,20 @@ import { readClashProxy } from './clashProxy';
 import { listLineEntries } from './linkLines';
 import { listSingBoxEntries } from './singBox';
 import { listXrayEntries } from './xray';
+
+/** JSON5 is too slow for a long body, and nobody edits one by hand. */
+const MAX_EDITED_JSON_LENGTH = 256_000;
+
+/** Accepts the comments and trailing commas of a configuration that was edited by hand. */
+function parseEditedJson(text: string): unknown {
+  try {
+    return text.length <= MAX_EDITED_JSON_LENGTH
+      ? JSON5.parse(text)
+      : undefined;
+  } catch {
+    return undefined;
+  }
+}
 
 function readSip008Server(server: JsonObject): FieldValues {
   return {
@@ -81,7 +97,7 @@ export function readJsonBody(text: string): BodyContent | null {
   if (!/^(\{|\[\s*["{\]])/.test(text)) {
     return null;
   }
-  const json = parseJson(text);
+  const json = parseJson(text) ?? parseEditedJson(text);
   const entryLists = readList(json)
     .map(listItemEntries)
     .filter(entries => entries !== null);

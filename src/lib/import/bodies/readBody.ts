@@ -9,6 +9,8 @@ import { readLinkLines } from './linkLines';
 
 const FIRST_CONTENT_LINE = /^[ \t]*(?!#|\/\/)\S/m;
 const TITLE_LINE = /^(?![<[{#/]|.*:\/\/).*[\r\n]/;
+const NO_BREAK_SPACE = '\u00a0';
+const MARKDOWN_FENCES = /^```\w{0,10}$/gm;
 const COMMENT_HEADERS = /^[ \t]*(?:#|\/\/) *([\w-]+) *:(.*)$/gm;
 /** A panel's web page can quote links, and is still no subscription. */
 const HTML_START = /^<(!|\?xml|(html|head|body|meta|script|title|div|h1)\b)/i;
@@ -22,7 +24,10 @@ function splitLeadingComments(body: string): {
   headers: HeaderList;
   text: string;
 } {
-  const text = trimBlanks(body).replace(/\r\n?/g, '\n');
+  const text = trimBlanks(body)
+    .replace(/\r\n?/g, '\n')
+    .replaceAll(NO_BREAK_SPACE, ' ')
+    .replace(MARKDOWN_FENCES, '');
   const start = FIRST_CONTENT_LINE.exec(text)?.index ?? text.length;
   const matches = text.slice(0, start).matchAll(COMMENT_HEADERS);
   return {
