@@ -8,6 +8,7 @@ const TEST_FILES = ['**/__tests__/**', '**/*.test.{ts,tsx}', 'e2e/jest/**'];
 const NATIVE_ONLY_LIBRARIES = [
   '@notifee/react-native',
   '@react-native-async-storage/async-storage',
+  '@react-native-community/datetimepicker',
   '@react-native-community/netinfo',
   'expo-camera',
   'expo-document-picker',

@@ -50,6 +50,7 @@ function createFakeSystem(): System {
     restartApp: () => Promise.resolve(),
     openSettings: () => Promise.resolve(),
     openUrl: () => Promise.resolve(),
+    pickDateTime: initialTimeMs => Promise.resolve(initialTimeMs),
     getInitialUrl: () => Promise.resolve(null),
     addUrlListener: () => () => {},
   };

@@ -113,6 +113,8 @@ export interface System {
   restartApp: () => Promise<void>;
   openSettings: (page: SettingsPage) => Promise<void>;
   openUrl: (url: string) => Promise<void>;
+  /** Shows the date dialog, then the time dialog. Resolves to null on cancel. */
+  pickDateTime: (initialTimeMs: number) => Promise<number | null>;
   /** The link that launched the app. */
   getInitialUrl: () => Promise<string | null>;
   addUrlListener: (listener: (url: string) => void) => Unsubscribe;
