@@ -4,20 +4,49 @@ import (
 	"context"
 	"crypto/tls"
 	"io"
+	"math/rand/v2"
 	"net"
 	"net/netip"
+	"strconv"
 	"sync"
+	"sync/atomic"
 	"testing"
 
 	"github.com/stretchr/testify/require"
 )
 
-// GetFreePort returns a loopback TCP port on which nothing listens.
+// The kernel assigns no port of this range, so a free one stays free.
+const (
+	firstFixedPort = 12000
+	fixedPortCount = 20000
+)
+
+var (
+	portOffset    = rand.IntN(fixedPortCount)
+	usedPortCount atomic.Int32
+)
+
+// GetFreePort returns a loopback port with no TCP or UDP socket, never twice.
 func GetFreePort(t testing.TB) int {
-	listener, err := net.Listen("tcp", "127.0.0.1:0")
-	require.NoError(t, err)
+	for range 100 {
+		port := firstFixedPort + (portOffset+int(usedPortCount.Add(1)))%fixedPortCount
+		if isPortFree(port) {
+			return port
+		}
+	}
+	t.Fatal("no free port among 100 candidates")
+	return 0
+}
+
+func isPortFree(port int) bool {
+	address := "127.0.0.1:" + strconv.Itoa(port)
+	listener, err := net.Listen("tcp", address)
+	if err != nil {
+		return false
+	}
 	defer listener.Close()
-	return listener.Addr().(*net.TCPAddr).Port
+	socket, err := net.ListenPacket("udp", address)
+	return err == nil && socket.Close() == nil
 }
 
 // StartTCP calls handle for each connection, and closes it afterwards.

@@ -8,6 +8,7 @@ import (
 	"crypto/rand"
 	"encoding/base64"
 	"encoding/json"
+	"fmt"
 	"net"
 	"strconv"
 	"strings"
@@ -42,7 +43,8 @@ func startXray(t testing.TB, server *contract.Server, settings options) {
 		"protocol": strings.TrimSuffix(server.Protocol, "2"),
 		"settings": buildProtocolSettings(t, server),
 	}
-	inbound["streamSettings"] = buildStreamSettings(t, server, settings)
+	stream := buildStreamSettings(t, server, settings)
+	inbound["streamSettings"] = stream
 	// Test traffic stays on loopback, which Xray would block by default.
 	freedom := object{"finalRules": []object{{"action": "allow", "ip": []string{"127.0.0.0/8", "::1"}}, {"action": "block", "blockDelay": 0}}}
 	if settings.redirect.IsValid() {
@@ -64,14 +66,16 @@ func startXray(t testing.TB, server *contract.Server, settings options) {
 	stop := sync.OnceFunc(func() { instance.Close() })
 	context.AfterFunc(settings.ctx, stop)
 	t.Cleanup(stop)
-	require.Eventually(t, func() bool { return isReady(*server) }, 30*time.Second, 5*time.Millisecond)
+	require.Eventually(t, func() bool { return isReady(*server, stream) }, 30*time.Second, 5*time.Millisecond)
 }
 
 // isReady reports whether the work that Xray starts in the background is done:
 // gRPC's listener, and REALITY's probe of its cover site.
-func isReady(server contract.Server) bool {
-	for _, result := range reality.GlobalPostHandshakeRecordsLens.Range {
-		if _, isProbing := result.(bool); isProbing && server.Security == "reality" {
+func isReady(server contract.Server, stream object) bool {
+	if realitySettings, isReality := stream["realitySettings"].(object); isReality {
+		// The last field of the key stands for the ALPN h2.
+		result, _ := reality.GlobalPostHandshakeRecordsLens.Load(fmt.Sprintf("%s %s 2", realitySettings["target"], server.SNI))
+		if _, isProbed := result.([]int); !isProbed {
 			return false
 		}
 	}

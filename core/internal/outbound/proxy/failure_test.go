@@ -4,7 +4,6 @@ import (
 	"bytes"
 	"context"
 	"io"
-	"maps"
 	"math/rand/v2"
 	"net"
 	"net/netip"
@@ -35,12 +34,6 @@ func respondWith(response []byte) func(conn net.Conn) {
 		_ = conn.(*net.TCPConn).CloseWrite()
 		_, _ = io.Copy(io.Discard, conn)
 	}
-}
-
-func getTCPTemplates() map[string]contract.Server {
-	templates := maps.Clone(streamTemplates)
-	delete(templates, "Hysteria2")
-	return templates
 }
 
 func TestUnknownNameIsNameNotFound(t *testing.T) {
@@ -158,9 +151,7 @@ func TestWrongRealitySettingIsRealityRejected(t *testing.T) {
 
 func TestWrongCredentialWithoutRefusalIsNoResponse(t *testing.T) {
 	t.Parallel()
-	templates := getTCPTemplates()
-	delete(templates, "SSH")
-	runConcurrently(t, templates, func(t *testing.T, template contract.Server) {
+	runConcurrently(t, getTemplatesExcept("Hysteria2", "SSH"), func(t *testing.T, template contract.Server) {
 		server := testserver.Start(t, template)
 		server.UUID, server.Password = "wrong-id", "AAAAAAAAAAAAAAAAAAAAAA=="
 
@@ -187,7 +178,7 @@ func TestUnreachableDestinationAfterLoginIsServerOffline(t *testing.T) {
 }
 
 func TestGarbageFromServerEndsFlowBeforeTimeout(t *testing.T) {
-	templates := getTCPTemplates()
+	templates := getTemplatesExcept("Hysteria2")
 	for _, name := range []string{"HTTP header", "VLESS encryption xorpub", "Vision over REALITY"} {
 		templates[name] = optionTemplates[name]
 	}
@@ -211,7 +202,7 @@ func TestGarbageFromServerEndsFlowBeforeTimeout(t *testing.T) {
 
 func TestCloseInMidStreamEndsDownloadBeforeTimeout(t *testing.T) {
 	payload := testserver.GenerateBytes(1 << 20)
-	runConcurrently(t, getTCPTemplates(), func(t *testing.T, template contract.Server) {
+	runConcurrently(t, getTemplatesExcept("Hysteria2"), func(t *testing.T, template contract.Server) {
 		relay := startRelay(t, testserver.Start(t, template))
 		relay.downloadLimit.Store(100_000)
 		destination := testserver.StartTCP(t, func(conn net.Conn) { _, _ = conn.Write(payload) })

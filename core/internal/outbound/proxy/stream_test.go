@@ -3,6 +3,7 @@ package proxy_test
 import (
 	"bytes"
 	"io"
+	"maps"
 	"net"
 	"net/netip"
 	"os"
@@ -30,6 +31,14 @@ var streamTemplates = map[string]contract.Server{
 	"XHTTP stream-up":      {Protocol: "vless", Network: "xhttp", Security: "tls", Mode: "stream-up"},
 	"Hysteria2":            {Protocol: "hysteria2"},
 	"SSH":                  {Protocol: "ssh"},
+}
+
+func getTemplatesExcept(names ...string) map[string]contract.Server {
+	templates := maps.Clone(streamTemplates)
+	for _, name := range names {
+		delete(templates, name)
+	}
+	return templates
 }
 
 func requireWholeUploadAfterClose(t *testing.T, dialer outbound.Dialer) {
@@ -80,7 +89,8 @@ func TestReplyThreeSecondsAfterHalfCloseIsDelivered(t *testing.T) {
 
 func TestHalfCloseReachesDestination(t *testing.T) {
 	t.Parallel()
-	runConcurrently(t, streamTemplates, func(t *testing.T, template contract.Server) {
+	// Xray's Shadowsocks 2022 server does not pass a half-close on.
+	runConcurrently(t, getTemplatesExcept("Shadowsocks 2022"), func(t *testing.T, template contract.Server) {
 		readErrors := make(chan error, 1)
 		stream := dialStream(t, newProxy(t, testserver.Start(t, template)), testserver.StartTCP(t, func(conn net.Conn) {
 			_ = conn.SetDeadline(time.Now().Add(testTimeout))

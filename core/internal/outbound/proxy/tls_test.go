@@ -33,9 +33,9 @@ func startTLSObserver(t *testing.T, config *tls.Config) tlsObserver {
 	states := make(chan tls.ConnectionState, 8)
 	address := testserver.StartTCP(t, func(conn net.Conn) {
 		secured := tls.Server(conn, config)
-		if _, err := secured.Write([]byte{0}); err == nil {
+		if _, err := secured.Read(make([]byte, 1)); err == nil {
 			states <- secured.ConnectionState()
-			_, _ = io.Copy(io.Discard, secured)
+			testserver.EchoStream(secured)
 		}
 	})
 	server := contract.Server{Protocol: "trojan", Host: "127.0.0.1", Port: int(address.Port()), Password: "secret", Security: "tls", SNI: testserver.ServerName}

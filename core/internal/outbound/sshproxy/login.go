@@ -65,13 +65,22 @@ func (login *login) handshake(conn *observedConn, authMethods []ssh.AuthMethod) 
 	if login.server.Password != "" {
 		authMethods = append(slices.Clip(authMethods), newKeyboardInteractive(login.server.Password))
 	}
+	isCredentialRefused := false
 	clientConn, channels, requests, err := ssh.NewClientConn(conn, "", &ssh.ClientConfig{
 		User:              login.server.User,
 		Auth:              authMethods,
 		HostKeyCallback:   login.hostKeys.verifyHostKey,
 		HostKeyAlgorithms: login.hostKeys.listAlgorithms(),
 		BannerCallback:    login.storeBanner,
+		AuthCallback: func(attempts *ssh.ClientAuthContext) (ssh.AuthMethod, error) {
+			// The first method is "none". A lost connection also counts as a try.
+			isCredentialRefused = isCredentialRefused || (len(attempts.TriedMethods) > 1 && !conn.isClosed.Load())
+			return nil, nil
+		},
 	})
+	if err != nil && isCredentialRefused {
+		return nil, newLoginFailure(contract.FailureLoginRejected)
+	}
 	if err != nil {
 		return nil, classifyHandshakeError(err, conn)
 	}
@@ -79,7 +88,8 @@ func (login *login) handshake(conn *observedConn, authMethods []ssh.AuthMethod) 
 }
 
 func classifyHandshakeError(err error, conn *observedConn) error {
-	// The library has no error type for a refused login.
+	// The library has no error types for a server that accepts none of our
+	// methods, or that disconnects after a refusal.
 	text := strings.ToLower(err.Error())
 	if strings.Contains(text, "unable to authenticate") || strings.Contains(text, "too many authentication") {
 		return newLoginFailure(contract.FailureLoginRejected)

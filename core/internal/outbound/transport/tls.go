@@ -65,6 +65,8 @@ func (client *TLSClient) Handshake(ctx context.Context, conn net.Conn) (*utls.UC
 		EncryptedClientHelloConfigList:     echConfigList,
 		OmitEmptyPsk:                       true,
 		PreferSkipResumptionOnNilExtension: true,
+		// When ECH is rejected, uTLS checks the chain and adaptToFailure the name.
+		InsecureServerNameToVerify: "*",
 	}
 	isResuming := false
 	if echConfigList == nil && !client.isResumptionDisabled.Load() {
@@ -76,7 +78,7 @@ func (client *TLSClient) Handshake(ctx context.Context, conn net.Conn) (*utls.UC
 		return nil, err
 	}
 	if err := secured.HandshakeContext(ctx); err != nil {
-		return nil, client.adaptToFailure(err, isResuming)
+		return nil, client.adaptToFailure(err, secured.ConnectionState(), isResuming)
 	}
 	return secured, nil
 }
@@ -96,8 +98,12 @@ func (client *TLSClient) GetQUICConfig(ctx context.Context) (*tls.Config, error)
 	}, nil
 }
 
-func (client *TLSClient) adaptToFailure(err error, wasResuming bool) error {
+func (client *TLSClient) adaptToFailure(err error, state utls.ConnectionState, wasResuming bool) error {
 	if rejection, isRejected := errors.AsType[*utls.ECHRejectionError](err); isRejected && len(rejection.RetryConfigList) > 0 {
+		// Only the holder of the public name may replace the configuration.
+		if len(state.VerifiedChains) == 0 || state.VerifiedChains[0][0].VerifyHostname(state.ServerName) != nil {
+			return err
+		}
 		client.ech.setConfigList(rejection.RetryConfigList)
 		return errors.Join(ErrRetryHandshake, err)
 	}
@@ -122,12 +128,29 @@ func newUTLSConn(conn net.Conn, config *utls.Config, helloID utls.ClientHelloID)
 	if index := findExtension[*utls.ALPNExtension](spec); index >= 0 {
 		spec.Extensions[index] = &utls.ALPNExtension{AlpnProtocols: config.NextProtos}
 	}
+	removeUnpairedHybridGroup(spec)
 	canResume := config.ClientSessionCache != nil && findExtension[*utls.PSKKeyExchangeModesExtension](spec) >= 0
 	if canResume && findExtension[utls.PreSharedKeyExtension](spec) < 0 {
 		spec.Extensions = append(spec.Extensions, &utls.UtlsPreSharedKeyExtension{})
 	}
 	secured := utls.UClient(conn, config, utls.HelloCustom)
 	return secured, secured.ApplyPreset(&spec)
+}
+
+// removeUnpairedHybridGroup repairs a randomized ClientHello that names
+// X25519MLKEM768 in only one of its two extensions, which fails the handshake.
+func removeUnpairedHybridGroup(spec utls.ClientHelloSpec) {
+	groupsIndex, sharesIndex := findExtension[*utls.SupportedCurvesExtension](spec), findExtension[*utls.KeyShareExtension](spec)
+	if groupsIndex < 0 || sharesIndex < 0 {
+		return
+	}
+	groups, shares := spec.Extensions[groupsIndex].(*utls.SupportedCurvesExtension), spec.Extensions[sharesIndex].(*utls.KeyShareExtension)
+	isHybridGroup := func(group utls.CurveID) bool { return group == utls.X25519MLKEM768 }
+	isHybridShare := func(share utls.KeyShare) bool { return isHybridGroup(share.Group) }
+	if slices.ContainsFunc(groups.Curves, isHybridGroup) != slices.ContainsFunc(shares.KeyShares, isHybridShare) {
+		groups.Curves = slices.DeleteFunc(groups.Curves, isHybridGroup)
+		shares.KeyShares = slices.DeleteFunc(shares.KeyShares, isHybridShare)
+	}
 }
 
 func findExtension[Extension utls.TLSExtension](spec utls.ClientHelloSpec) int {

@@ -128,7 +128,10 @@ func (dialer *secureDialer) prepare(ctx context.Context) error {
 
 func (dialer *secureDialer) dialSecured(ctx context.Context) (*socketConnection, error) {
 	if prepared := dialer.prepared.Swap(nil); prepared != nil {
-		return prepared, nil
+		if !prepared.IsClosed() {
+			return prepared, nil
+		}
+		prepared.Close()
 	}
 	secured, err := dialer.dialOnce(ctx)
 	if errors.Is(err, transport.ErrRetryHandshake) {

@@ -1,0 +1,67 @@
+package transport
+
+import (
+	"net"
+	"testing"
+	"time"
+
+	"github.com/stretchr/testify/require"
+
+	"homeport/core/internal/testplatform"
+	"homeport/core/internal/underlay"
+)
+
+func connectSocket(t *testing.T) (*Connector, *Socket, net.Conn) {
+	listener, err := net.Listen("tcp", "127.0.0.1:0")
+	require.NoError(t, err)
+	defer listener.Close()
+	connector := NewConnector(underlay.New(&testplatform.Platform{}))
+	t.Cleanup(func() { connector.Close() })
+	socket, err := connector.DialSocket(t.Context(), "127.0.0.1", listener.Addr().(*net.TCPAddr).Port)
+	require.NoError(t, err)
+	peer, err := listener.Accept()
+	require.NoError(t, err)
+	t.Cleanup(func() { peer.Close() })
+	return connector, socket, peer
+}
+
+func TestSocketWithUnreadDataIsNotClosed(t *testing.T) {
+	_, socket, peer := connectSocket(t)
+
+	_, err := peer.Write([]byte("session ticket"))
+
+	require.NoError(t, err)
+	require.False(t, socket.IsClosed())
+}
+
+func TestSocketDetectsCloseBehindUnreadData(t *testing.T) {
+	_, socket, peer := connectSocket(t)
+	_, err := peer.Write([]byte("session ticket"))
+	require.NoError(t, err)
+
+	peer.Close()
+
+	require.Eventually(t, socket.IsClosed, 30*time.Second, time.Millisecond)
+}
+
+func TestReadBufferedReturnsWithoutWaitingForMoreData(t *testing.T) {
+	_, socket, peer := connectSocket(t)
+	_, err := peer.Write([]byte("abc"))
+	require.NoError(t, err)
+	_, err = socket.Read(make([]byte, 1))
+	require.NoError(t, err)
+
+	payload := make([]byte, 100)
+	length := socket.ReadBuffered(socket, payload)
+
+	require.Equal(t, "bc", string(payload[:length]))
+}
+
+func TestRoundTripTimeComesFromOpenSockets(t *testing.T) {
+	connector, socket, _ := connectSocket(t)
+	require.Positive(t, connector.GetRoundTripTime())
+
+	socket.Close()
+
+	require.Zero(t, connector.GetRoundTripTime())
+}
