@@ -24,6 +24,7 @@ const (
 type linkEndpoint struct {
 	device     atomic.Pointer[device]
 	dispatcher stack.NetworkDispatcher
+	handleICMP func(packet, message []byte)
 }
 
 var _ stack.LinkEndpoint = (*linkEndpoint)(nil)
@@ -60,6 +61,9 @@ func (link *linkEndpoint) deliverPacket(packet []byte) {
 	case header.TCPProtocolNumber:
 		raiseSegmentSize(segment)
 	case header.UDPProtocolNumber:
+	case header.ICMPv4ProtocolNumber, header.ICMPv6ProtocolNumber:
+		link.handleICMP(packet, segment)
+		return
 	default:
 		return
 	}

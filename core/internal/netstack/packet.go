@@ -63,27 +63,24 @@ func encodeUDPHeaders(source, destination netip.AddrPort, payload []byte) []byte
 	return headers
 }
 
-// encodePortUnreachable returns the IP and ICMP headers that precede quotedHeaders.
-func encodePortUnreachable(source, destination netip.Addr, quotedHeaders []byte) []byte {
-	payloadChecksum := checksum.Checksum(quotedHeaders, 0)
+// encodeICMPHeaders returns the IP and ICMP headers that precede data. icmpHeader
+// holds at least the type and the code.
+func encodeICMPHeaders(source, destination netip.Addr, icmpHeader, data []byte) []byte {
+	dataChecksum := checksum.Checksum(data, 0)
 	if source.Is4() {
-		headers, transportHeader := encodeIPHeader(source, destination, header.ICMPv4ProtocolNumber, len(quotedHeaders))
-		icmp := header.ICMPv4(transportHeader)
-		icmp.SetType(header.ICMPv4DstUnreachable)
-		icmp.SetCode(header.ICMPv4PortUnreachable)
-		icmp.SetChecksum(header.ICMPv4Checksum(icmp, payloadChecksum))
+		headers, icmp := encodeIPHeader(source, destination, header.ICMPv4ProtocolNumber, len(data))
+		copy(icmp, icmpHeader)
+		header.ICMPv4(icmp).SetChecksum(header.ICMPv4Checksum(icmp, dataChecksum))
 		return headers
 	}
-	headers, transportHeader := encodeIPHeader(source, destination, header.ICMPv6ProtocolNumber, len(quotedHeaders))
-	icmp := header.ICMPv6(transportHeader)
-	icmp.SetType(header.ICMPv6DstUnreachable)
-	icmp.SetCode(header.ICMPv6PortUnreachable)
-	icmp.SetChecksum(header.ICMPv6Checksum(header.ICMPv6ChecksumParams{
+	headers, icmp := encodeIPHeader(source, destination, header.ICMPv6ProtocolNumber, len(data))
+	copy(icmp, icmpHeader)
+	header.ICMPv6(icmp).SetChecksum(header.ICMPv6Checksum(header.ICMPv6ChecksumParams{
 		Header:      icmp,
 		Src:         convertAddress(source),
 		Dst:         convertAddress(destination),
-		PayloadCsum: payloadChecksum,
-		PayloadLen:  len(quotedHeaders),
+		PayloadCsum: dataChecksum,
+		PayloadLen:  len(data),
 	}))
 	return headers
 }

@@ -1,5 +1,5 @@
-// Package netstack turns the IP packets of a TUN device into TCP connections
-// and UDP datagrams. It drops every other protocol and never answers an ICMP echo.
+// Package netstack turns the IP packets of a TUN device into TCP connections,
+// UDP datagrams and echo requests. It never answers an echo request itself.
 package netstack
 
 import (
@@ -35,6 +35,8 @@ type Handler interface {
 	// HandleUDP runs on the goroutine that reads the device and must not block.
 	// It owns datagram.
 	HandleUDP(datagram *Datagram)
+	// HandleEcho must not block either.
+	HandleEcho(request *EchoRequest)
 }
 
 // Stack terminates the connections that arrive on a TUN device.
@@ -47,12 +49,12 @@ type Stack struct {
 // New returns a Stack without a device.
 func New(handler Handler) (*Stack, error) {
 	s := &Stack{
-		link: &linkEndpoint{},
 		network: stack.New(stack.Options{
 			NetworkProtocols:   []stack.NetworkProtocolFactory{ipv4.NewProtocol, ipv6.NewProtocol},
 			TransportProtocols: []stack.TransportProtocolFactory{tcp.NewProtocol, udp.NewProtocol},
 		}),
 	}
+	s.link = &linkEndpoint{handleICMP: s.handleICMP}
 	s.SetHandler(handler)
 	forwarder := tcp.NewForwarder(s.network, receiveBufferSize, maxPendingHandshakes, s.handleTCP)
 	s.network.SetTransportProtocolHandler(tcp.ProtocolNumber, forwarder.HandlePacket)
@@ -115,6 +117,10 @@ func (s *Stack) Close() {
 	s.network.Close()
 	s.link.replaceDevice(nil)
 	s.network.RemoveNIC(nicID)
+	// A handler may have started to accept a request meanwhile.
+	for _, endpoint := range s.network.RegisteredEndpoints() {
+		endpoint.Abort()
+	}
 }
 
 func getEndpoints(id stack.TransportEndpointID) (source, destination netip.AddrPort) {

@@ -57,6 +57,8 @@ func (echoHandler) HandleUDP(datagram *Datagram) {
 	}
 }
 
+func (echoHandler) HandleEcho(*EchoRequest) {}
+
 func startStack(t *testing.T, fileDescriptor int) *Stack {
 	stack, err := New(echoHandler{})
 	require.NoError(t, err)
@@ -180,7 +182,7 @@ func encodeEchoRequest(t *testing.T, source, destination netip.Addr) []byte {
 	return packet
 }
 
-func TestICMPEchoIsNeverAnswered(t *testing.T) {
+func TestStackNeverAnswersAnEchoRequestItself(t *testing.T) {
 	requests := [][]byte{
 		encodeEchoRequest(t, testapp.IPv4Address, testapp.PublicIPv4Address),
 		encodeEchoRequest(t, testapp.IPv6Address, testapp.PublicIPv6Address),

@@ -58,5 +58,10 @@ func (datagram *Datagram) Reply(sender netip.AddrPort, payload []byte) error {
 // Refuse answers with ICMP port unreachable. It must precede Release.
 func (datagram *Datagram) Refuse() {
 	quotedHeaders := encodeUDPHeaders(datagram.Source, datagram.Destination, datagram.GetPayload())
-	_ = datagram.link.writePacket(encodePortUnreachable(datagram.Destination.Addr(), datagram.Source.Addr(), quotedHeaders), quotedHeaders)
+	icmpHeader := []byte{byte(header.ICMPv4DstUnreachable), byte(header.ICMPv4PortUnreachable)}
+	if datagram.Source.Addr().Is6() {
+		icmpHeader = []byte{byte(header.ICMPv6DstUnreachable), byte(header.ICMPv6PortUnreachable)}
+	}
+	headers := encodeICMPHeaders(datagram.Destination.Addr(), datagram.Source.Addr(), icmpHeader, quotedHeaders)
+	_ = datagram.link.writePacket(headers, quotedHeaders)
 }

@@ -57,6 +57,7 @@ type Relay struct {
 	bytesIn           atomic.Int64
 	bytesOut          atomic.Int64
 	pendingQueryCount atomic.Int64
+	pendingEchoCount  atomic.Int64
 
 	mutex        sync.Mutex
 	flows        map[*flow]struct{}
