@@ -12,6 +12,7 @@ export const DESTINATION_PORTS = {
    * bytes, `GET /checksum?bytes=N` their SHA-256, and `POST /checksum` that of the body.
    */
   http: 80,
+  /** Also a UDP echo, in place of QUIC. */
   https: 443,
   /** TCP and UDP. */
   echo: 7,

@@ -132,6 +132,7 @@ const SYSCTLS = [
   'net.ipv4.conf.default.rp_filter=0',
   // Duplicate address detection would delay every new IPv6 address.
   'net.ipv6.conf.default.accept_dad=0',
+  'net.ipv6.conf.default.router_solicitations=0',
   'net.ipv4.icmp_ratelimit=0',
   'net.ipv6.icmp.ratelimit=0',
   'net.ipv4.ping_group_range="0 2147483647"',

@@ -117,6 +117,9 @@ export async function createHosts(sandbox: Sandbox): Promise<Hosts> {
         input: HOST_COMMANDS[name].join('\n'),
       }),
     ),
+    hosts.phone.runScript(
+      'sysctl -q net.ipv4.ip_forward=0 net.ipv6.conf.all.forwarding=0',
+    ),
     hosts.destination.addFirewallRules('input', [
       `ip daddr ${ADDRESSES.unreachable.ipv4} drop`,
       // Hop limit 255 marks neighbor discovery, which must keep working.

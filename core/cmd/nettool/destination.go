@@ -67,8 +67,13 @@ func newTCPServices(certificatePath string, keyPath string) map[string]func(net.
 }
 
 var udpServices = map[string]func(datagram []byte, peer net.Addr) []byte{
-	echoPort: func(datagram []byte, _ net.Addr) []byte { return datagram },
-	peerPort: func(_ []byte, peer net.Addr) []byte { return []byte(peer.String() + "\n") },
+	echoPort:  echoDatagram,
+	httpsPort: echoDatagram,
+	peerPort:  func(_ []byte, peer net.Addr) []byte { return []byte(peer.String() + "\n") },
+}
+
+func echoDatagram(datagram []byte, _ net.Addr) []byte {
+	return datagram
 }
 
 func serveUDP(socket net.PacketConn, createReply func([]byte, net.Addr) []byte) {

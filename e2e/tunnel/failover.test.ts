@@ -1,0 +1,85 @@
+import { connectToNewServer, setUpFixture } from '../jest/fixture';
+import {
+  ADDRESSES,
+  createTunnelProfile,
+  getExitAddress,
+  NO_LEAKS,
+  startBackgroundTraffic,
+  startLeakCounter,
+  startVpnServer,
+  SYSTEM_TEXT,
+  TCP_ECHO_TARGET,
+} from '../support';
+
+const fixture = setUpFixture();
+
+function silenceServer({ server }) {
+  return fixture.network.hosts.server.addFirewallRules('input', [
+    `tcp dport ${server.port} drop`,
+  ]);
+}
+
+function waitForFailover() {
+  startBackgroundTraffic(fixture.phone.apps.mail, [TCP_ECHO_TARGET]);
+  return fixture.phone.waitForSession(
+    session => session.failedServerId !== undefined,
+  );
+}
+
+test.each([
+  { outage: 'crashes', startOutage: vpnServer => vpnServer.stop() },
+  { outage: 'goes silent', startOutage: silenceServer },
+])(
+  'when the server $outage, the core fails over without JavaScript and says so',
+  async ({ startOutage }) => {
+    const { network, phone } = fixture;
+    const first = await startVpnServer(network, 'trojan');
+    const second = await startVpnServer(network, 'vless', {
+      hostName: 'ipv4Server',
+    });
+    await phone.saveStartProfile(
+      createTunnelProfile(network, first.server, {
+        failoverServers: [second.server],
+      }),
+    );
+    await phone.connectWithoutApp('tile');
+    const leakCounter = await startLeakCounter(network);
+
+    await startOutage(first);
+
+    expect(await waitForFailover()).toMatchObject({
+      state: 'connected',
+      activeServerId: second.server.id,
+      failedServerId: first.server.id,
+    });
+    expect(await getExitAddress(phone.apps.browser)).toBe(
+      ADDRESSES.ipv4Server.ipv4,
+    );
+    expect(phone.systemStatus?.notification?.body).toBe(
+      `${SYSTEM_TEXT.failedOver} ${second.server.name}`,
+    );
+    expect(await leakCounter.getLeaks()).toEqual(NO_LEAKS);
+  },
+);
+
+test('failover skips better candidates that do not work', async () => {
+  const [stopped, silent, rejecting, working] = await Promise.all(
+    ['vmess', 'trojan', 'ssh', 'shadowsocks'].map(protocol =>
+      startVpnServer(fixture.network, protocol),
+    ),
+  );
+  await stopped.stop();
+  await silenceServer(silent);
+  const first = await connectToNewServer(fixture, 'trojan', {
+    failoverServers: [
+      stopped.server,
+      silent.server,
+      { ...rejecting.server, password: 'wrong' },
+      working.server,
+    ],
+  });
+
+  await first.stop();
+
+  expect((await waitForFailover()).activeServerId).toBe(working.server.id);
+});
