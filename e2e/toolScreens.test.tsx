@@ -158,7 +158,7 @@ test('Speed Test shows and saves both directions', async () => {
 
   const { payload } = await waitForSavedResult(app);
   expect(
-    screen.getAllByLabelText(/^(Download|Upload), [\d.]+ Mbps$/),
+    screen.getAllByLabelText(/^(Download|Upload), [\d.]+, Mbps$/),
   ).toHaveLength(2);
   expect(payload.usedBytes).toBeGreaterThan(0);
 });

@@ -12,6 +12,8 @@ const MIN_TILE_WIDTH = 100;
 interface StatTileProps {
   label: string;
   value: string;
+  /** Shown below `value`, for a tile too narrow to hold both on one line. */
+  unit?: string;
   note?: string;
   icon?: IconName;
   iconColor?: ColorName;
@@ -21,6 +23,7 @@ interface StatTileProps {
 export function StatTile({
   label,
   value,
+  unit,
   note,
   icon,
   iconColor = 'primary',
@@ -31,7 +34,7 @@ export function StatTile({
   return (
     <View
       accessible
-      accessibilityLabel={[label, value, note].filter(Boolean).join(', ')}
+      accessibilityLabel={[label, value, unit, note].filter(Boolean).join(', ')}
       style={[
         styles.tile,
         {
@@ -45,6 +48,7 @@ export function StatTile({
       <AppText variant="value" isTabular>
         {value}
       </AppText>
+      {unit !== undefined && <AppText variant="caption">{unit}</AppText>}
       <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>

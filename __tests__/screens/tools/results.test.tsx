@@ -1,5 +1,6 @@
 import { screen } from '@testing-library/react-native';
 
+import probeMessages from '../../fixtures/probe-messages.json';
 import { openFakeTool, openTool } from '../../support/openTool';
 import { renderApp } from '../../support/renderApp';
 
@@ -85,4 +86,20 @@ test('Speed Test states the cap of a metered network before the start', async ()
   await openFakeTool('Speed Test', { isMetered: true });
 
   expect(screen.getByText(/at most 100 MB/)).toBeOnTheScreen();
+});
+
+test('Speed Test marks a capped direction as approximate and a failed one as failed', async () => {
+  const app = await openFakeTool('Speed Test');
+  const transfer = { mbps: null, loadedLatencyMs: null, isApproximate: false };
+  jest.spyOn(app.services.probes, 'runProbe').mockResolvedValue({
+    ...probeMessages.speedTest.result,
+    download: { ...transfer, mbps: 310, isApproximate: true },
+    upload: { ...transfer, error: 'rate_limited' },
+  });
+
+  await app.press('Start');
+
+  expect(await screen.findByLabelText('Upload, Failed')).toBeOnTheScreen();
+  expect(screen.getByText('About 310')).toBeOnTheScreen();
+  expect(screen.getByText(/^Too many requests/)).toBeOnTheScreen();
 });

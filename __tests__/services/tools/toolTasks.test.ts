@@ -83,6 +83,15 @@ test("Diagnose does not take a captive portal's DNS answer for internet access",
   });
 });
 
+test("Diagnose takes the backend's rate limit for internet access", async () => {
+  const context = createContext({ dnsMs: 2, latencyMs: null, lossPct: 100 });
+  context.backend.getIpInfo.mockRejectedValue(new ToolError('rate_limited'));
+
+  const { verdict } = await runDiagnose(context);
+
+  expect(verdict.message).toBe('backend_unreachable');
+});
+
 test.each(PRIVATE_NAMES)('DNS Lookup keeps %s from the backend', async name => {
   const context = createContext(ANSWER);
 

@@ -12,12 +12,19 @@ import type { TextContext } from '../tools/shared/presenter';
 interface CheckOutcome {
   /** Absent while the check has not ended. */
   tone?: Tone;
-  value: string;
+  value?: string;
   note?: string;
 }
 
 export interface Check extends CheckOutcome {
   label: string;
+}
+
+/** An IPv6 address is too long for the end of a row. */
+function describeIp(ip: string): CheckOutcome {
+  return ip.includes(':')
+    ? { tone: 'success', note: ip }
+    : { tone: 'success', value: ip };
 }
 
 function describeDns(
@@ -63,10 +70,7 @@ export function listChecks(
   }
 
   return [
-    createCheck(t('diagnose.publicIp'), ip, value => ({
-      tone: 'success',
-      value,
-    })),
+    createCheck(t('diagnose.publicIp'), ip, describeIp),
     createCheck(t('diagnose.dns'), dnsMs, describeDns),
     createCheck(
       t('diagnose.latency'),

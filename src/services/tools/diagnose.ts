@@ -1,6 +1,7 @@
 import { computeQuality } from '../../lib/diagnostics/qualityScore';
 import type { DiagnosePayload } from '../../types/toolResult';
 import type { ToolContext } from './toolContext';
+import { getToolErrorCode } from './toolError';
 
 const OFFLINE_PAYLOAD: DiagnosePayload = {
   isCaptivePortal: false,
@@ -18,9 +19,12 @@ export async function runDiagnose(
     return OFFLINE_PAYLOAD;
   }
   const { isCaptivePortal } = network;
-  const ip = await backend.getIpInfo(context).then(
-    info => info.ip,
-    () => null,
+  const { ip, isRateLimited } = await backend.getIpInfo(context).then(
+    info => ({ ip: info.ip, isRateLimited: false }),
+    (error: unknown) => ({
+      ip: null,
+      isRateLimited: getToolErrorCode(error) === 'rate_limited',
+    }),
   );
   onProgress({ isCaptivePortal, ip });
 
@@ -38,8 +42,9 @@ export async function runDiagnose(
     dnsMs,
     ...latency,
   });
-  const isOnlyBackendDown = ip === null && latency.latencyMs !== null;
-  const message = isOnlyBackendDown ? 'backend_unreachable' : worstFactor;
+  const hasInternet = isRateLimited || latency.latencyMs !== null;
+  const message =
+    ip === null && hasInternet ? 'backend_unreachable' : worstFactor;
   return {
     isCaptivePortal,
     ip,

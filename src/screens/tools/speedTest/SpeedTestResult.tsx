@@ -23,6 +23,7 @@ import {
 } from '../shared/presenter';
 import {
   describePhase,
+  describeReadout,
   DIRECTIONS,
   getPhaseValue,
   listDetails,
@@ -41,9 +42,8 @@ function SpeedGauge({
   phase: SpeedPhase;
 }): ReactNode {
   const text = useTextContext();
-  const { t, formatNumber } = text;
   const value = getPhaseValue(payload, phase);
-  const field = describePhase(payload, phase, text);
+  const { label, unit } = describeReadout(payload, phase, text);
   const isPing = phase === 'ping';
   const textProps = {
     isCentered: true,
@@ -55,16 +55,16 @@ function SpeedGauge({
       isRotating={isPing}
       fraction={isPing ? 0.25 : getGaugeFraction(value ?? 0)}
       color={PHASE_STYLES[phase].color}
-      accessibilityLabel={formatField(field)}
+      accessibilityLabel={formatField(describePhase(payload, phase, text))}
     >
       <AppText {...textProps} variant="chip" color="textSecondary">
-        {field.label}
+        {label}
       </AppText>
       <AppText {...textProps} variant="display" isTabular>
-        {formatNumber(value)}
+        {text.formatNumber(value)}
       </AppText>
       <AppText {...textProps} variant="bodySmall" color="textSecondary">
-        {isPing ? t('speedTest.pingUnit') : t('speedTest.rateUnit')}
+        {unit}
       </AppText>
     </RingGauge>
   );
@@ -129,7 +129,7 @@ export function SpeedTestResult({
           {PHASES.map(phase => (
             <StatTile
               key={phase}
-              {...describePhase(payload, phase, text)}
+              {...describeReadout(payload, phase, text)}
               icon={PHASE_STYLES[phase].icon}
               iconColor={PHASE_STYLES[phase].color}
               isActive={phase === activePhase}

@@ -26,25 +26,47 @@ export function getPhaseValue(
   return phase === 'ping' ? summary.pingMs : summary[phase].mbps;
 }
 
-export function describePhase(
+function describeMeasurement(
   payload: SpeedTestPayload,
   phase: SpeedPhase,
-  { t, formatMs, formatMbps }: TextContext,
+  formatValue: TextContext['formatNumber'],
+  { t }: TextContext,
 ): Field {
   const label = t(`speedTest.phases.${phase}`);
   const measurement = getPhaseValue(payload, phase);
   if (measurement === null) {
     return { label, value: t('tools.failed') };
   }
-  if (phase === 'ping') {
-    return { label, value: formatMs(measurement) };
-  }
-  const value = formatMbps(measurement);
+  const value = formatValue(measurement);
+  const isApproximate =
+    phase !== 'ping' && payload.summary?.[phase].isApproximate;
   return {
     label,
-    value: payload.summary?.[phase].isApproximate
-      ? t('speedTest.approximate', { value })
-      : value,
+    value: isApproximate ? t('speedTest.approximate', { value }) : value,
+  };
+}
+
+export function describePhase(
+  payload: SpeedTestPayload,
+  phase: SpeedPhase,
+  text: TextContext,
+): Field {
+  const formatValue = phase === 'ping' ? text.formatMs : text.formatMbps;
+  return describeMeasurement(payload, phase, formatValue, text);
+}
+
+/** The same with the unit apart from the value, for the gauge and the tiles. */
+export function describeReadout(
+  payload: SpeedTestPayload,
+  phase: SpeedPhase,
+  text: TextContext,
+): Field & { unit?: string } {
+  const { t, formatNumber } = text;
+  const unit =
+    phase === 'ping' ? t('speedTest.pingUnit') : t('speedTest.rateUnit');
+  return {
+    ...describeMeasurement(payload, phase, formatNumber, text),
+    unit: getPhaseValue(payload, phase) === null ? undefined : unit,
   };
 }
 
