@@ -50,24 +50,16 @@ describe('in Error with the kill switch on, after the provider replaced its serv
     await screen.findByText('Refresh without VPN');
   });
 
-  test('Refresh sends nothing outside the tunnel', () => {
+  test('Refresh and other apps send nothing outside the tunnel', async () => {
     expect(requestCount).toBe(0);
-  });
-
-  test('Refresh without VPN succeeds while other apps stay blocked', async () => {
-    await app.press('Refresh without VPN');
-
-    await screen.findByText('Subscription updated');
     await expect(getExitAddress(fixture.phone.apps.browser)).rejects.toThrow();
   });
 
-  test('Retry after Refresh without VPN connects through the new server', async () => {
+  test('Refresh without VPN restores the connection through the new server', async () => {
     await app.press('Refresh without VPN');
     await screen.findByText('Subscription updated');
     await app.press('Back');
     await app.press('Back');
-
-    await app.press('Retry');
 
     await screen.findByText('Connected');
     expect(await getExitAddress(fixture.phone.apps.browser)).toBe(

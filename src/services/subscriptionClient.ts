@@ -9,6 +9,7 @@ import {
   getTransportFailureCode,
   SubscriptionError,
 } from './subscriptionError';
+import { StreamingResponse } from './subscriptionResponse';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
 const MAX_REDIRECT_COUNT = 5;
@@ -42,6 +43,10 @@ async function sendRequest(
   http: AxiosInstance,
   request: SubscriptionRequest,
 ): Promise<HttpResponse> {
+  const { timeoutMs = DEFAULT_TIMEOUT_MS } = request;
+  // React Native's AbortController drops the reason by which axios marks a timeout.
+  let hasTimedOut = false;
+  const timer = setTimeout(() => (hasTimedOut = true), timeoutMs);
   try {
     const { status, headers, data } = await http.get<string>(request.url, {
       headers: {
@@ -50,10 +55,12 @@ async function sendRequest(
         'x-hwid': request.clientId,
       },
       responseType: 'text',
-      withCredentials: false,
+      env: { Response: StreamingResponse as unknown as typeof Response },
       maxRedirects: 0,
+      // React Native's Request drops the redirect mode that maxRedirects sets.
+      fetchOptions: { redirect: 'manual' },
       maxContentLength: MAX_BODY_BYTES,
-      timeout: request.timeoutMs ?? DEFAULT_TIMEOUT_MS,
+      timeout: timeoutMs,
       signal: request.signal,
       validateStatus: () => true,
     });
@@ -63,7 +70,11 @@ async function sendRequest(
       body: data,
     };
   } catch (error) {
-    throw new SubscriptionError({ code: getTransportFailureCode(error) });
+    throw new SubscriptionError({
+      code: hasTimedOut ? 'timeout' : getTransportFailureCode(error),
+    });
+  } finally {
+    clearTimeout(timer);
   }
 }
 

@@ -1,4 +1,4 @@
-import { AxiosError, isAxiosError } from 'axios';
+import { isAxiosError } from 'axios';
 
 import type { ProbeErrorCode } from '../types/probes';
 import type {
@@ -28,9 +28,6 @@ export function getTransportFailureCode(
 ): SubscriptionFailureCode {
   if (error instanceof ProbeError) {
     return PROBE_FAILURE_CODES[error.code] ?? 'unreachable';
-  }
-  if (isAxiosError(error) && error.code === AxiosError.ETIMEDOUT) {
-    return 'timeout';
   }
   // axios has no error code of its own for an exceeded size limit.
   return isAxiosError(error) && error.message.startsWith('maxContentLength')

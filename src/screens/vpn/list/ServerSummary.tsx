@@ -91,9 +91,11 @@ export function ServerSummary({ server }: { server: Server }): ReactNode {
           <AppText variant="chip" isTabular>
             {formatMs(latencyMs)}
           </AppText>
-          <AppText variant="note" color="textSecondary" isTabular>
-            {formatMbps(measurement?.speedMbps)}
-          </AppText>
+          {measurement && (
+            <AppText variant="note" color="textSecondary" isTabular>
+              {formatMbps(measurement.speedMbps)}
+            </AppText>
+          )}
         </View>
       )}
     </View>

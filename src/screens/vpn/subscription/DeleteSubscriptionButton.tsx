@@ -30,8 +30,8 @@ export function DeleteSubscriptionButton({
 
   async function requestDeletion(): Promise<void> {
     const sentences = [
-      t('subscription.deleteMessage', { count: serverCount }),
       ...(isActive ? [t('serverList.deleteActiveMessage')] : []),
+      t('subscription.deleteMessage', { count: serverCount }),
     ];
     const isConfirmed = await requestConfirmation({
       title: t('serverList.deleteTitle', {
