@@ -59,7 +59,7 @@ test('an SSH server with a key file, inside TLS, is entered by hand', async () =
   await app.enterText('User', 'testuser');
   await app.press('Import file');
   await app.enterText('Key passphrase', 'fake passphrase');
-  await app.press('TLS', 'radio');
+  await app.press(/SSH over TLS/, 'switch');
   await app.press(/Self-signed/, 'switch');
   await app.press('Advanced');
   await app.enterText('udpgw port', '7200');
@@ -134,8 +134,16 @@ test('a combination that the core cannot run is named', async () => {
 
   await app.press('gRPC', 'radio');
 
+  expect(screen.getByText('Not supported: Vision + grpc')).toBeOnTheScreen();
+});
+
+test('a server that arrives with an unsupported feature explains it', async () => {
+  await renderEditor(
+    addServer({ ...REALITY_SERVER, flow: 'xtls-rprx-direct' }),
+  );
+
   expect(
-    screen.getByText(/This server needs Vision \+ grpc/),
+    await screen.findByText(/This server needs VLESS flow/),
   ).toBeOnTheScreen();
 });
 

@@ -1,4 +1,5 @@
 import fc from 'fast-check';
+import JSON5 from 'json5';
 
 import { formatLink } from '../../../src/lib/import/formatLink';
 import { parseLink } from '../../../src/lib/import/parseLink';
@@ -98,7 +99,7 @@ test('any body gives servers or an error code', async () => {
 test('a JSON body with a value of the wrong type gives servers or an error code', async () => {
   const documents = subscriptionCases
     .filter(({ body, expected }) => expected && /^[[{]/.test(body))
-    .map(({ body }) => JSON.parse(body));
+    .map(({ body }) => JSON5.parse(body));
   await fc.assert(
     fc.asyncProperty(
       fc.constantFrom(...documents),

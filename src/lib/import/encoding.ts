@@ -1,7 +1,7 @@
 import base64 from 'base-64';
 
 import { splitText } from '../splitText';
-import { processInBatches } from './scheduler';
+import { processInBatches, type ProgressOptions } from './scheduler';
 import { trimTrailing } from './text';
 
 /** A multiple of 4, so that each chunk holds whole bytes. */
@@ -45,7 +45,7 @@ export function decodeBase64(text: string): string | null {
 /** Like `decodeBase64`, and yields to the event loop between chunks. */
 export async function decodeLongBase64(
   text: string,
-  signal?: AbortSignal,
+  options: ProgressOptions,
 ): Promise<string | null> {
   const digits = normalizeBase64(text);
   if (digits === null) {
@@ -57,7 +57,7 @@ export async function decodeLongBase64(
     splitText(digits, BASE64_CHUNK_LENGTH),
     1,
     chunk => parts.push(decoder.decode(decodeDigits(chunk), { stream: true })),
-    { signal },
+    options,
   );
   return parts.join('');
 }

@@ -1,6 +1,6 @@
 import type { ServerConfig } from '../../types/server';
 import { isLocalHost } from './address';
-import { readBody } from './bodies/readBody';
+import { type Body, readBody } from './bodies/readBody';
 import { buildConfig } from './buildConfig';
 import { MAX_LINK_BYTES } from './limits';
 import { parseMetadata } from './metadata';
@@ -16,6 +16,7 @@ import type {
 } from './types';
 
 const ENTRIES_PER_BATCH = 100;
+const BASE64_PROGRESS_SHARE = 0.5;
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 const MAX_SKIPPED_NAME_LENGTH = 200;
 
@@ -80,16 +81,33 @@ async function parseEntries(
     : { servers, skipped, error: error ?? 'empty_subscription' };
 }
 
+async function parseBody(
+  text: string,
+  buildEntryConfig: ConfigBuilder,
+  { onProgress, signal }: ProgressOptions,
+): Promise<{ content: Body; serverList: ParsedServerList }> {
+  let decodedFraction = 0;
+  const content = await readBody(text, {
+    signal,
+    onProgress: fraction => {
+      decodedFraction = fraction * BASE64_PROGRESS_SHARE;
+      onProgress?.(decodedFraction);
+    },
+  });
+  const serverList = await parseEntries(content, buildEntryConfig, {
+    signal,
+    onProgress: fraction =>
+      onProgress?.(decodedFraction + fraction * (1 - decodedFraction)),
+  });
+  return { content, serverList };
+}
+
 /** Parses a file or pasted text, in which no entry counts as a placeholder. */
 export async function parseServerList(
   text: string,
   options: ProgressOptions = {},
 ): Promise<ParsedServerList> {
-  return parseEntries(
-    await readBody(text, options.signal),
-    buildConfig,
-    options,
-  );
+  return (await parseBody(text, buildConfig, options)).serverList;
 }
 
 /** Parses a provider's response. It yields to the event loop and never rejects. */
@@ -98,9 +116,8 @@ export async function parseSubscription(
   headers: Record<string, string> = {},
   options: ProgressOptions = {},
 ): Promise<ParsedSubscription> {
-  const content = await readBody(body, options.signal);
-  const serverList = await parseEntries(
-    content,
+  const { content, serverList } = await parseBody(
+    body,
     buildSubscriptionConfig,
     options,
   );

@@ -1,6 +1,7 @@
 import { decodeLongBase64 } from '../encoding';
 import { exceedsByteLimit, MAX_BODY_BYTES, MAX_SERVER_COUNT } from '../limits';
 import type { HeaderList } from '../metadata';
+import type { ProgressOptions } from '../scheduler';
 import { trimBlanks } from '../text';
 import type { BodyContent } from '../types';
 import { readClashBody } from './clashBody';
@@ -51,12 +52,15 @@ async function readPlainContent(
   );
 }
 
-async function detectBody(body: string, signal?: AbortSignal): Promise<Body> {
+async function detectBody(
+  body: string,
+  options: ProgressOptions,
+): Promise<Body> {
   const outer = splitLeadingComments(body);
   // Every plain format holds a character outside the base64 alphabets.
-  const decodedBody = await decodeLongBase64(outer.text, signal);
+  const decodedBody = await decodeLongBase64(outer.text, options);
   const inner = decodedBody === null ? null : splitLeadingComments(decodedBody);
-  const content = await readPlainContent((inner ?? outer).text, signal);
+  const content = await readPlainContent((inner ?? outer).text, options.signal);
   return {
     ...(content ?? { entries: [], error: 'not_a_subscription' }),
     headers: [...(inner?.headers ?? []), ...outer.headers],
@@ -66,29 +70,32 @@ async function detectBody(body: string, signal?: AbortSignal): Promise<Body> {
 /** Retries without the first line, which in a saved file can be a title. */
 async function detectTitledBody(
   body: string,
-  signal?: AbortSignal,
+  options: ProgressOptions,
 ): Promise<Body> {
   const text = trimBlanks(body);
   const remainder = text.replace(TITLE_LINE, '');
   // Under a title, a JSON array would be read as lines, with its escapes undecoded.
   const isJsonArray = /^\s*\[\s*"/.test(remainder);
-  const content = await detectBody(isJsonArray ? remainder : text, signal);
+  const content = await detectBody(isJsonArray ? remainder : text, options);
   if (content.error !== 'not_a_subscription' || remainder === text) {
     return content;
   }
-  const untitledContent = await detectBody(remainder, signal);
+  const untitledContent = await detectBody(remainder, options);
   return untitledContent.entries.length > 0 ? untitledContent : content;
 }
 
-/** Detects the format of `body` from its content, and applies the size limits. */
+/**
+ * Detects the format of `body` from its content, and applies the size limits.
+ * Only a base64 body reports progress.
+ */
 export async function readBody(
   body: string,
-  signal?: AbortSignal,
+  options: ProgressOptions,
 ): Promise<Body> {
   if (exceedsByteLimit(body, MAX_BODY_BYTES)) {
     return { headers: [], entries: [], error: 'body_too_large' };
   }
-  const content = await detectTitledBody(body, signal);
+  const content = await detectTitledBody(body, options);
   return content.entries.length > MAX_SERVER_COUNT
     ? { ...content, entries: [], error: 'too_many_servers' }
     : content;

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import type { ComponentProps, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
@@ -29,6 +29,14 @@ const INPUT_PROPS: Record<TextInputKind, Partial<TextFieldProps>> = {
   multiline: { kind: 'address', multiline: true, numberOfLines: 4 },
 };
 
+function SwitchField(rowProps: ComponentProps<typeof SwitchRow>): ReactNode {
+  return (
+    <View style={styles.fullWidth}>
+      <SwitchRow {...rowProps} />
+    </View>
+  );
+}
+
 interface EditorFieldProps {
   field: FormField;
   form: ServerForm;
@@ -50,14 +58,23 @@ export function EditorField({ field, form }: EditorFieldProps): ReactNode {
 
   if (field === 'allowInsecure') {
     return (
-      <View style={styles.fullWidth}>
-        <SwitchRow
-          title={label}
-          note={note}
-          isOn={parseBoolean(value)}
-          onChange={isOn => setValue(isOn ? '1' : '')}
-        />
-      </View>
+      <SwitchField
+        title={label}
+        note={note}
+        isOn={parseBoolean(value)}
+        onChange={isOn => setValue(isOn ? '1' : '')}
+      />
+    );
+  }
+  // "Security: None" would suggest that SSH itself is not encrypted.
+  if (field === 'security' && form.draft.protocol === 'ssh') {
+    return (
+      <SwitchField
+        title={t('editor.sshTls')}
+        note={t('editor.sshTlsNote')}
+        isOn={value === 'tls'}
+        onChange={isOn => setValue(isOn ? 'tls' : 'none')}
+      />
     );
   }
   if (choices) {

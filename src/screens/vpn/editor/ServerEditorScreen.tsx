@@ -1,6 +1,7 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Badge } from '../../../components/Badge';
 import { Banner } from '../../../components/Banner';
 import { Button } from '../../../components/Button';
 import { ChipGroup } from '../../../components/ChipGroup';
@@ -46,7 +47,10 @@ export function ServerEditorScreen(): ReactNode {
   const allowLeaving = useDiscardGuard(form.hasChanges);
   const [isSaving, setIsSaving] = useState(false);
   const preview = convertDraft(form.draft);
-  const feature = 'config' in preview && getUnsupportedFeature(preview.config);
+  const feature =
+    'config' in preview ? getUnsupportedFeature(preview.config) : null;
+  // A banner that appeared during an edit would move the form, so only the badge follows edits.
+  const [initialFeature] = useState(feature);
 
   async function saveServer(): Promise<void> {
     const server = form.validateForm();
@@ -68,20 +72,28 @@ export function ServerEditorScreen(): ReactNode {
     <Screen
       title={storedServer ? t('editor.editTitle') : t('editor.newTitle')}
       footer={
-        <Button
-          isLarge
-          label={t('common.save')}
-          isLoading={isSaving}
-          onPress={saveServer}
-        />
+        <>
+          {feature !== null && (
+            <Badge
+              tone="warning"
+              label={t('serverList.unsupported', { feature })}
+            />
+          )}
+          <Button
+            isLarge
+            label={t('common.save')}
+            isLoading={isSaving}
+            onPress={saveServer}
+          />
+        </>
       }
     >
-      {feature ? (
+      {feature !== null && feature === initialFeature && (
         <Banner
           tone="warning"
           message={t('failure.causes.unsupported_feature', { feature })}
         />
-      ) : null}
+      )}
       {storedServer?.subscriptionId !== undefined && (
         <Banner tone="primary" message={t('editor.subscriptionNote')} />
       )}
