@@ -7,8 +7,29 @@ import (
 )
 
 // serverFunctions are in the stacks of goroutines that outlive an Xray server.
-// The core runs none of them.
-var serverFunctions = []string{}
+var serverFunctions = []string{
+	"github.com/apernet/quic-go.(*Transport).listen",
+	"github.com/apernet/quic-go.(*Transport).runSendQueue",
+	"github.com/apernet/quic-go.(*baseServer).run",
+	"github.com/apernet/quic-go.(*baseServer).runSendQueue",
+	"github.com/sagernet/sing/common/task.(*Group).Run.func1",
+	"github.com/sagernet/sing/common/task.(*Group).Run",
+	"github.com/xtls/xray-core/app/dispatcher.(*DefaultDispatcher).routedDispatch",
+	"github.com/xtls/xray-core/app/proxyman/inbound.(*tcpWorker).callback",
+	"github.com/xtls/xray-core/app/proxyman/inbound.(*udpWorker).callback.func1",
+	"github.com/xtls/xray-core/common/mux.(*ServerWorker).run",
+	"github.com/xtls/xray-core/common/mux.(*ServerWorker).monitor",
+	"github.com/xtls/xray-core/common/mux.handle",
+	"github.com/xtls/xray-core/common/mux.init.0.func1",
+	"github.com/xtls/xray-core/common/task.Run.func1",
+	"github.com/xtls/xray-core/proxy/vless/encryption.(*ServerInstance).Init.func1",
+	"github.com/xtls/xray-core/transport/internet/grpc.Listener.Tun",
+	"github.com/xtls/xray-core/transport/internet/hysteria.(*udpSessionManager).clean",
+	"github.com/xtls/xray-core/transport/internet/splithttp.(*requestHandler).ServeHTTP.func1",
+	"github.com/xtls/xray-core/transport/internet/splithttp.(*requestHandler).upsertSession.func1",
+	"github.com/xtls/xray-core/transport/internet/udp.handleInput",
+	"github.com/xtls/reality.(*CCSDetectConn).Write",
+}
 
 // GetLeakOptions returns the goleak options that ignore Xray's servers.
 func GetLeakOptions() []goleak.Option {

@@ -97,7 +97,7 @@ func TestUnconfirmedServerReceivesNoData(t *testing.T) {
 	})
 	server := contract.Server{Protocol: "trojan", Host: "127.0.0.1", Port: int(address.Port()), Password: "secret", Security: "tls", AllowInsecure: true}
 
-	getFailure(t, newProxy(t, server), testTimeout)
+	require.Error(t, getFailure(t, newProxy(t, server), testTimeout))
 }
 
 func TestLinkPinOverridesValidCertificate(t *testing.T) {

@@ -145,8 +145,8 @@ func TestSSHDoesNotRepeatRejectedLogin(t *testing.T) {
 	server.Password = "wrong"
 	client := newProxy(t, server)
 
-	getFailure(t, client, testTimeout)
-	getFailure(t, client, testTimeout)
+	require.Error(t, client.Connect(t.Context()))
+	require.Error(t, client.Connect(t.Context()))
 
 	require.EqualValues(t, 1, credentialCount.Load())
 }

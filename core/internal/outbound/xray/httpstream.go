@@ -20,6 +20,8 @@ const httpIdleTimeout = 5 * time.Minute
 
 // newHTTP2Transport returns a client that pings after keepAlivePeriod of
 // silence, or never if that is 0.
+//
+//nolint:staticcheck // Its successor http.Transport dials once per waiting request.
 func newHTTP2Transport(dialer *secureDialer, keepAlivePeriod time.Duration) *http2.Transport {
 	return &http2.Transport{
 		AllowHTTP:       true,

@@ -1,0 +1,23 @@
+//go:build !linux
+
+package transport
+
+import "time"
+
+// This file lets the tests run on development machines that are not Linux.
+// Android uses socket_linux.go.
+
+// GetRoundTripTime returns 0, which means unknown.
+func (*Connector) GetRoundTripTime() time.Duration {
+	return 0
+}
+
+// IsClosed detects only a local close.
+func (socket *Socket) IsClosed() bool {
+	return socket.SetWriteDeadline(time.Time{}) != nil
+}
+
+// ReportICMPErrors leaves ICMP errors to become timeouts.
+func (*PacketSocket) ReportICMPErrors() (stop func()) {
+	return func() {}
+}
