@@ -8,6 +8,8 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
 const MIN_TILE_WIDTH = 100;
+/** With a separate unit, three tiles fit in a card on a 360 dp screen. */
+const MIN_UNIT_TILE_WIDTH = 90;
 
 interface StatTileProps {
   label: string;
@@ -31,6 +33,7 @@ export function StatTile({
 }: StatTileProps): ReactNode {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
+  const minWidth = unit === undefined ? MIN_TILE_WIDTH : MIN_UNIT_TILE_WIDTH;
   return (
     <View
       accessible
@@ -38,7 +41,7 @@ export function StatTile({
       style={[
         styles.tile,
         {
-          flexBasis: MIN_TILE_WIDTH * fontScale,
+          flexBasis: minWidth * fontScale,
           backgroundColor: colors.field,
           borderColor: isActive ? colors[iconColor] : colors.field,
         },

@@ -8,7 +8,6 @@ interface CldrTerritories {
 }
 
 // Hermes has no Intl.DisplayNames. Each table is evaluated on its first use.
-/* eslint-disable @typescript-eslint/no-require-imports */
 const TERRITORY_LOADERS: Record<Language, () => unknown> = {
   en: (): unknown => require('cldr-localenames-full/main/en/territories.json'),
   ru: (): unknown => require('cldr-localenames-full/main/ru/territories.json'),
