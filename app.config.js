@@ -1,0 +1,111 @@
+const path = require('node:path');
+const { pathToFileURL } = require('node:url');
+
+const logo = require('./assets/logo.json');
+const { version } = require('./package.json');
+const target = require('./scripts/androidTarget.json');
+const serverLinkSchemes = require('./src/services/device/serverLinkSchemes.json');
+
+const backendUrl = process.env.EXPO_PUBLIC_BACKEND_URL ?? '';
+const isHttpsUrl =
+  backendUrl.startsWith('https://') && URL.canParse(backendUrl);
+if (process.env.NODE_ENV === 'production' && !isHttpsUrl) {
+  throw new Error(
+    `EXPO_PUBLIC_BACKEND_URL must be an https:// URL in a release build, got "${backendUrl}"`,
+  );
+}
+
+const [major, minor, patch] = version.split('.').map(Number);
+
+/** Absolute, because Gradle resolves a relative URL against each module's directory. */
+const NOTIFEE_REPOSITORY_URL = pathToFileURL(
+  path.join(__dirname, 'node_modules/@notifee/react-native/android/libs'),
+).href;
+
+const INTER_STYLES = ['400Regular', '600SemiBold', '700Bold'];
+
+/** Requested by Expo's template or by a library, for features that the app does not use. */
+const BLOCKED_PERMISSIONS = [
+  'ACCESS_NOTIFICATION_POLICY',
+  'BROADCAST_CLOSE_SYSTEM_DIALOGS',
+  'READ_EXTERNAL_STORAGE',
+  'SYSTEM_ALERT_WINDOW',
+  'USE_BIOMETRIC',
+  'USE_FINGERPRINT',
+  'WRITE_EXTERNAL_STORAGE',
+];
+
+/** @type {import('expo/config').ExpoConfig} */
+module.exports = {
+  name: 'Homeport',
+  slug: 'homeport',
+  version,
+  platforms: ['android'],
+  orientation: 'portrait',
+  userInterfaceStyle: 'automatic',
+  scheme: ['homeport', ...serverLinkSchemes],
+  android: {
+    package: 'app.homeport.vpn',
+    versionCode: major * 1_000_000 + minor * 1000 + patch,
+    allowBackup: false,
+    blockedPermissions: BLOCKED_PERMISSIONS.map(
+      name => `android.permission.${name}`,
+    ),
+    adaptiveIcon: {
+      foregroundImage: './assets/icon-foreground.png',
+      backgroundImage: './assets/icon-background.png',
+      // A themed icon uses only the alpha channel.
+      monochromeImage: './assets/icon-foreground.png',
+      backgroundColor: logo.gradientEnd,
+    },
+  },
+  plugins: [
+    [
+      'expo-build-properties',
+      {
+        android: {
+          minSdkVersion: target.minSdkVersion,
+          buildArchs: Object.keys(target.goArchitectures),
+          // Compresses the native libraries, which are most of the download.
+          useLegacyPackaging: true,
+          // For http:// subscriptions that the user has confirmed.
+          usesCleartextTraffic: true,
+          extraMavenRepos: [NOTIFEE_REPOSITORY_URL],
+        },
+      },
+    ],
+    ['expo-camera', { recordAudioAndroid: false }],
+    [
+      'expo-font',
+      {
+        android: {
+          fonts: [
+            {
+              fontFamily: 'Inter',
+              fontDefinitions: INTER_STYLES.map(style => ({
+                path: `./node_modules/@expo-google-fonts/inter/${style}/Inter_${style}.ttf`,
+                weight: parseInt(style, 10),
+              })),
+            },
+          ],
+        },
+      },
+    ],
+    'expo-secure-store',
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash.png',
+        imageWidth: 120,
+        backgroundColor: '#FFFFFF',
+        dark: {
+          image: './assets/splash.png',
+          backgroundColor: logo.gradientEnd,
+        },
+      },
+    ],
+    './plugins/withGradleSettings',
+    './plugins/withoutScannerMetrics',
+    './plugins/withReleaseSigning',
+  ],
+};
