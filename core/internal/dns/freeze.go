@@ -20,7 +20,7 @@ const (
 	freezeBatchSize     = 12
 	// maxFreezeBatchCount reaches freezeTransferBytes with the smallest responses.
 	maxFreezeBatchCount = 9
-	minFreezeTimeout    = 2500 * time.Millisecond
+	minFreezeTimeout    = 2 * time.Second
 	// freezeTimeoutFactor scales the slowest batch so far into the timeout of the next.
 	freezeTimeoutFactor = 5
 )
@@ -28,29 +28,51 @@ const (
 // longName is echoed in every response, which makes even a refusal large.
 var longName = strings.Repeat(strings.Repeat("x", 59)+".", 4) + "example.com."
 
-// DetectFreeze reports whether the network stalls each connection of dialer
-// after about 16 KB. On a healthy network it transfers about 28 KB each way.
+// DetectFreeze is DetectConnectionFreeze for a dialer that cannot be reopened.
+func DetectFreeze(ctx context.Context, dialer outbound.Dialer, resolvers []contract.Resolver) bool {
+	return DetectConnectionFreeze(ctx, dialer, resolvers, func() (outbound.Outbound, error) { return nil, errStalled })
+}
+
+// DetectConnectionFreeze reports whether the network stalls each connection of
+// dialer after about 16 KB. On a healthy network it transfers about 28 KB each way.
 //
 // It reports true only when a transfer stalls, as many small queries succeed on
 // a new flow, and a second transfer stalls too. That rules out an outage, and a
 // resolver that limits queries. A closed flow and the end of ctx give false.
-func DetectFreeze(ctx context.Context, dialer outbound.Dialer, resolvers []contract.Resolver) bool {
-	detector := freezeDetector{dialer: dialer, resolvers: resolvers, timeout: minFreezeTimeout}
-	return detector.detect(ctx)
+//
+// Protocols such as SSH carry all flows in one connection. Only when dialer opens
+// no working flow after the stall, the new flows come from reopen, which returns
+// another outbound to the same server.
+func DetectConnectionFreeze(ctx context.Context, dialer outbound.Dialer, resolvers []contract.Resolver, reopen func() (outbound.Outbound, error)) bool {
+	detector := freezeDetector{dialer: dialer, reopen: reopen, resolvers: resolvers, timeout: minFreezeTimeout}
+	return detector.detectFreeze(ctx)
 }
+
+type querySeries struct {
+	newQuery      func() *wire.Msg
+	maxBatchCount int
+}
+
+var largeSeries = querySeries{newLargeQuery, maxFreezeBatchCount}
 
 type freezeDetector struct {
 	dialer    outbound.Dialer
+	reopen    func() (outbound.Outbound, error)
 	resolvers []contract.Resolver
+	// endpointIndex selects the resolver that stalled, since another one proves nothing.
+	endpointIndex int
 	// timeout bounds one batch, and grows on a slow link.
 	timeout time.Duration
 }
 
-var errStalled = errors.New("flow stopped answering")
+var (
+	errStalled       = errors.New("flow stopped answering")
+	errFlowNotOpened = errors.New("new flow got no answer")
+)
 
-func (detector *freezeDetector) detect(ctx context.Context) bool {
+func (detector *freezeDetector) detectFreeze(ctx context.Context) bool {
 	startTime := time.Now()
-	openCtx, cancel := context.WithTimeout(ctx, 2*QueryTimeout)
+	openCtx, cancel := context.WithTimeout(ctx, dialTimeout)
 	defer cancel()
 	flow, err := OpenFlow(openCtx, detector.dialer, detector.resolvers, verifyAttemptDelay)
 	if err != nil {
@@ -58,7 +80,7 @@ func (detector *freezeDetector) detect(ctx context.Context) bool {
 	}
 	defer flow.Close()
 	detector.timeout = max(detector.timeout, 2*time.Since(startTime))
-	batchCount, err := detector.sendBatches(ctx, flow, newLargeQuery, maxFreezeBatchCount)
+	batchCount, err := detector.sendSeries(ctx, flow.conn, largeSeries)
 	if !errors.Is(err, errStalled) {
 		return false
 	}
@@ -70,35 +92,54 @@ func (detector *freezeDetector) detect(ctx context.Context) bool {
 			reportRecovery()
 		}
 	}()
-	return detector.repeatOnNewFlow(ctx, flow.dial, newTestQuery, batchCount) == nil &&
-		errors.Is(detector.repeatOnNewFlow(ctx, flow.dial, newLargeQuery, maxFreezeBatchCount), errStalled)
+	detector.endpointIndex = flow.endpointIndex
+	smallSeries := querySeries{newTestQuery, batchCount}
+	repeat := detector.repeatOnNewFlow
+	if err = repeat(ctx, smallSeries); errors.Is(err, errFlowNotOpened) && ctx.Err() == nil {
+		repeat = detector.repeatOnNewOutbound
+		err = repeat(ctx, smallSeries)
+	}
+	return err == nil && errors.Is(repeat(ctx, largeSeries), errStalled)
 }
 
-func (detector *freezeDetector) repeatOnNewFlow(ctx context.Context, dial dialFunc, newQuery func() *wire.Msg, batchCount int) error {
-	openCtx, cancel := context.WithTimeout(ctx, 2*detector.timeout)
-	defer cancel()
-	flow, err := openEndpoint(openCtx, dial)
+func (detector *freezeDetector) repeatOnNewFlow(ctx context.Context, series querySeries) error {
+	return detector.repeatSeries(ctx, series, detector.dialer, detector.timeout)
+}
+
+func (detector *freezeDetector) repeatOnNewOutbound(ctx context.Context, series querySeries) error {
+	reopened, err := detector.reopen()
 	if err != nil {
 		return err
 	}
-	defer flow.Close()
-	_, err = detector.sendBatches(ctx, flow, newQuery, batchCount)
+	defer reopened.Close()
+	return detector.repeatSeries(ctx, series, reopened, detector.timeout+QueryTimeout)
+}
+
+func (detector *freezeDetector) repeatSeries(ctx context.Context, series querySeries, dialer outbound.Dialer, openTimeout time.Duration) error {
+	openCtx, cancel := context.WithTimeout(ctx, openTimeout)
+	defer cancel()
+	conn, err := openEndpoint(openCtx, listEndpoints(dialer, detector.resolvers)[detector.endpointIndex])
+	if err != nil {
+		return errFlowNotOpened
+	}
+	defer conn.close()
+	_, err = detector.sendSeries(ctx, conn, series)
 	return err
 }
 
-// sendBatches stops after freezeTransferBytes were received. It returns the
+// sendSeries stops after freezeTransferBytes were received. It returns the
 // number of batches sent, including a failed one.
-func (detector *freezeDetector) sendBatches(ctx context.Context, flow *Flow, newQuery func() *wire.Msg, maxBatchCount int) (int, error) {
+func (detector *freezeDetector) sendSeries(ctx context.Context, conn connection, series querySeries) (int, error) {
 	var receivedBytes atomic.Int64
 	exchange := func(ctx context.Context, query []byte) ([]byte, error) {
-		response, err := flow.conn.exchange(ctx, query)
+		response, err := conn.exchange(ctx, query)
 		receivedBytes.Add(int64(len(response)))
 		return response, err
 	}
 	batchCount := 0
-	for batchCount < maxBatchCount && receivedBytes.Load() < freezeTransferBytes {
+	for batchCount < series.maxBatchCount && receivedBytes.Load() < freezeTransferBytes {
 		batchCount++
-		if err := detector.sendBatch(ctx, exchange, newQuery); err != nil {
+		if err := detector.sendBatch(ctx, exchange, series.newQuery); err != nil {
 			return batchCount, err
 		}
 	}

@@ -2,6 +2,7 @@ package dns
 
 import (
 	"io"
+	"sync"
 	"sync/atomic"
 	"testing"
 	"time"
@@ -35,10 +36,22 @@ func newByteBudget(byteCount int64) *atomic.Int64 {
 	return budget
 }
 
-func detectFreezeQuickly(t *testing.T, dialer outbound.Dialer, resolver contract.Resolver) bool {
+func runFreezeDetection(t *testing.T, newDialer func() *recordingDialer, resolver contract.Resolver) bool {
 	t.Parallel()
-	detector := freezeDetector{dialer: dialer, resolvers: []contract.Resolver{resolver}, timeout: time.Second}
-	return detector.detect(t.Context())
+	reopen := func() (outbound.Outbound, error) { return newDialer(), nil }
+	return DetectConnectionFreeze(t.Context(), newDialer(), []contract.Resolver{resolver}, reopen)
+}
+
+func newHealthyDialer() *recordingDialer {
+	return &recordingDialer{}
+}
+
+// newMultiplexedDialer stalls all of its streams once they have received 16 KB in total.
+func newMultiplexedDialer() *recordingDialer {
+	sharedBudget := newByteBudget(16 * 1024)
+	return &recordingDialer{wrapStream: func(stream outbound.Stream) outbound.Stream {
+		return frozenStream{stream, sharedBudget}
+	}}
 }
 
 func TestDetectFreezeFindsALimitPerConnection(t *testing.T) {
@@ -56,28 +69,27 @@ func TestDetectFreezeFindsALimitPerConnection(t *testing.T) {
 				return frozenStream{stream, newByteBudget(testCase.limitBytes)}
 			}}
 
-			assert.True(t, detectFreezeQuickly(t, dialer, testCase.resolver))
+			assert.True(t, runFreezeDetection(t, func() *recordingDialer { return dialer }, testCase.resolver))
 		})
 	}
 }
 
-func TestDetectFreezeAcceptsAHealthyNetwork(t *testing.T) {
-	resolvers := []contract.Resolver{dnstest.Start(t, "a", dnstest.AnswerAddress).Plain}
+func TestDetectFreezeFindsALimitOnAMultiplexedConnection(t *testing.T) {
+	assert.True(t, runFreezeDetection(t, newMultiplexedDialer, dnstest.Start(t, "a", dnstest.AnswerAddress).Plain))
+}
 
-	assert.False(t, DetectFreeze(t.Context(), &recordingDialer{}, resolvers))
+func TestDetectFreezeAcceptsAHealthyNetwork(t *testing.T) {
+	assert.False(t, runFreezeDetection(t, newHealthyDialer, dnstest.Start(t, "a", dnstest.AnswerAddress).Plain))
 }
 
 func TestDetectFreezeIgnoresAnOutageOfAllConnections(t *testing.T) {
-	sharedBudget := newByteBudget(16 * 1024)
-	dialer := &recordingDialer{wrapStream: func(stream outbound.Stream) outbound.Stream {
-		return frozenStream{stream, sharedBudget}
-	}}
+	getSameDialer := sync.OnceValue(newMultiplexedDialer)
 
-	assert.False(t, detectFreezeQuickly(t, dialer, dnstest.Start(t, "a", dnstest.AnswerAddress).Plain))
+	assert.False(t, runFreezeDetection(t, getSameDialer, dnstest.Start(t, "a", dnstest.AnswerAddress).Plain))
 }
 
 func TestDetectFreezeIgnoresAResolverThatClosesTheConnection(t *testing.T) {
-	assert.False(t, detectFreezeQuickly(t, &recordingDialer{}, startTCPServer(t, answerQueries(50, func(*wire.Msg) {}))))
+	assert.False(t, runFreezeDetection(t, newHealthyDialer, startTCPServer(t, answerQueries(50, func(*wire.Msg) {}))))
 }
 
 func TestDetectFreezeIgnoresAResolverThatStopsAnswering(t *testing.T) {
@@ -94,7 +106,7 @@ func TestDetectFreezeIgnoresAResolverThatStopsAnswering(t *testing.T) {
 				return dnstest.AnswerAddress(query)
 			})
 
-			assert.False(t, detectFreezeQuickly(t, &recordingDialer{}, server.Plain))
+			assert.False(t, runFreezeDetection(t, newHealthyDialer, server.Plain))
 		})
 	}
 }
@@ -102,11 +114,10 @@ func TestDetectFreezeIgnoresAResolverThatStopsAnswering(t *testing.T) {
 func TestDetectFreezeIgnoresALinkThatIsSlowerThanTheTimeout(t *testing.T) {
 	server := dnstest.Start(t, "a", func(query dnstest.Query) *wire.Msg {
 		if query.Index >= 50 {
-			time.Sleep(1200 * time.Millisecond)
+			_ = sleepUnlessCancelled(t.Context(), minFreezeTimeout+200*time.Millisecond)
 		}
 		return dnstest.AnswerAddress(query)
 	})
-	t.Cleanup(func() { time.Sleep(time.Second) })
 
-	assert.False(t, detectFreezeQuickly(t, &recordingDialer{}, server.Plain))
+	assert.False(t, runFreezeDetection(t, newHealthyDialer, server.Plain))
 }

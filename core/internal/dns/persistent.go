@@ -9,9 +9,16 @@ import (
 	"homeport/core/internal/panics"
 )
 
-// stallTimeout is how long a connection that has worked may stay silent before
-// a query is repeated on a new one. A NAT drops idle connections without notice.
-const stallTimeout = time.Second
+const (
+	// stallTimeout is how long a connection may stay silent before a query is also
+	// sent on a spare one. A NAT drops idle connections without notice.
+	stallTimeout = time.Second
+	// handshakePeriod is the age below which silence does not call for a spare.
+	handshakePeriod = 3 * time.Second
+	// dialTimeout exceeds QueryTimeout, since a handshake on a saturated link can
+	// outlast the query that started it and still serve the next one.
+	dialTimeout = 15 * time.Second
+)
 
 // persistentClient keeps one connection for as long as the resolver does. It
 // dials on demand and sends nothing while idle.
@@ -21,10 +28,14 @@ type persistentClient struct {
 
 	mutex   sync.Mutex
 	current *sharedConnection
+	// spare replaces current only by answering first, so a slow link keeps its
+	// established connection.
+	spare *sharedConnection
 }
 
 // sharedConnection closes once it is neither current nor in use.
 type sharedConnection struct {
+	dialTime time.Time
 	// dialDone is closed after conn or dialErr is set.
 	dialDone      chan struct{}
 	conn          connection
@@ -35,61 +46,95 @@ type sharedConnection struct {
 	userCount int
 }
 
-// newPersistentExchange returns an exchange whose connection closes with lifetime.
+// newPersistentExchange returns an exchange whose connections close with lifetime.
 func newPersistentExchange(lifetime context.Context, dial dialFunc) ExchangeFunc {
 	return (&persistentClient{lifetime: lifetime, dial: dial}).exchange
 }
 
 func (client *persistentClient) exchange(ctx context.Context, query []byte) ([]byte, error) {
-	shared := client.acquireConnection()
-	initialCount := shared.responseCount.Load()
+	first := client.acquireConnection(nil)
+	initialCount, age := first.responseCount.Load(), time.Since(first.dialTime)
+	if initialCount == 0 && age < handshakePeriod {
+		response, err := client.exchangeAndRelease(ctx, first, query)
+		// A resolver may close a connection after it has answered another query.
+		if err == nil || ctx.Err() != nil || first.responseCount.Load() == 0 {
+			return response, err
+		}
+		return client.exchange(ctx, query)
+	}
+	response, err := client.exchangeWithSpare(ctx, first, query)
+	if ctx.Err() == context.DeadlineExceeded && first.responseCount.Load() == initialCount && age >= dialTimeout {
+		client.retireConnection(first)
+	}
+	return response, err
+}
+
+// exchangeWithSpare repeats query on another connection when first fails or stalls.
+func (client *persistentClient) exchangeWithSpare(ctx context.Context, first *sharedConnection, query []byte) ([]byte, error) {
+	initialCount := first.responseCount.Load()
+	ctx, cancel := context.WithCancel(ctx)
+	defer cancel()
 	return race[[]byte]{
 		attemptCount: 2,
 		delay:        stallTimeout,
 		runAttempt: func(ctx context.Context, index int) ([]byte, error) {
 			if index == 0 {
-				return client.exchangeAndRelease(ctx, shared, query)
+				return client.exchangeAndRelease(ctx, first, query)
 			}
-			switch shared.responseCount.Load() {
-			case 0:
-				// A connection that never answered has not gone stale.
-				return nil, errAttemptSkipped
-			case initialCount:
-				client.retireConnection(shared)
+			var silent *sharedConnection
+			if first.responseCount.Load() == initialCount {
+				silent = first
 			}
-			return client.exchangeAndRelease(ctx, client.acquireConnection(), query)
+			response, err := client.exchangeAndRelease(ctx, client.acquireConnection(silent), query)
+			if err != nil {
+				// The caller needs the remaining time for its fallback.
+				cancel()
+			}
+			return response, err
 		},
 	}.run(ctx)
 }
 
 func (client *persistentClient) exchangeAndRelease(ctx context.Context, shared *sharedConnection, query []byte) ([]byte, error) {
-	defer client.releaseConnection(shared)
 	response, err := shared.exchange(ctx, query)
 	if err == nil {
 		shared.responseCount.Add(1)
-	} else if ctx.Err() == nil || shared.responseCount.Load() == 0 {
+	} else if ctx.Err() == nil {
 		client.retireConnection(shared)
 	}
+	client.releaseConnection(shared, err == nil)
 	return response, err
 }
 
-func (client *persistentClient) acquireConnection() *sharedConnection {
+// acquireConnection returns the spare when the current connection is silent,
+// and otherwise the current one. It dials if there is none.
+func (client *persistentClient) acquireConnection(silent *sharedConnection) *sharedConnection {
 	client.mutex.Lock()
 	defer client.mutex.Unlock()
 	if client.current == nil {
-		client.current = startDial(client.lifetime, client.dial)
+		client.current = client.startDial()
 	}
-	client.current.userCount++
-	return client.current
+	shared := client.current
+	if shared == silent {
+		if client.spare == nil {
+			client.spare = client.startDial()
+		}
+		shared = client.spare
+	}
+	shared.userCount++
+	return shared
 }
 
-func (client *persistentClient) releaseConnection(shared *sharedConnection) {
+func (client *persistentClient) releaseConnection(shared *sharedConnection, hasAnswered bool) {
 	client.mutex.Lock()
 	defer client.mutex.Unlock()
 	shared.userCount--
-	if shared.userCount == 0 && shared != client.current {
-		shared.close()
+	if shared == client.spare && hasAnswered {
+		replaced := client.current
+		client.current, client.spare = shared, nil
+		client.closeIfUnused(replaced)
 	}
+	client.closeIfUnused(shared)
 }
 
 // retireConnection keeps new queries off shared and lets pending ones finish.
@@ -99,23 +144,36 @@ func (client *persistentClient) retireConnection(shared *sharedConnection) {
 	if shared == client.current {
 		client.current = nil
 	}
-	if shared.userCount == 0 {
-		shared.close()
-	}
+	client.closeIfUnused(shared)
 }
 
-func startDial(lifetime context.Context, dial dialFunc) *sharedConnection {
-	ctx, cancel := context.WithCancel(lifetime)
-	shared := &sharedConnection{dialDone: make(chan struct{}), close: cancel}
+// closeIfUnused requires the mutex. shared may be nil.
+func (client *persistentClient) closeIfUnused(shared *sharedConnection) {
+	if shared == nil || shared == client.current || shared.userCount > 0 {
+		return
+	}
+	if shared == client.spare {
+		client.spare = nil
+	}
+	shared.close()
+}
+
+func (client *persistentClient) startDial() *sharedConnection {
+	lifetime, cancel := context.WithCancel(client.lifetime)
+	shared := &sharedConnection{dialTime: time.Now(), dialDone: make(chan struct{}), close: cancel}
 	go func() {
 		defer close(shared.dialDone)
+		ctx, cancelDial := context.WithTimeout(lifetime, dialTimeout)
+		defer cancelDial()
 		shared.dialErr = panics.Catch(func() (err error) {
-			shared.conn, err = dial(ctx)
+			shared.conn, err = client.dial(ctx)
 			return err
 		})
-		if shared.dialErr == nil {
-			context.AfterFunc(ctx, shared.conn.close)
+		if shared.dialErr != nil {
+			client.retireConnection(shared)
+			return
 		}
+		context.AfterFunc(lifetime, shared.conn.close)
 	}()
 	return shared
 }

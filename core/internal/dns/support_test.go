@@ -3,6 +3,7 @@ package dns
 import (
 	"context"
 	"net"
+	"net/netip"
 	"slices"
 	"sync"
 	"testing"
@@ -61,6 +62,12 @@ func (dialer *recordingDialer) DialTCP(ctx context.Context, address string) (out
 	}
 	return conn.(*net.TCPConn), nil
 }
+
+func (*recordingDialer) ListenUDP(context.Context, netip.AddrPort) (outbound.PacketConn, error) {
+	return nil, outbound.ErrUDPRefused
+}
+
+func (*recordingDialer) Close() error { return nil }
 
 func (dialer *recordingDialer) getAddresses() []string {
 	dialer.mutex.Lock()

@@ -9,16 +9,13 @@ import (
 	"homeport/core/internal/statistics"
 )
 
-const (
-	verifyAttemptDelay = 700 * time.Millisecond
-	// maxAttemptsPerResolver bounds the connections that a dead server receives.
-	maxAttemptsPerResolver = 2
-)
+const verifyAttemptDelay = 700 * time.Millisecond
 
 // Flow is a connection on which a resolver has answered.
 type Flow struct {
 	conn connection
-	dial dialFunc
+	// endpointIndex refers to the result of listEndpoints.
+	endpointIndex int
 }
 
 // Verify returns nil once any of resolvers has answered a query on a new flow
@@ -37,26 +34,29 @@ func Verify(ctx context.Context, dialer outbound.Dialer, resolvers []contract.Re
 func OpenFlow(ctx context.Context, dialer outbound.Dialer, resolvers []contract.Resolver, attemptDelay time.Duration) (*Flow, error) {
 	endpoints := listEndpoints(dialer, resolvers)
 	return race[*Flow]{
-		attemptCount: min(len(endpoints), max(len(resolvers), 2)*maxAttemptsPerResolver),
+		attemptCount: len(endpoints),
 		delay:        attemptDelay,
 		discard:      (*Flow).Close,
 		runAttempt: func(ctx context.Context, index int) (*Flow, error) {
-			return openEndpoint(ctx, endpoints[index])
+			conn, err := openEndpoint(ctx, endpoints[index])
+			if err != nil {
+				return nil, err
+			}
+			return &Flow{conn, index}, nil
 		},
 	}.run(ctx)
 }
 
-func openEndpoint(ctx context.Context, dial dialFunc) (*Flow, error) {
+func openEndpoint(ctx context.Context, dial dialFunc) (connection, error) {
 	conn, err := dial(ctx)
 	if err != nil {
 		return nil, err
 	}
-	flow := &Flow{conn, dial}
 	if err := sendTestQuery(ctx, conn.exchange); err != nil {
-		flow.Close()
+		conn.close()
 		return nil, err
 	}
-	return flow, nil
+	return conn, nil
 }
 
 // MeasureRoundTrip returns the milliseconds that one small query takes, or

@@ -69,11 +69,11 @@ func TestVerifyStopsAtAFailureOfTheServer(t *testing.T) {
 	assert.Equal(t, []string{"192.0.2.1:53"}, dialer.getAddresses())
 }
 
-func TestVerifyAlternatesProvidersAndBoundsItsAttempts(t *testing.T) {
+func TestVerifyAlternatesProvidersAndFamiliesInFourAttempts(t *testing.T) {
 	dialer := &recordingDialer{err: io.EOF}
 
 	err := Verify(t.Context(), dialer, []contract.Resolver{
-		{Addresses: []string{"192.0.2.1", "2001:db8::1", "192.0.2.3"}},
+		{Addresses: []string{"192.0.2.1", "192.0.2.2", "2001:db8::1"}},
 		{Addresses: []string{"198.51.100.1:5353", "198.51.100.2", "198.51.100.3"}},
 	})
 
