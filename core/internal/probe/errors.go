@@ -47,7 +47,6 @@ var knownCauses = []struct {
 	{serverlatency.ErrNetworkLost, errNoNetwork},
 	{panics.ErrRecovered, errInternal},
 	{underlay.ErrProtectFailed, errInternal},
-	{underlay.ErrResolveFailed, errNameNotFound},
 	{backend.ErrRateLimited, errRateLimited},
 	{syscall.ECONNREFUSED, errRefused},
 	{syscall.ECONNRESET, errRefused},
@@ -67,6 +66,8 @@ func classifyError(err error) errorCode {
 	switch {
 	case isTimeout(err):
 		return errTimeout
+	case errors.Is(err, underlay.ErrResolveFailed):
+		return errNameNotFound
 	case hasCause[syscall.Errno](err), hasCause[*contract.Failure](err):
 		return errUnreachable
 	case hasCause[*tls.CertificateVerificationError](err):

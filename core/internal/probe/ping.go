@@ -111,5 +111,8 @@ func (run *run) openICMPSocket(ctx context.Context, host string) (*icmp.Socket, 
 	})
 	address := addresses[max(routableIndex, 0)]
 	socket, err := icmp.Open(run.network, address)
-	return socket, address, err
+	if err != nil {
+		return nil, address, errInternal
+	}
+	return socket, address, nil
 }

@@ -10,6 +10,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/require"
+	"go.uber.org/goleak"
 
 	"homeport/core/internal/contract"
 	"homeport/core/internal/dns/dnstest"
@@ -22,7 +23,8 @@ const testProbeID = "probe-1"
 
 func TestMain(m *testing.M) {
 	dnstest.TrustCertificate()
-	testserver.VerifyNoLeaks(m)
+	// The protocol library starts goroutines in its init functions.
+	goleak.VerifyTestMain(m, append(testserver.GetLeakOptions(), goleak.IgnoreCurrent())...)
 }
 
 // fixture is a Runner on a connected network, without a tunnel.

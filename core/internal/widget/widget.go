@@ -14,19 +14,20 @@ import (
 // seconds. tunnel is nil unless a tunnel is verified. While a tunnel's TUN is
 // open without one, nothing is sent, since a direct request would bypass it.
 func GetStatus(profile contract.Profile, network *underlay.Network, tunnel outbound.Dialer, isTunnelTunOpen bool) contract.WidgetStatus {
-	// A verified tunnel proves access on a network that blocks Android's own check.
-	if state := network.GetState(); state.ID == "" || (!state.IsValidated && tunnel == nil) {
-		return contract.WidgetStatus{StatusText: profile.Text.Offline}
-	}
-	status := contract.WidgetStatus{IsOnline: true, StatusText: profile.Text.Online}
+	isValidated := network.GetState().IsValidated
+	address := ""
 	if tunnel != nil {
-		status.Address = getPublicAddress(tunnel, profile.BackendURL)
-	} else if !isTunnelTunOpen {
+		address = getPublicAddress(tunnel, profile.BackendURL)
+	} else if isValidated && !isTunnelTunOpen {
 		direct := network.NewDirect()
 		defer direct.Close()
-		status.Address = getPublicAddress(direct, profile.BackendURL)
+		address = getPublicAddress(direct, profile.BackendURL)
 	}
-	return status
+	// An answer through the tunnel proves access on a network that blocks Android's check.
+	if !isValidated && address == "" {
+		return contract.WidgetStatus{StatusText: profile.Text.Offline}
+	}
+	return contract.WidgetStatus{IsOnline: true, StatusText: profile.Text.Online, Address: address}
 }
 
 // getPublicAddress returns an empty string when the backend fails.

@@ -40,6 +40,7 @@ func TestGetStatus(t *testing.T) {
 		"malformed backend response":     {validated, nil, false, `{"ip":"<html>"}`, online, 1},
 		"verified tunnel":                {validated, tunnel, true, validBody, onlineWithAddress, 0},
 		"verified tunnel, not validated": {contract.Network{ID: "wifi"}, tunnel, true, validBody, onlineWithAddress, 0},
+		"failing tunnel, not validated":  {contract.Network{ID: "wifi"}, tunnel, true, "", offline, 0},
 		"unverified tunnel":              {validated, nil, true, validBody, online, 0},
 	} {
 		t.Run(name, func(t *testing.T) {

@@ -2,6 +2,7 @@ package serverlatency
 
 import (
 	"context"
+	"crypto/rand"
 	"errors"
 	"sync/atomic"
 	"time"
@@ -49,10 +50,10 @@ func (connectivity *connectivity) confirmNetwork(ctx context.Context) error {
 	return nil
 }
 
-// querySystemResolver does not count SERVFAIL or REFUSED, which a router
-// without an upstream link gives.
+// querySystemResolver asks for a name that no cache holds, so that a router
+// without an upstream link can only answer SERVFAIL or REFUSED.
 func (connectivity *connectivity) querySystemResolver(ctx context.Context) {
-	response, err := dns.Lookup(ctx, connectivity.exchangeSystemDNS, "example.com", wire.TypeA)
+	response, err := dns.Lookup(ctx, connectivity.exchangeSystemDNS, rand.Text()+".example.com", wire.TypeA)
 	if err == nil && (response.Rcode == wire.RcodeSuccess || response.Rcode == wire.RcodeNameError) {
 		connectivity.recordAnswer()
 		return

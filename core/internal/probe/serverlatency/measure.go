@@ -3,6 +3,7 @@ package serverlatency
 import (
 	"context"
 	"errors"
+	"slices"
 	"time"
 
 	"homeport/core/internal/contract"
@@ -15,14 +16,17 @@ const (
 	stepTimeout = 5 * time.Second
 	// resolverAttemptDelay is long, since each further attempt costs a handshake.
 	resolverAttemptDelay = 2 * time.Second
-	roundTripCount       = 2
+	roundTripCount       = 3
 )
 
-type outcome struct {
-	latencyMs *float64
-	failure   *contract.Failure
-	// canRetry means that the attempt timed out, which congestion could explain.
-	canRetry bool
+// silenceCodes are the failures that the device's own network can cause.
+var silenceCodes = []contract.FailureCode{
+	contract.FailureNoNetwork,
+	contract.FailureNameNotFound,
+	contract.FailureTimeout,
+	contract.FailureNoResponse,
+	contract.FailureServerOffline,
+	contract.FailureConnectionLost,
 }
 
 // probeFlow is a verified flow and the proxy that carries it.
@@ -37,34 +41,29 @@ func (probe probeFlow) close() {
 	probe.proxy.Close()
 }
 
-func (pass *pass) measureServer(ctx context.Context, server contract.Server) outcome {
-	if ctx.Err() != nil {
-		return outcome{}
-	}
+// measureServer reports isConclusive unless the device's own network could have
+// caused the failure or inflated the latency.
+func (pass *pass) measureServer(ctx context.Context, server contract.Server) (result Result, isConclusive bool) {
 	proxy, err := pass.OpenServer(server)
 	if err != nil {
 		failure := &contract.Failure{Code: contract.FailureInvalidConfiguration}
 		errors.As(err, &failure)
-		return outcome{failure: failure}
+		return Result{ServerID: server.ID, Failure: failure}, true
 	}
-	startTime := time.Now()
 	probe, err := pass.openProbeFlow(ctx, proxy)
 	if err != nil {
 		defer proxy.Close()
 		failure := proxy.ExplainFailure(err)
-		// Servers ban clients for repeated SSH logins.
-		isSSHLogin := server.Protocol == "ssh" && failure.Stage == contract.StageLogin
-		return outcome{failure: failure, canRetry: time.Since(startTime) >= stepTimeout && !isSSHLogin}
+		return Result{ServerID: server.ID, Failure: failure}, !slices.Contains(silenceCodes, failure.Code)
 	}
-	pass.connectivity.recordAnswer()
-	if !pass.pacer.offerFlow(probe) {
+	isConclusive = pass.refineLatency(ctx, &probe)
+	if !isConclusive || !pass.pacer.offerFlow(probe) {
 		probe.close()
 	}
-	return outcome{latencyMs: &probe.latencyMs}
+	return Result{ServerID: server.ID, LatencyMs: &probe.latencyMs}, isConclusive
 }
 
-// openProbeFlow takes the fastest query as the latency. The first one includes
-// the handshakes, so it counts only when the resolver answers no other.
+// openProbeFlow returns a latency that includes the handshakes.
 func (pass *pass) openProbeFlow(ctx context.Context, proxy Proxy) (probeFlow, error) {
 	connectCtx, cancelConnect := context.WithTimeout(ctx, stepTimeout)
 	defer cancelConnect()
@@ -75,16 +74,19 @@ func (pass *pass) openProbeFlow(ctx context.Context, proxy Proxy) (probeFlow, er
 	defer cancelOpen()
 	startTime := time.Now()
 	flow, err := dns.OpenFlow(openCtx, proxy, pass.Resolvers, resolverAttemptDelay)
-	if err != nil {
-		return probeFlow{}, err
-	}
-	latencyMs := statistics.ToMilliseconds(time.Since(startTime))
-	for range roundTripCount {
-		sample, err := flow.MeasureRoundTrip(ctx)
+	return probeFlow{proxy, flow, statistics.ToMilliseconds(time.Since(startTime))}, err
+}
+
+// refineLatency lowers the latency to the fastest of several queries on the
+// open flow. It returns false when none of them is answered.
+func (pass *pass) refineLatency(ctx context.Context, probe *probeFlow) bool {
+	for index := range roundTripCount {
+		sample, err := probe.flow.MeasureRoundTrip(ctx)
 		if err != nil {
-			break
+			return index > 0
 		}
-		latencyMs = min(latencyMs, sample)
+		pass.connectivity.recordAnswer()
+		probe.latencyMs = min(probe.latencyMs, sample)
 	}
-	return probeFlow{proxy, flow, latencyMs}, nil
+	return true
 }

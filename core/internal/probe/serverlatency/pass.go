@@ -4,7 +4,6 @@ package serverlatency
 
 import (
 	"context"
-	"slices"
 	"time"
 
 	"golang.org/x/sync/errgroup"
@@ -15,18 +14,11 @@ import (
 	"homeport/core/internal/panics"
 )
 
-// maxConcurrentCount bounds memory and sockets. The pacer bounds the link's load.
-const maxConcurrentCount = 256
-
-// silenceCodes are the failures that the device's own network can cause.
-var silenceCodes = []contract.FailureCode{
-	contract.FailureNoNetwork,
-	contract.FailureNameNotFound,
-	contract.FailureTimeout,
-	contract.FailureNoResponse,
-	contract.FailureServerOffline,
-	contract.FailureConnectionLost,
-}
+const (
+	// maxConcurrentCount bounds memory and sockets. The pacer bounds the link's load.
+	maxConcurrentCount = 256
+	maxAttemptCount    = 2
+)
 
 // Proxy is the part of outbound.Proxy that a measurement uses.
 type Proxy interface {
@@ -81,21 +73,29 @@ func MeasureServers(ctx context.Context, servers []contract.Server, options Opti
 	return ctx.Err()
 }
 
+// reportServer measures once more when congestion or a short outage may have
+// spoiled the first attempt.
 func (pass *pass) reportServer(ctx context.Context, server contract.Server) error {
-	pass.pacer.waitForTurn(ctx)
-	startTime := time.Now()
-	outcome := pass.measureServer(ctx, server)
-	if outcome.canRetry && pass.pacer.wasCongestedSince(startTime) {
+	for attempt := 1; ; attempt++ {
 		pass.pacer.waitForTurn(ctx)
-		outcome = pass.measureServer(ctx, server)
-	}
-	if outcome.failure != nil && slices.Contains(silenceCodes, outcome.failure.Code) {
-		if err := pass.connectivity.confirmNetwork(ctx); err != nil {
-			return err
+		if ctx.Err() != nil {
+			return ctx.Err()
+		}
+		startTime := time.Now()
+		result, isConclusive := pass.measureServer(ctx, server)
+		if !isConclusive {
+			if err := pass.connectivity.confirmNetwork(ctx); err != nil {
+				return err
+			}
+		}
+		if isConclusive || attempt == maxAttemptCount || isFailedSSHLogin(server, result) || !pass.pacer.wasCongestedSince(startTime) {
+			pass.OnResult(result)
+			return nil
 		}
 	}
-	if ctx.Err() == nil {
-		pass.OnResult(Result{server.ID, outcome.latencyMs, outcome.failure})
-	}
-	return nil
+}
+
+// isFailedSSHLogin rules out a retry, since servers ban clients for failed logins.
+func isFailedSSHLogin(server contract.Server, result Result) bool {
+	return server.Protocol == "ssh" && result.Failure != nil && result.Failure.Stage == contract.StageLogin
 }

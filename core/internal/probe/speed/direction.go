@@ -67,14 +67,12 @@ func measureDirection(ctx context.Context, options Options, streamCount int, run
 		})
 	}
 	streamsDone := make(chan error, 1)
-	go func() {
-		streamsDone <- streams.Wait()
-		close(streamsDone)
-	}()
+	go func() { streamsDone <- streams.Wait() }()
 	err := transfer.waitUntilComplete(streamsDone)
 	elapsed, progress := transfer.getElapsed(), transfer.meter.getProgress()
 	cancel()
-	<-streamsDone
+	// After cancel, the error of the streams is only that cancellation.
+	_ = streams.Wait()
 	if err != nil {
 		return Rate{}, err
 	}
