@@ -38,6 +38,9 @@ type object = map[string]any
 
 func startXray(t testing.TB, server *contract.Server, settings options) {
 	t.Helper()
+	if server.Flow != "" && isRaceDetectorEnabled {
+		t.Skip("Xray's Vision server has a data race and fails the pointer checks of -race")
+	}
 	inbound := object{
 		"listen":   server.Host,
 		"protocol": strings.TrimSuffix(server.Protocol, "2"),

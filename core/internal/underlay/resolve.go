@@ -145,7 +145,8 @@ func collectAddresses(records []dns.RR) lookupResult {
 		case *dns.AAAA:
 			address, _ = netip.AddrFromSlice(record.AAAA)
 		}
-		if address.IsValid() {
+		// A filtering resolver answers with the unspecified address.
+		if address.IsValid() && !address.Unmap().IsUnspecified() {
 			result.addresses = append(result.addresses, address.Unmap())
 		}
 	}

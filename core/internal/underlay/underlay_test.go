@@ -79,6 +79,14 @@ func TestResolveHostReportsUnknownName(t *testing.T) {
 	require.ErrorIs(t, err, underlay.ErrHostNotFound)
 }
 
+func TestResolveHostTreatsUnspecifiedAddressAsUnknownName(t *testing.T) {
+	platform := &testplatform.Platform{QuerySystemDNSFunc: testplatform.NewResolver("blocked.test. 60 IN A 0.0.0.0")}
+
+	_, err := underlay.New(platform).ResolveHost(t.Context(), "blocked.test")
+
+	require.ErrorIs(t, err, underlay.ErrHostNotFound)
+}
+
 func TestResolveHostCachesForTTL(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
 		platform := &testplatform.Platform{QuerySystemDNSFunc: resolve}

@@ -48,14 +48,20 @@ func (queue *PacketQueue) OfferDatagram(payload []byte, source netip.AddrPort) {
 	}
 }
 
-// ReadFromUDPAddrPort returns the next datagram, truncated to len(payload).
+// ReadFromUDPAddrPort returns the next datagram, truncated to len(payload). A
+// closed queue first returns the datagrams that it still holds.
 func (queue *PacketQueue) ReadFromUDPAddrPort(payload []byte) (int, netip.AddrPort, error) {
+	var next datagram
 	select {
-	case next := <-queue.datagrams:
-		return copy(payload, next.payload), netip.AddrPortFrom(next.source.Addr().Unmap(), next.source.Port()), nil
+	case next = <-queue.datagrams:
 	case <-queue.ctx.Done():
-		return 0, netip.AddrPort{}, queue.GetError()
+		select {
+		case next = <-queue.datagrams:
+		default:
+			return 0, netip.AddrPort{}, queue.GetError()
+		}
 	}
+	return copy(payload, next.payload), netip.AddrPortFrom(next.source.Addr().Unmap(), next.source.Port()), nil
 }
 
 // GetError returns why the queue was closed, or nil while it is open.

@@ -6,10 +6,12 @@ import (
 	"net"
 	"sync/atomic"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
 	"homeport/core/internal/contract"
+	"homeport/core/internal/testplatform"
 	"homeport/core/internal/testserver"
 )
 
@@ -60,6 +62,10 @@ var optionTemplates = map[string]contract.Server{
 	"XHTTP options": {
 		Protocol: "vless", Network: "xhttp", Security: "tls",
 		XHTTPOptions: `{"xPaddingBytes":"10-20","sessionIDPlacement":"header","seqPlacement":"query","scMaxEachPostBytes":200000}`,
+	},
+	"XHTTP connection rotation": {
+		Protocol: "vless", Network: "xhttp", Security: "tls",
+		XHTTPOptions: `{"scMaxEachPostBytes":100000,"scMinPostsIntervalMs":1,"xmux":{"hMaxRequestTimes":4}}`,
 	},
 	"fragment mask": {
 		Protocol: "vless", Security: "tls", Flow: vision,
@@ -117,6 +123,19 @@ func TestHysteriaUsesPortRangesInsteadOfPort(t *testing.T) {
 	server.Port = testserver.GetFreePort(t)
 
 	requireTCP(t, newProxy(t, server))
+}
+
+func TestHysteriaFlowSurvivesPortHop(t *testing.T) {
+	t.Parallel()
+	server := testserver.Start(t, contract.Server{Protocol: "hysteria2"})
+	server.PortRanges, server.FinalMask = fmt.Sprint(server.Port), `{"quicParams":{"udpHop":{"interval":5}}}`
+	platform := &testplatform.Platform{}
+	stream := dialStream(t, newProxyOnPlatform(t, server, platform), testserver.StartTCPEcho(t))
+	socketCount := platform.ProtectCount.Load()
+
+	require.Eventually(t, func() bool { return platform.ProtectCount.Load() > socketCount }, testTimeout, 50*time.Millisecond)
+
+	requireEcho(t, stream, 100_000)
 }
 
 func TestXHTTPDownloadsThroughSecondEndpoint(t *testing.T) {

@@ -207,6 +207,20 @@ func TestGarbageFromServerEndsFlowBeforeTimeout(t *testing.T) {
 	})
 }
 
+func TestEndlessResponseHeaderEndsFlowBeforeTimeout(t *testing.T) {
+	for _, name := range []string{"VMess WebSocket", "HTTPUpgrade", "XHTTP packet-up", "SSH"} {
+		server := replaceServer(t, streamTemplates[name], func(conn net.Conn) {
+			_, _ = conn.Read(make([]byte, 1))
+			_, err := io.WriteString(conn, "HTTP/1.1 200 OK\r\nHeader: ")
+			for err == nil {
+				_, err = conn.Write(bytes.Repeat([]byte("x"), 4096))
+			}
+		})
+
+		require.NotEqual(t, contract.FailureTimeout, getFailure(t, newProxy(t, server), testTimeout).Code, name)
+	}
+}
+
 func TestCloseInMidStreamEndsDownloadBeforeTimeout(t *testing.T) {
 	payload := testserver.GenerateBytes(1 << 20)
 	runConcurrently(t, getTemplatesExcept("Hysteria2"), func(t *testing.T, template contract.Server) {

@@ -7,7 +7,8 @@ import (
 	"net/http"
 )
 
-const maxResponseHeaderSize = 64 << 10
+// MaxResponseHeaderSize bounds the response to an HTTP upgrade.
+const MaxResponseHeaderSize = 64 << 10
 
 var errNotHTTP = errors.New("response has no valid HTTP header")
 
@@ -22,7 +23,7 @@ func ReadUpgradeResponse(reader *bufio.Reader) error {
 			return err
 		}
 		header = append(header, line...)
-		if len(header) > maxResponseHeaderSize || !bytes.HasPrefix(header, []byte("HTTP/")) {
+		if len(header) > MaxResponseHeaderSize || !bytes.HasPrefix(header, []byte("HTTP/")) {
 			return errNotHTTP
 		}
 	}

@@ -131,7 +131,17 @@ func (dialer *quicDialer) addPortHopping(socket net.PacketConn, address netip.Ad
 	}
 	addresses := udphop.ToAddrs(address.Addr().AsSlice(), hopping.Ports)
 	minInterval, maxInterval := time.Duration(hopping.IntervalMin)*time.Second, time.Duration(hopping.IntervalMax)*time.Second
-	return udphop.NewUDPHopPacketConn(addresses, cmp.Or(minInterval, maxInterval), maxInterval, listen, socket, rand.IntN(len(addresses)))
+	return hoppingConn{udphop.NewUDPHopPacketConn(addresses, cmp.Or(minInterval, maxInterval), maxInterval, listen, socket, rand.IntN(len(addresses)))}
+}
+
+type hoppingConn struct {
+	net.PacketConn
+}
+
+// SetReadDeadline closes the connection. QUIC sets a deadline only to stop
+// reading for good, and udphop answers one with a goroutine that never ends.
+func (conn hoppingConn) SetReadDeadline(time.Time) error {
+	return conn.Close()
 }
 
 // setCongestionControl selects Brutal when an upload rate is configured and the

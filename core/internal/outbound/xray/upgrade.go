@@ -5,6 +5,8 @@ import (
 	"cmp"
 	"context"
 	"encoding/base64"
+	"io"
+	"math"
 	"net"
 	"net/http"
 	"net/url"
@@ -80,8 +82,10 @@ func (upgrade upgrade) handshakeWebSocket(conn net.Conn, earlyData []byte) (net.
 	if len(earlyData) > 0 {
 		header.Set("Sec-WebSocket-Protocol", base64.RawURLEncoding.EncodeToString(earlyData))
 	}
+	// The library would buffer a response header of any size.
+	limited := &io.LimitedReader{R: conn, N: transport.MaxResponseHeaderSize}
 	dialer := websocket.Dialer{
-		NetDial:          func(_, _ string) (net.Conn, error) { return conn, nil },
+		NetDial:          func(_, _ string) (net.Conn, error) { return &readerConn{conn, limited}, nil },
 		HandshakeTimeout: transport.ConnectTimeout,
 		WriteBufferSize:  webSocketFrameSize,
 		WriteBufferPool:  &webSocketWriteBuffers,
@@ -89,6 +93,7 @@ func (upgrade upgrade) handshakeWebSocket(conn net.Conn, earlyData []byte) (net.
 	upgraded, response, err := dialer.Dial(upgrade.url.String(), header)
 	switch {
 	case err == nil:
+		limited.N = math.MaxInt64
 		return xwebsocket.NewConnection(upgraded, conn.RemoteAddr(), nil, 0), nil
 	case response != nil && response.StatusCode != http.StatusSwitchingProtocols:
 		return nil, transport.NewHTTPStatusError(response.StatusCode)
@@ -149,22 +154,24 @@ func (upgrade upgrade) addHTTPUpgrade(_ context.Context, conn net.Conn) (net.Con
 	}
 	reader := bufio.NewReader(conn)
 	readResponse := sync.OnceValue(func() error { return transport.ReadUpgradeResponse(reader) })
-	upgraded := &httpUpgradeConn{Conn: conn, reader: reader, readResponse: readResponse}
+	upgraded := &readerConn{conn, readerFunc(func(payload []byte) (int, error) {
+		if err := readResponse(); err != nil {
+			return 0, transport.StepHandshake.ClassifyError(err)
+		}
+		return reader.Read(payload)
+	})}
 	if upgrade.maxEarlyDataSize > 0 {
 		return upgraded, nil
 	}
 	return upgraded, readResponse()
 }
 
-type httpUpgradeConn struct {
+// readerConn is a connection whose reads go through reader.
+type readerConn struct {
 	net.Conn
-	reader       *bufio.Reader
-	readResponse func() error
+	reader io.Reader
 }
 
-func (conn *httpUpgradeConn) Read(payload []byte) (int, error) {
-	if err := conn.readResponse(); err != nil {
-		return 0, transport.StepHandshake.ClassifyError(err)
-	}
+func (conn *readerConn) Read(payload []byte) (int, error) {
 	return conn.reader.Read(payload)
 }

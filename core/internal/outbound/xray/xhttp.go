@@ -77,7 +77,7 @@ type xhttpSession struct {
 	ctx          context.Context
 	cancel       context.CancelCauseFunc
 	id           string
-	uploadClient http.RoundTripper
+	uploadClient countingClient
 	download     *exchange
 }
 

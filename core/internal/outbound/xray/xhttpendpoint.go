@@ -131,7 +131,7 @@ func (client sharedHTTP3Transport) RoundTrip(request *http.Request) (*http.Respo
 func (sharedHTTP3Transport) CloseIdleConnections() {}
 
 // acquireClient returns the client for a flow, and releases it when ctx ends.
-func (endpoint *xhttpEndpoint) acquireClient(ctx context.Context) http.RoundTripper {
+func (endpoint *xhttpEndpoint) acquireClient(ctx context.Context) countingClient {
 	endpoint.mutex.Lock()
 	defer endpoint.mutex.Unlock()
 	client := endpoint.clients.GetXmuxClient(ctx)
@@ -148,6 +148,10 @@ type countingClient struct {
 func (counter countingClient) RoundTrip(request *http.Request) (*http.Response, error) {
 	counter.client.LeftRequests.Add(-1)
 	return counter.client.XmuxConn.(xmuxConn).RoundTrip(request)
+}
+
+func (counter countingClient) isExhausted() bool {
+	return counter.client.LeftRequests.Load() <= 0
 }
 
 func (endpoint *xhttpEndpoint) newRequest(ctx context.Context, method string, body io.ReadCloser) *http.Request {

@@ -1,9 +1,11 @@
 package xray
 
 import (
+	"bytes"
 	"context"
 	"errors"
 	"io"
+	"net/http"
 	"net/http/httptrace"
 	"strconv"
 	"sync"
@@ -26,6 +28,7 @@ const maxPendingPostCount = 16
 type packetUpload struct {
 	session *xhttpSession
 	*pipe.Writer
+	posts errgroup.Group
 }
 
 func startPacketUpload(session *xhttpSession) *packetUpload {
@@ -33,6 +36,7 @@ func startPacketUpload(session *xhttpSession) *packetUpload {
 	reader, writer := pipe.New(pipe.WithSizeLimit(max(0, maxPostSize-maxPayloadSize)))
 	context.AfterFunc(session.ctx, reader.Interrupt)
 	upload := &packetUpload{session: session, Writer: writer}
+	upload.posts.SetLimit(maxPendingPostCount)
 	go upload.sendPosts(&buf.BufferedReader{Reader: reader}, maxPostSize)
 	return upload
 }
@@ -46,44 +50,58 @@ func (upload *packetUpload) Write(payload []byte) (int, error) {
 
 func (upload *packetUpload) sendPosts(reader *buf.BufferedReader, maxPostSize int32) {
 	session := upload.session
-	var posts errgroup.Group
-	posts.SetLimit(maxPendingPostCount)
 	for sequenceNumber := 0; ; sequenceNumber++ {
-		payload, err := reader.ReadAtMost(maxPostSize)
+		buffers, err := reader.ReadAtMost(maxPostSize)
 		if err != nil {
 			break
 		}
+		payload := make([]byte, buffers.Len())
+		buf.SplitBytes(buffers, payload)
 		intervalMs := getRandomInRange(session.dialer.upload.config.GetNormalizedScMinPostsIntervalMs())
 		interval := time.After(time.Duration(intervalMs) * time.Millisecond)
-		written := make(chan struct{})
-		markWritten := sync.OnceFunc(func() { close(written) })
-		posts.Go(func() error {
-			defer markWritten()
-			if err := upload.sendPost(sequenceNumber, payload, markWritten); err != nil {
-				session.cancel(err)
-			}
-			return nil
-		})
-		<-written
+		upload.startPost(sequenceNumber, payload)
 		select {
 		case <-interval:
 		case <-session.ctx.Done():
 		}
 	}
-	_ = posts.Wait()
+	_ = upload.posts.Wait()
 	// This mode can signal the end of the upload only by ending the session.
 	session.cancel(io.EOF)
 }
 
-func (upload *packetUpload) sendPost(sequenceNumber int, payload buf.MultiBuffer, markWritten func()) (err error) {
-	defer outbound.RecoverPanic(&err)
-	session, endpoint := upload.session, upload.session.dialer.upload
+// startPost returns when payload is sent. A failed post ends the session.
+func (upload *packetUpload) startPost(sequenceNumber int, payload []byte) {
+	session := upload.session
+	if session.uploadClient.isExhausted() {
+		session.uploadClient = session.dialer.upload.acquireClient(session.ctx)
+	}
+	client, written := session.uploadClient, make(chan struct{})
+	markWritten := sync.OnceFunc(func() { close(written) })
 	trace := &httptrace.ClientTrace{WroteRequest: func(httptrace.WroteRequestInfo) { markWritten() }}
-	request := endpoint.newRequest(httptrace.WithClientTrace(session.ctx, trace), endpoint.config.GetNormalizedUplinkHTTPMethod(), nil)
-	if err := endpoint.config.FillPacketRequest(request, session.id, strconv.Itoa(sequenceNumber), payload); err != nil {
+	upload.posts.Go(func() error {
+		defer markWritten()
+		if err := upload.sendPost(httptrace.WithClientTrace(session.ctx, trace), client, sequenceNumber, payload); err != nil {
+			session.cancel(err)
+		}
+		return nil
+	})
+	<-written
+}
+
+func (upload *packetUpload) sendPost(ctx context.Context, client http.RoundTripper, sequenceNumber int, payload []byte) (err error) {
+	defer outbound.RecoverPanic(&err)
+	endpoint := upload.session.dialer.upload
+	request := endpoint.newRequest(ctx, endpoint.config.GetNormalizedUplinkHTTPMethod(), nil)
+	err = endpoint.config.FillPacketRequest(request, upload.session.id, strconv.Itoa(sequenceNumber), buf.MultiBuffer{buf.FromBytes(payload)})
+	if err != nil {
 		return err
 	}
-	response, err := sendRequest(session.uploadClient, request)
+	if request.Body != nil {
+		// This lets the client repeat a post that a closing connection refused.
+		request.GetBody = func() (io.ReadCloser, error) { return io.NopCloser(bytes.NewReader(payload)), nil }
+	}
+	response, err := sendRequest(client, request)
 	if err != nil {
 		return err
 	}
