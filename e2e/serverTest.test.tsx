@@ -1,7 +1,10 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { addServer } from '../src/reducers/servers/serverThunks';
-import { selectIsTestRunning } from '../src/selectors/serverTestSelectors';
+import {
+  selectIsTestRunning,
+  selectTestProgress,
+} from '../src/selectors/serverTestSelectors';
 import { setUpFixture } from './jest/fixture';
 import { renderOnPhone } from './jest/renderOnPhone';
 import { startBackend, startVpnServer } from './support';
@@ -66,4 +69,19 @@ test('Test all leaves a running tunnel connected', async () => {
   expect(getRow(/Working/)).toHaveTextContent(MEASURED_ROW);
   expect(getRow(/Other/)).toHaveTextContent(MEASURED_ROW);
   expect(fixture.phone.getStateChanges()).toEqual(expectedStates);
+});
+
+test('on a metered network a speed is measured within a tenth of 30 MB', async () => {
+  await addNewServer('trojan', { name: 'Working' });
+  await act(() => fixture.phone.reportNetwork({ isMetered: true }));
+  let usedBytes = Infinity;
+  app.store.subscribe(() => {
+    usedBytes =
+      selectTestProgress(app.store.getState())?.usedBytes ?? usedBytes;
+  });
+
+  await runTestAll();
+
+  expect(getRow(/Working/)).toHaveTextContent(MEASURED_ROW);
+  expect(usedBytes).toBeLessThanOrEqual(3_000_000);
 });

@@ -79,22 +79,27 @@ function selectSelectedGroup(state: RootState): Server[] | undefined {
   return server ? selectGroups(state)[getGroupId(server)] : undefined;
 }
 
-const selectRankedUnattendedServers = createSelector(
+const selectRankedGroup = createSelector(
   [selectSelectedGroup, selectStoredMeasurements],
-  (servers = [], measurements) =>
-    sortBySpeed(
-      servers.filter(server =>
-        canRunUnattended(server, measurements[server.id]),
-      ),
-      measurements,
-    ),
+  (servers = [], measurements) => sortBySpeed(servers, measurements),
 );
 
 /** The other servers of the selected server's group, best first. */
 export const selectFailoverServers = createSelector(
-  [selectRankedUnattendedServers, selectSelectedServer],
-  (servers, selectedServer) =>
-    servers
-      .filter(({ id }) => id !== selectedServer?.id)
-      .slice(0, MAX_FAILOVER_SERVER_COUNT),
+  [selectRankedGroup, selectSelectedServer, selectStoredMeasurements],
+  (servers, selectedServer, measurements) => {
+    const candidates: Server[] = [];
+    for (const server of servers) {
+      if (candidates.length === MAX_FAILOVER_SERVER_COUNT) {
+        break;
+      }
+      if (
+        server.id !== selectedServer?.id &&
+        canRunUnattended(server, measurements[server.id])
+      ) {
+        candidates.push(server);
+      }
+    }
+    return candidates;
+  },
 );

@@ -68,14 +68,12 @@ export function ListToolbar({
       {hasServers && (
         <ButtonRow>
           <Button
-            icon="speed"
             label={t('serverTest.testAll')}
             isDisabled={serverTest.isRunning}
             onPress={() => serverTest.startTest(getServers())}
           />
           <Button
             variant="secondary"
-            icon="bolt"
             label={t('serverTest.selectFastest')}
             onPress={() =>
               save(dispatch =>
