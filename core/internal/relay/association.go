@@ -20,7 +20,7 @@ const (
 	shortAssociationTimeout = 15 * time.Second
 	// An owner is looked up again after ownerCacheTimeout, because another app
 	// can bind the same port once the socket is closed.
-	ownerCacheTimeout = 2 * time.Second
+	ownerCacheTimeout = 5 * time.Second
 	maxCachedOwners   = 1024
 )
 

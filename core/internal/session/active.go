@@ -49,7 +49,7 @@ func (c *Controller) newActiveSession(mode contract.Mode) *activeSession {
 			Synchronize:  c.synchronize,
 			NewProxy:     func(server contract.Server) (outbound.Proxy, error) { return proxy.New(server, c.network) },
 			Verify:       dns.Verify,
-			DetectFreeze: dns.DetectFreeze,
+			DetectFreeze: dns.DetectConnectionFreeze,
 		}, c.network.GetState())
 		config.Resolver, config.GetProxy = active.tunnel, active.tunnel.GetUpstream
 	}

@@ -1,6 +1,7 @@
 package tunnel
 
 import (
+	"cmp"
 	"slices"
 	"strings"
 	"time"
@@ -27,14 +28,14 @@ func (t *Tunnel) enterConnected(verified *connection) {
 	t.attempts = nil
 	t.verified.Store(verified)
 	t.hasConnected, t.failureCount = true, 0
-	t.status.Failure, t.status.SSHBanner = nil, verified.getBanner()
+	t.status.Failure, t.status.SSHBanner = t.freeze.failure, verified.getBanner()
 	t.setState(contract.StateConnected)
 	for _, other := range replaced {
 		t.drainConnection(other, replacedFlowTimeout)
 	}
 	verified.proxy.EnablePreconnect()
 	go panics.Run(func() { t.probeIPv6(verified) })
-	go panics.Run(func() { t.detectFreeze(verified) })
+	t.startFreezeCheck(verified)
 }
 
 // drainConnection closes target unless its flows made progress within stallTimeout.
@@ -67,22 +68,11 @@ func (t *Tunnel) startHealthCheck(target *connection) {
 
 func (t *Tunnel) handleLostConnection(lost *connection, failure *contract.Failure) {
 	if !health.IsTerminal(failure) {
-		failure = &contract.Failure{Code: contract.FailureConnectionLost, Stage: contract.StageTraffic}
+		failure = cmp.Or(t.freeze.failure, &contract.Failure{Code: contract.FailureConnectionLost, Stage: contract.StageTraffic})
 	}
 	t.verified.Store(nil)
 	t.drainConnection(lost, stalledFlowTimeout)
 	t.handleFailure(failure, true)
-}
-
-func (t *Tunnel) detectFreeze(target *connection) {
-	if !t.config.DetectFreeze(target.ctx, target.proxy, target.resolvers) {
-		return
-	}
-	t.config.Synchronize(func() {
-		if target == t.verified.Load() {
-			t.status.Failure = &contract.Failure{Code: contract.FailureConnectionFrozen, Stage: contract.StageTraffic}
-		}
-	})
 }
 
 // probeIPv6 queries the IPv6 addresses of the tunnel DNS. When it has none, the

@@ -145,3 +145,29 @@ func TestLoginRejectedDuringAHealthCheckIsNotRepeated(t *testing.T) {
 		assert.EqualValues(t, 2, f.verifyCount.Load())
 	})
 }
+
+func TestFreezeCheckOutlivesTheReconnectThatItCauses(t *testing.T) {
+	runTest(t, func(t *testing.T, f *fixture) {
+		f.startWith(behavior{isFrozen: true})
+		f.setBehavior("first", silent)
+		f.openFlowsFor(7 * time.Second)
+		f.setBehavior("first", working)
+
+		f.advanceClock(3 * time.Second)
+
+		assert.Equal(t, reconnectStates, f.states)
+		f.requireStatus(contract.StateConnected, contract.FailureConnectionFrozen)
+	})
+}
+
+func TestNetworkChangeClearsTheFreezeWarning(t *testing.T) {
+	runTest(t, func(_ *testing.T, f *fixture) {
+		f.startWith(behavior{isFrozen: true})
+		f.advanceClock(freezeCheckDuration)
+		f.setBehavior("first", working)
+
+		f.setNetwork(cellular)
+
+		f.requireStatus(contract.StateConnected, "")
+	})
+}

@@ -11,6 +11,8 @@ import (
 const (
 	// failoverGracePeriod is how long a working candidate waits for better ones.
 	failoverGracePeriod = 500 * time.Millisecond
+	// An answer within promptAnswerTimeout needed no SYN retransmission.
+	promptAnswerTimeout = time.Second
 	// failoverInterval separates the rounds that attempts outside the backoff cause.
 	failoverInterval = 30 * time.Second
 )
@@ -51,8 +53,11 @@ func (t *Tunnel) handleCandidateResult(candidate *connection, failure *contract.
 		t.updateFailureState()
 		return
 	}
-	if !t.failover.graceTimer.isPending() {
-		// The active server wins if the outage was the network's own.
+	if candidate == t.failover.candidates[0] && t.config.Clock.Since(t.failover.lastStartTime) < promptAnswerTimeout {
+		t.completeFailover()
+	} else if !t.failover.graceTimer.isPending() {
+		// A late answer can mean that the outage was the network's own, so the
+		// active server gets the grace period too.
 		t.requestAttempt()
 		t.startTimer(&t.failover.graceTimer, failoverGracePeriod, t.completeFailover)
 	}

@@ -16,7 +16,10 @@ import (
 	"homeport/core/internal/outbound"
 )
 
-const clockStep = 50 * time.Millisecond
+const (
+	clockStep           = 50 * time.Millisecond
+	freezeCheckDuration = 9 * time.Second
+)
 
 // behavior is how a fake server treats a verification that starts now.
 type behavior struct {
@@ -57,7 +60,7 @@ func runTest(t *testing.T, test func(*testing.T, *fixture)) {
 			clock:   clockwork.NewFakeClockAt(time.Date(2030, 1, 1, 0, 0, 0, 0, time.UTC)),
 			profile: contract.TunnelProfile{Server: contract.Server{ID: "first"}, AutoReconnect: true},
 		}
-		f.tunnel = New(Config{Clock: f.clock, Synchronize: f.synchronize, NewProxy: f.newProxy, Verify: f.verify, DetectFreeze: detectFreeze}, wifi)
+		f.tunnel = New(Config{Clock: f.clock, Synchronize: f.synchronize, NewProxy: f.newProxy, Verify: f.verify, DetectFreeze: f.detectFreeze}, wifi)
 		defer f.update(f.tunnel.Stop)
 		test(t, f)
 	})
@@ -157,8 +160,16 @@ func (f *fixture) verify(ctx context.Context, dialer outbound.Dialer, _ []contra
 	}
 }
 
-func detectFreeze(_ context.Context, dialer outbound.Dialer, _ []contract.Resolver) bool {
-	return dialer.(*fakeProxy).getBehavior().isFrozen
+func (f *fixture) detectFreeze(ctx context.Context, dialer outbound.Dialer, _ []contract.Resolver, _ func() (outbound.Outbound, error)) bool {
+	if !dialer.(*fakeProxy).getBehavior().isFrozen {
+		return false
+	}
+	select {
+	case <-f.clock.After(freezeCheckDuration):
+		return true
+	case <-ctx.Done():
+		return false
+	}
 }
 
 type fakeProxy struct {

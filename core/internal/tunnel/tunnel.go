@@ -24,7 +24,7 @@ type Config struct {
 	Synchronize  func(update func())
 	NewProxy     func(server contract.Server) (outbound.Proxy, error)
 	Verify       func(ctx context.Context, dialer outbound.Dialer, resolvers []contract.Resolver) error
-	DetectFreeze func(ctx context.Context, dialer outbound.Dialer, resolvers []contract.Resolver) bool
+	DetectFreeze func(ctx context.Context, dialer outbound.Dialer, resolvers []contract.Resolver, reopen func() (outbound.Outbound, error)) bool
 }
 
 // Status is what the user sees of a Tunnel.
@@ -64,6 +64,7 @@ type Tunnel struct {
 	retryTimer      timer
 	demandTimer     timer
 	failover        failover
+	freeze          freezeCheck
 }
 
 // New returns a Tunnel that waits for ApplyProfile.
@@ -172,6 +173,7 @@ func (t *Tunnel) closeConnections() {
 	t.retryTimer.stop()
 	t.demandTimer.stop()
 	t.cancelFailover()
+	t.resetFreezeCheck()
 	connections := slices.Concat(t.attempts, t.draining)
 	if verified := t.verified.Swap(nil); verified != nil {
 		connections = append(connections, verified)
