@@ -82,7 +82,7 @@ export function createBackendClient(
       const response = await client.get<unknown>(path, {
         baseURL: backendUrl,
         params,
-        maxRedirects: 0,
+        fetchOptions: { redirect: 'manual' },
         maxContentLength: MAX_RESPONSE_BYTES,
         signal: controller.signal,
       });

@@ -117,7 +117,8 @@ test('while connected, Ping says before and after its run that it goes directly'
 
   await app.runOnHost('example.com');
 
-  expect(await screen.findByText('Direct, outside the VPN')).toBeOnTheScreen();
+  await screen.findByText('Copy result');
+  expect(screen.getByText('Direct, outside the VPN')).toBeOnTheScreen();
 });
 
 test('IP Info looks the address up again through a new tunnel', async () => {
