@@ -76,22 +76,32 @@ func (stream *Stream) getReadError() error {
 func (stream *Stream) runDownload() {
 	defer close(stream.downloadDone)
 	defer outbound.RecoverPanic(&stream.downloadErr)
-	target := &sink{}
-	for discardedCount := 0; stream.downloadErr == nil && discardedCount < maxDiscardedBytes; {
-		var chunk []byte
-		chunk, stream.downloadErr = stream.channel.ReadChunk()
-		for chunk = target.writeChunk(chunk); len(chunk) > 0; {
-			select {
-			case stream.chunks <- chunk:
-				chunk = chunk[<-stream.consumedCounts:]
-			case target = <-stream.sinks:
-				chunk = target.writeChunk(chunk)
-			case <-stream.ctx.Done():
-				discardedCount += len(chunk)
-				chunk = nil
+	stream.downloadErr = stream.channel.CopyDownload(&downloadWriter{stream: stream, target: &sink{}})
+}
+
+// downloadWriter passes chunks to Read or WriteTo, and discards them after Close.
+type downloadWriter struct {
+	stream         *Stream
+	target         *sink
+	discardedCount int
+}
+
+func (writer *downloadWriter) Write(chunk []byte) (int, error) {
+	stream := writer.stream
+	for remainder := writer.target.writeChunk(chunk); len(remainder) > 0; {
+		select {
+		case stream.chunks <- remainder:
+			remainder = remainder[<-stream.consumedCounts:]
+		case writer.target = <-stream.sinks:
+			remainder = writer.target.writeChunk(remainder)
+		case <-stream.ctx.Done():
+			if writer.discardedCount += len(remainder); writer.discardedCount >= maxDiscardedBytes {
+				return 0, net.ErrClosed
 			}
+			remainder = nil
 		}
 	}
+	return len(chunk), nil
 }
 
 // sink lends the writer of one WriteTo call to the download goroutine.

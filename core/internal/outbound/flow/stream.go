@@ -22,8 +22,9 @@ const lingerTimeout = 30 * time.Second
 
 // Channel is one TCP flow through a server. Its calls block without deadlines.
 type Channel interface {
-	// ReadChunk returns downloaded bytes that stay valid until the next call.
-	ReadChunk() ([]byte, error)
+	// CopyDownload writes the download to writer until either fails. It returns
+	// io.EOF at the orderly end.
+	CopyDownload(writer io.Writer) error
 	// WriteChunk uploads all of chunk and does not retain it.
 	WriteChunk(chunk []byte) error
 	// CloseWrite ends the upload. It does not block.

@@ -1,6 +1,7 @@
 package flow
 
 import (
+	"errors"
 	"io"
 	"net"
 	"sync"
@@ -19,9 +20,17 @@ type fakeChannel struct {
 	closed    chan struct{}
 }
 
-func (channel *fakeChannel) ReadChunk() ([]byte, error) { return channel.readChunk() }
-func (channel *fakeChannel) WriteChunk([]byte) error    { return nil }
-func (channel *fakeChannel) CloseWrite() error          { return nil }
+func (channel *fakeChannel) CopyDownload(writer io.Writer) error {
+	for {
+		chunk, readErr := channel.readChunk()
+		if _, writeErr := writer.Write(chunk); readErr != nil || writeErr != nil {
+			return errors.Join(readErr, writeErr)
+		}
+	}
+}
+
+func (channel *fakeChannel) WriteChunk([]byte) error { return nil }
+func (channel *fakeChannel) CloseWrite() error       { return nil }
 
 func (channel *fakeChannel) Close() error {
 	channel.closeOnce.Do(func() { close(channel.closed) })

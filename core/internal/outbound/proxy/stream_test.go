@@ -158,6 +158,19 @@ func TestAssociationKeepsOneExternalPort(t *testing.T) {
 	}
 }
 
+func TestDNSAndQUICPortsCarryUDP(t *testing.T) {
+	templates := getTemplatesExcept("SSH", "VLESS Vision")
+	templates["Vision"] = optionTemplates["Vision with UDP 443"]
+	runConcurrently(t, templates, func(t *testing.T, template contract.Server) {
+		client := newProxy(t, testserver.Start(t, template, testserver.RedirectTo(testserver.StartUDPEcho(t))))
+		for _, address := range []string{"192.0.2.1:53", "[2001:db8::1]:443"} {
+			destination := netip.MustParseAddrPort(address)
+
+			require.Equal(t, "query", string(exchangeDatagram(t, listenUDP(t, client, destination), []byte("query"), destination)))
+		}
+	})
+}
+
 func TestUDPIsRefusedWhereItCannotBeCarried(t *testing.T) {
 	templates := map[string]contract.Server{
 		"QUIC over Vision":           {Protocol: "vless", Security: "tls", Flow: vision},

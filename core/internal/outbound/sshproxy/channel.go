@@ -1,6 +1,7 @@
 package sshproxy
 
 import (
+	"cmp"
 	"errors"
 	"io"
 	"sync"
@@ -10,7 +11,7 @@ import (
 )
 
 const (
-	idleBufferSize = 4 << 10
+	initialBufferSize = 4 << 10
 	// maxPacketSize is the largest payload of an SSH packet.
 	maxPacketSize = 32 << 10
 	// flushTimeout bounds how long a closed channel waits for the server's window.
@@ -22,7 +23,6 @@ const (
 type channel struct {
 	session    *session
 	conn       outbound.Stream
-	buffer     []byte
 	upload     *io.PipeWriter
 	uploadDone chan struct{}
 	closeOnce  sync.Once
@@ -34,7 +34,6 @@ func startChannel(session *session, conn outbound.Stream, release func()) *chann
 	started := &channel{
 		session:    session,
 		conn:       conn,
-		buffer:     make([]byte, idleBufferSize),
 		upload:     writer,
 		uploadDone: make(chan struct{}),
 		release:    release,
@@ -42,24 +41,33 @@ func startChannel(session *session, conn outbound.Stream, release func()) *chann
 	go func() {
 		defer close(started.uploadDone)
 		defer reader.Close()
-		if _, err := io.Copy(conn, reader); err == nil {
+		if errors.Is(copyUntilError(conn, reader), io.EOF) {
 			_ = conn.CloseWrite()
 		}
 	}()
 	return started
 }
 
-func (channel *channel) ReadChunk() ([]byte, error) {
-	length, err := channel.conn.Read(channel.buffer)
-	chunk := channel.buffer[:length]
-	if length == len(channel.buffer) && length < maxPacketSize {
-		channel.buffer = make([]byte, maxPacketSize)
+// copyUntilError allocates a large buffer only for a flow that fills a small one.
+func copyUntilError(writer io.Writer, reader io.Reader) error {
+	for buffer := make([]byte, initialBufferSize); ; {
+		length, readErr := reader.Read(buffer)
+		if _, writeErr := writer.Write(buffer[:length]); readErr != nil || writeErr != nil {
+			return cmp.Or(readErr, writeErr)
+		}
+		if length == len(buffer) && length < maxPacketSize {
+			buffer = make([]byte, maxPacketSize)
+		}
 	}
+}
+
+func (channel *channel) CopyDownload(writer io.Writer) error {
+	err := copyUntilError(writer, channel.conn)
 	// The library also reports a lost connection as the end of each channel.
 	if errors.Is(err, io.EOF) && channel.session.IsClosed() {
-		err = io.ErrUnexpectedEOF
+		return io.ErrUnexpectedEOF
 	}
-	return chunk, err
+	return err
 }
 
 func (channel *channel) WriteChunk(chunk []byte) error {

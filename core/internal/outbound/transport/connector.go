@@ -84,7 +84,7 @@ func (connector *Connector) DialSocket(ctx context.Context, host string, port in
 	if err := connector.Add(conn); err != nil {
 		return nil, err
 	}
-	return &Socket{Conn: conn, tcp: conn, scope: connector.Scope}, nil
+	return &Socket{Conn: conn, tcp: conn, scope: connector.Scope, beforeReceive: func() error { return nil }}, nil
 }
 
 // ResolveUDPAddress returns the first address of host that has a route.

@@ -27,14 +27,14 @@ type Socket struct {
 
 	buffer        *[ReadBufferSize]byte
 	unread        []byte
-	isNonblocking bool
+	beforeReceive func() error
 }
 
 // Read must not be called concurrently with itself.
 func (socket *Socket) Read(payload []byte) (int, error) {
-	if !socket.HasBufferedData() {
-		if socket.isNonblocking {
-			return 0, os.ErrDeadlineExceeded
+	if len(socket.unread) == 0 {
+		if err := socket.beforeReceive(); err != nil {
+			return 0, err
 		}
 		if err := socket.fillBuffer(); err != nil {
 			return 0, err
@@ -45,19 +45,10 @@ func (socket *Socket) Read(payload []byte) (int, error) {
 	return length, nil
 }
 
-// HasBufferedData reports whether Read would return without a system call.
-func (socket *Socket) HasBufferedData() bool {
-	return len(socket.unread) > 0
-}
-
-// ReadBuffered fills payload with what reader yields without blocking. reader
-// is the socket or a layer on it that can resume after a timeout, such as TLS.
-func (socket *Socket) ReadBuffered(reader io.Reader, payload []byte) int {
-	socket.isNonblocking = true
-	defer func() { socket.isNonblocking = false }()
-	// An error other than the timeout is permanent, so the next read repeats it.
-	length, _ := io.ReadFull(reader, payload)
-	return length
+// SetBeforeReceive makes Read call callback before each system call, any of which
+// can block. It must be called from the goroutine that reads.
+func (socket *Socket) SetBeforeReceive(callback func() error) {
+	socket.beforeReceive = callback
 }
 
 // CloseWrite sends a FIN after the pending data.
@@ -88,7 +79,7 @@ func (socket *Socket) fillBuffer() error {
 		return err
 	case readErr != nil:
 		return os.NewSyscallError("read", readErr)
-	case !socket.HasBufferedData():
+	case len(socket.unread) == 0:
 		return io.EOF
 	}
 	return nil

@@ -1,8 +1,10 @@
 package transport
 
 import (
+	"io"
 	"net"
 	"testing"
+	"testing/iotest"
 	"time"
 
 	"github.com/stretchr/testify/require"
@@ -44,17 +46,20 @@ func TestSocketDetectsCloseBehindUnreadData(t *testing.T) {
 	require.Eventually(t, socket.IsClosed, 30*time.Second, time.Millisecond)
 }
 
-func TestReadBufferedReturnsWithoutWaitingForMoreData(t *testing.T) {
+func TestBufferedReadsSkipBeforeReceive(t *testing.T) {
 	_, socket, peer := connectSocket(t)
+	callCount := 0
+	socket.SetBeforeReceive(func() error {
+		callCount++
+		return nil
+	})
 	_, err := peer.Write([]byte("abc"))
 	require.NoError(t, err)
-	_, err = socket.Read(make([]byte, 1))
+
+	_, err = io.ReadFull(iotest.OneByteReader(socket), make([]byte, 3))
+
 	require.NoError(t, err)
-
-	payload := make([]byte, 100)
-	length := socket.ReadBuffered(socket, payload)
-
-	require.Equal(t, "bc", string(payload[:length]))
+	require.Equal(t, 1, callCount)
 }
 
 func TestRoundTripTimeComesFromOpenSockets(t *testing.T) {

@@ -1,6 +1,8 @@
 package xray
 
 import (
+	"cmp"
+	"io"
 	"slices"
 	"sync"
 	"time"
@@ -16,12 +18,13 @@ const (
 	// is passed on. Servers end the whole flow within 2 seconds of receiving it.
 	halfCloseDelay = 5 * time.Second
 	maxPayloadSize = 64 << 10
+	// maxPendingBufferCount bounds the memory for a run of very small records.
+	maxPendingBufferCount = 64
 )
 
 // channel is the flow.Channel of a TCP request.
 type channel struct {
 	request *request
-	chunk   *buf.Buffer
 
 	writeMutex   sync.Mutex
 	isHeaderSent bool
@@ -38,13 +41,29 @@ func newChannel(request *request) *channel {
 	return created
 }
 
-func (channel *channel) ReadChunk() ([]byte, error) {
-	channel.chunk.Release()
-	channel.setDelivering(false)
+// CopyDownload decodes everything that has already arrived before it writes,
+// since large writes become large packets on the TUN interface.
+func (channel *channel) CopyDownload(writer io.Writer) error {
+	var pending buf.MultiBufferContainer
+	flush := func() error {
+		channel.setDelivering(true)
+		defer channel.setDelivering(false)
+		return flushBuffers(&pending, writer)
+	}
+	// Until the first payload, a postponed handshake may read on another goroutine.
 	payload, err := channel.request.readPayload()
-	channel.setDelivering(err == nil)
-	channel.chunk = mergeBuffers(payload)
-	return channel.chunk.Bytes(), err
+	if err == nil {
+		channel.request.setBeforeReceive(flush)
+	}
+	for {
+		pending.MultiBuffer = append(pending.MultiBuffer, payload...)
+		if err != nil || len(pending.MultiBuffer) >= maxPendingBufferCount {
+			if err := cmp.Or(flush(), err); err != nil {
+				return err
+			}
+		}
+		payload, err = channel.request.readPayload()
+	}
 }
 
 func (channel *channel) WriteChunk(chunk []byte) error {

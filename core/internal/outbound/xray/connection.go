@@ -1,56 +1,67 @@
 package xray
 
 import (
+	"bufio"
+	"errors"
 	"io"
 	"net"
+	"time"
 
 	"github.com/xtls/xray-core/common/buf"
-
-	"homeport/core/internal/outbound/transport"
 )
 
-// connection carries one request to the server. Close and closeWrite act on the
-// socket or multiplexed stream beneath its layers, and do not block.
+const streamBufferSize = 32 << 10
+
+// connection carries one request to the server. Its functions act on the socket
+// or multiplexed stream beneath its layers, and do not block.
 type connection struct {
 	io.Closer
-	closeWrite func() error
+	closeWrite       func() error
+	setBeforeReceive func(callback func() error)
 	// conn is the outermost layer.
 	conn net.Conn
-	// resumableSocket is set when conn can continue to read after a timeout.
-	resumableSocket *transport.Socket
-}
-
-func (connection *connection) addLayer(conn net.Conn) {
-	connection.conn, connection.resumableSocket = conn, nil
 }
 
 func (connection *connection) newReader() buf.Reader {
-	return &chunkReader{reader: connection.conn, socket: connection.resumableSocket}
+	return &buf.SingleReader{Reader: connection.conn}
 }
 
-// chunkReader waits with a small buffer, and then adds whatever else has already
-// arrived on socket. Large chunks become large packets on the TUN interface.
-type chunkReader struct {
-	reader io.Reader
-	socket *transport.Socket
+// newStreamConnection buffers a multiplexed stream as transport.Socket does a socket.
+func newStreamConnection(reader io.Reader, writer io.WriteCloser, cancel func()) *connection {
+	beforeReceive := func() error { return nil }
+	receive := readerFunc(func(payload []byte) (int, error) {
+		if err := beforeReceive(); err != nil {
+			return 0, err
+		}
+		return reader.Read(payload)
+	})
+	conn := &streamConn{Reader: bufio.NewReaderSize(receive, streamBufferSize), Writer: writer, cancel: cancel}
+	return &connection{
+		Closer:           conn,
+		closeWrite:       writer.Close,
+		setBeforeReceive: func(callback func() error) { beforeReceive = callback },
+		conn:             conn,
+	}
 }
 
-func (reader *chunkReader) ReadMultiBuffer() (buf.MultiBuffer, error) {
-	head, err := buf.ReadBuffer(reader.reader)
-	if head == nil {
-		return nil, err
-	}
-	if err != nil || reader.socket == nil || (!head.IsFull() && !reader.socket.HasBufferedData()) {
-		return buf.MultiBuffer{head}, err
-	}
-	defer head.Release()
-	chunk := buf.NewWithSize(buf.Size + transport.ReadBufferSize)
-	_, err = chunk.ReadFrom(readerFunc(func(payload []byte) (int, error) {
-		length := copy(payload, head.Bytes())
-		return length + reader.socket.ReadBuffered(reader.reader, payload[length:]), nil
-	}))
-	return buf.MultiBuffer{chunk}, err
+// streamConn presents a multiplexed stream as the net.Conn that Xray's codecs
+// take. They use neither its addresses nor its deadlines.
+type streamConn struct {
+	io.Reader
+	io.Writer
+	cancel func()
 }
+
+func (conn *streamConn) Close() error {
+	conn.cancel()
+	return nil
+}
+
+func (*streamConn) LocalAddr() net.Addr              { return &net.TCPAddr{} }
+func (*streamConn) RemoteAddr() net.Addr             { return &net.TCPAddr{} }
+func (*streamConn) SetDeadline(time.Time) error      { return errors.ErrUnsupported }
+func (*streamConn) SetReadDeadline(time.Time) error  { return errors.ErrUnsupported }
+func (*streamConn) SetWriteDeadline(time.Time) error { return errors.ErrUnsupported }
 
 type readerFunc func(payload []byte) (int, error)
 

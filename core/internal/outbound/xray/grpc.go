@@ -81,11 +81,13 @@ func (dialer *grpcDialer) dialConnection(ctx context.Context) (*connection, erro
 		cancel()
 		return nil, err
 	}
-	return newStreamConnection(&grpcReader{body: upload.exchange}, grpcWriter{upload}, cancel), nil
+	call := newStreamConnection(upload.exchange, upload, cancel)
+	call.conn = &streamConn{Reader: &grpcReader{body: call.conn}, Writer: grpcWriter{upload}, cancel: cancel}
+	return call, nil
 }
 
 type grpcWriter struct {
-	io.WriteCloser
+	body io.Writer
 }
 
 // Write sends messages of at most buf.Size bytes, the size of Xray's buffers.
@@ -99,7 +101,7 @@ func (writer grpcWriter) Write(payload []byte) (_ int, err error) {
 			return 0, err
 		}
 	}
-	if _, err := writer.WriteCloser.Write(messages); err != nil {
+	if _, err := writer.body.Write(messages); err != nil {
 		return 0, err
 	}
 	return len(payload), nil

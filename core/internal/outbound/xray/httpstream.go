@@ -110,27 +110,3 @@ func (pipe *uploadPipe) Write(payload []byte) (int, error) {
 	}
 	return length, err
 }
-
-// streamConn presents a multiplexed stream as the net.Conn that Xray's codecs
-// take. They use neither its addresses nor its deadlines.
-type streamConn struct {
-	io.Reader
-	io.Writer
-	cancel func()
-}
-
-func newStreamConnection(reader io.Reader, writer io.WriteCloser, cancel func()) *connection {
-	conn := &streamConn{Reader: reader, Writer: writer, cancel: cancel}
-	return &connection{Closer: conn, closeWrite: writer.Close, conn: conn}
-}
-
-func (conn *streamConn) Close() error {
-	conn.cancel()
-	return nil
-}
-
-func (*streamConn) LocalAddr() net.Addr              { return &net.TCPAddr{} }
-func (*streamConn) RemoteAddr() net.Addr             { return &net.TCPAddr{} }
-func (*streamConn) SetDeadline(time.Time) error      { return errors.ErrUnsupported }
-func (*streamConn) SetReadDeadline(time.Time) error  { return errors.ErrUnsupported }
-func (*streamConn) SetWriteDeadline(time.Time) error { return errors.ErrUnsupported }

@@ -101,9 +101,8 @@ func (dialer *layeredDialer) dialLayers(ctx context.Context, layers []layer) (*s
 		return nil, err
 	}
 	for _, wrap := range layers {
-		err := dialer.connector.RunStep(ctx, transport.StepHandshake, dialed.socket, func() error {
-			conn, err := wrap(ctx, dialed.conn)
-			dialed.addLayer(conn)
+		err := dialer.connector.RunStep(ctx, transport.StepHandshake, dialed.socket, func() (err error) {
+			dialed.conn, err = wrap(ctx, dialed.conn)
 			return err
 		})
 		if err != nil {

@@ -75,7 +75,7 @@ func (masks *masks) wrapConnection(connection *connection) error {
 	if err != nil {
 		return transport.NewInvalidFieldError("finalMask")
 	}
-	connection.addLayer(masked)
+	connection.conn = masked
 	return nil
 }
 

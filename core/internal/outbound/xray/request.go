@@ -4,6 +4,7 @@ import (
 	"context"
 	"errors"
 	"io"
+	"slices"
 
 	"github.com/gorilla/websocket"
 	"github.com/xtls/xray-core/common/buf"
@@ -66,7 +67,7 @@ func (request *request) readPayload() (payload buf.MultiBuffer, err error) {
 // flushBuffers empties pending into writer with at most one write.
 func flushBuffers(pending *buf.MultiBufferContainer, writer io.Writer) error {
 	merged := mergeBuffers(pending.MultiBuffer)
-	pending.MultiBuffer = nil
+	pending.MultiBuffer = slices.Delete(pending.MultiBuffer, 0, len(pending.MultiBuffer))
 	defer merged.Release()
 	return buf.WriteAllBytes(writer, merged.Bytes(), nil)
 }

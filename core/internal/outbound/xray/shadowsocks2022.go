@@ -1,8 +1,6 @@
 package xray
 
 import (
-	"io"
-
 	shadowsocks "github.com/sagernet/sing-shadowsocks"
 	"github.com/sagernet/sing-shadowsocks/shadowaead_2022"
 	"github.com/sagernet/sing/common/metadata"
@@ -53,7 +51,7 @@ func (cipher cipher2022) initializeStream(opened *request, destination xnet.Dest
 	})
 	opened.newDecoder = func() (buf.Reader, error) {
 		<-headerSent.Wait()
-		return &fixedBufferReader{reader: conn, buffer: make([]byte, 4*buf.Size)}, nil
+		return &buf.SingleReader{Reader: conn}, nil
 	}
 	return nil
 }
@@ -75,15 +73,4 @@ func (cipher cipher2022) initializePackets(opened *request) {
 		datagram.UDP = &address
 		return buf.MultiBuffer{datagram}, err
 	})
-}
-
-// fixedBufferReader returns views of buffer, each valid until the next read.
-type fixedBufferReader struct {
-	reader io.Reader
-	buffer []byte
-}
-
-func (reader *fixedBufferReader) ReadMultiBuffer() (buf.MultiBuffer, error) {
-	length, err := reader.reader.Read(reader.buffer)
-	return buf.MultiBuffer{buf.FromBytes(reader.buffer[:length])}, err
 }

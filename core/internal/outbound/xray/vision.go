@@ -17,9 +17,9 @@ import (
 // vision drives Xray's Vision padding for one request. Once a direction carries
 // TLS 1.3 application data, it leaves the outer encryption for rawConn.
 type vision struct {
-	request *request
-	secured connection
-	rawConn net.Conn
+	request     *request
+	securedConn net.Conn
+	rawConn     net.Conn
 
 	// mutex guards state, which the padder and the unpadder share.
 	mutex    sync.Mutex
@@ -27,14 +27,12 @@ type vision struct {
 	padder   buf.Writer
 	unpadder buf.Reader
 	padded   buf.MultiBufferContainer
-	// plainReader is set when the download's padding has ended.
-	plainReader buf.Reader
 }
 
 func addVision(opened *request, header *protocol.RequestHeader) {
 	conn := opened.conn
 	state := xproxy.NewTrafficState(header.User.Account.(*vless.MemoryAccount).ID.Bytes())
-	codec := &vision{request: opened, secured: *opened.connection, state: state}
+	codec := &vision{request: opened, securedConn: conn, state: state}
 	codec.rawConn, _, _ = xproxy.UnwrapRawConn(conn)
 	codec.padder = xproxy.NewVisionWriter(&opened.output, state, true, context.Background(), conn, nil, nil)
 	// NewVisionReader requires the two buffers into which the TLS layer reads ahead.
@@ -68,11 +66,11 @@ func (vision *vision) WriteMultiBuffer(payload buf.MultiBuffer) error {
 }
 
 func (vision *vision) ReadMultiBuffer() (buf.MultiBuffer, error) {
-	if vision.plainReader != nil {
-		return vision.plainReader.ReadMultiBuffer()
+	if vision.state.Outbound.DownlinkReaderDirectCopy {
+		// The unpadder now reads rawConn itself, and no longer touches shared state.
+		return vision.unpadder.ReadMultiBuffer()
 	}
-	// One record at a time: the bytes after it may not be for the TLS layer.
-	record, err := buf.ReadBuffer(vision.secured.conn)
+	record, err := buf.ReadBuffer(vision.securedConn)
 	if record == nil {
 		return nil, err
 	}
@@ -80,10 +78,5 @@ func (vision *vision) ReadMultiBuffer() (buf.MultiBuffer, error) {
 	defer vision.mutex.Unlock()
 	vision.padded.MultiBuffer = buf.MultiBuffer{record}
 	payload, _ := vision.unpadder.ReadMultiBuffer()
-	if download := &vision.state.Outbound; download.DownlinkReaderDirectCopy {
-		vision.plainReader = &chunkReader{reader: vision.rawConn, socket: vision.secured.resumableSocket}
-	} else if !download.WithinPaddingBuffers && vision.state.NumberOfPacketToFilter <= 0 {
-		vision.plainReader = vision.secured.newReader()
-	}
 	return payload, err
 }

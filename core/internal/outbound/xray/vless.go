@@ -4,6 +4,7 @@ import (
 	"cmp"
 	"context"
 	"encoding/base64"
+	"io"
 	"strings"
 
 	"github.com/xtls/xray-core/common/buf"
@@ -88,11 +89,14 @@ func (client *vlessClient) openRequest(ctx context.Context, destination xnet.Des
 		if err := client.addEncryption(ctx, opened.connection); err != nil {
 			return err
 		}
-		opened.newDecoder = newVLESSDecoder(*opened.connection, header)
+		opened.newDecoder = newVLESSDecoder(opened.conn, header)
 		if addons.Flow == vless.XRV {
 			addVision(opened, header)
 		}
-		if header.Command == protocol.RequestCommandMux {
+		switch header.Command {
+		case protocol.RequestCommandUDP:
+			opened.encoder = encoding.NewMultiLengthPacketWriter(opened.encoder)
+		case protocol.RequestCommandMux:
 			addXUDP(opened, destination)
 		}
 		return encoding.EncodeRequestHeader(&opened.output, header, addons)
@@ -103,19 +107,18 @@ func (client *vlessClient) addEncryption(ctx context.Context, connection *connec
 	if client.encryption == nil {
 		return nil
 	}
-	return client.connector.RunStep(ctx, transport.StepLogin, connection, func() error {
-		encrypted, err := client.encryption.Handshake(connection.conn)
-		connection.addLayer(encrypted)
+	return client.connector.RunStep(ctx, transport.StepLogin, connection, func() (err error) {
+		connection.conn, err = client.encryption.Handshake(connection.conn)
 		return err
 	})
 }
 
-func newVLESSDecoder(connection connection, header *protocol.RequestHeader) func() (buf.Reader, error) {
+func newVLESSDecoder(reader io.Reader, header *protocol.RequestHeader) func() (buf.Reader, error) {
 	return func() (buf.Reader, error) {
-		_, err := encoding.DecodeResponseHeader(connection.conn, header)
+		_, err := encoding.DecodeResponseHeader(reader, header)
 		if header.Command == protocol.RequestCommandUDP {
-			return encoding.NewLengthPacketReader(connection.conn), err
+			return encoding.NewLengthPacketReader(reader), err
 		}
-		return connection.newReader(), err
+		return &buf.SingleReader{Reader: reader}, err
 	}
 }
