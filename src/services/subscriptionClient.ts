@@ -1,4 +1,9 @@
-import { AxiosHeaders, type AxiosInstance, HttpStatusCode } from 'axios';
+import {
+  AxiosHeaders,
+  type AxiosInstance,
+  type AxiosRequestConfig,
+  HttpStatusCode,
+} from 'axios';
 
 import { APP_NAME } from '../constants/app';
 import { MAX_BODY_BYTES } from '../lib/import/limits';
@@ -19,6 +24,11 @@ const DEVICE_LIMIT_HEADERS = [
   'x-hwid-max-devices-reached',
   'x-hwid-not-supported',
 ];
+
+// StreamingResponse implements only the members that axios reads.
+const FETCH_ENVIRONMENT = {
+  Response: StreamingResponse,
+} as unknown as AxiosRequestConfig['env'];
 
 export interface SubscriptionRequest {
   url: string;
@@ -55,7 +65,7 @@ async function sendRequest(
         'x-hwid': request.clientId,
       },
       responseType: 'text',
-      env: { Response: StreamingResponse as unknown as typeof Response },
+      env: FETCH_ENVIRONMENT,
       maxRedirects: 0,
       // React Native's Request drops the redirect mode that maxRedirects sets.
       fetchOptions: { redirect: 'manual' },
