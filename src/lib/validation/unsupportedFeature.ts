@@ -70,13 +70,7 @@ function getProtocolFeature(config: ServerConfig): string | null {
         ? null
         : 'Hysteria2 obfs';
     case 'ssh':
-      return findUsedFeature([
-        ['PuTTY key', privateKey.includes('PuTTY-User-Key-File')],
-        [
-          'Encrypted PKCS#8 key',
-          privateKey.includes('BEGIN ENCRYPTED PRIVATE KEY'),
-        ],
-      ]);
+      return privateKey.includes('PuTTY-User-Key-File') ? 'PuTTY key' : null;
   }
 }
 

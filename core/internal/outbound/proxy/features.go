@@ -45,8 +45,6 @@ func getProtocolFeature(server contract.Server) string {
 		return "Hysteria2 obfs"
 	case server.Protocol == "ssh" && strings.Contains(server.PrivateKey, "PuTTY-User-Key-File"):
 		return "PuTTY key"
-	case server.Protocol == "ssh" && strings.Contains(server.PrivateKey, "BEGIN ENCRYPTED PRIVATE KEY"):
-		return "Encrypted PKCS#8 key"
 	}
 	return ""
 }

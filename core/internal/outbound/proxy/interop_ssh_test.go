@@ -91,6 +91,7 @@ func TestInteropSSHKeysWithPassphrase(t *testing.T) {
 		"OpenSSH ECDSA":   "-t ecdsa",
 		"OpenSSH RSA":     "-t rsa -b 2048",
 		"PEM ECDSA":       "-t ecdsa -m PEM",
+		"PKCS8 RSA":       "-t rsa -b 2048 -m PKCS8",
 		"PEM RSA":         "-t rsa -b 2048 -m PEM",
 	}
 	runConcurrently(t, keyArguments, func(t *testing.T, arguments string) {

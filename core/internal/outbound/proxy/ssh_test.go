@@ -15,6 +15,7 @@ import (
 	"time"
 
 	"github.com/stretchr/testify/require"
+	"github.com/youmark/pkcs8"
 	"golang.org/x/crypto/ssh"
 
 	"homeport/core/internal/contract"
@@ -85,10 +86,14 @@ func TestSSHIgnoresPassphraseOfUnencryptedKey(t *testing.T) {
 func TestSSHWrongOrMissingPassphraseIsPassphraseIncorrect(t *testing.T) {
 	block, err := ssh.MarshalPrivateKeyWithPassphrase(generateEd25519Key(), "", []byte("right"))
 	require.NoError(t, err)
+	encryptedKey, err := pkcs8.MarshalPrivateKey(generateEd25519Key(), []byte("right"), nil)
+	require.NoError(t, err)
 	server := startSSH(t, testserver.SSHOptions{})
-	server.PrivateKey = string(pem.EncodeToMemory(block))
-	for _, server.PrivateKeyPassphrase = range []string{"", "wrong"} {
-		require.Equal(t, contract.FailurePassphraseIncorrect, getFailure(t, newProxy(t, server), testTimeout).Code)
+	for _, format := range []*pem.Block{block, {Type: "ENCRYPTED PRIVATE KEY", Bytes: encryptedKey}} {
+		server.PrivateKey = string(pem.EncodeToMemory(format))
+		for _, server.PrivateKeyPassphrase = range []string{"", "wrong"} {
+			require.Equal(t, contract.FailurePassphraseIncorrect, getFailure(t, newProxy(t, server), testTimeout).Code, format.Type)
+		}
 	}
 }
 

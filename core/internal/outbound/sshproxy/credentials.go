@@ -2,9 +2,11 @@ package sshproxy
 
 import (
 	"crypto/x509"
+	"encoding/pem"
 	"errors"
 	"strings"
 
+	"github.com/youmark/pkcs8"
 	"golang.org/x/crypto/ssh"
 
 	"homeport/core/internal/contract"
@@ -32,18 +34,38 @@ func parsePrivateKey(text, passphrase string) (ssh.Signer, error) {
 	for line := range strings.Lines(strings.TrimPrefix(text, "\uFEFF")) {
 		encodedKey = append(encodedKey, strings.TrimSpace(line)+"\n"...)
 	}
+	if block, _ := pem.Decode(encodedKey); block != nil && block.Type == "ENCRYPTED PRIVATE KEY" {
+		return parseEncryptedPKCS8(block.Bytes, passphrase)
+	}
 	signer, err := ssh.ParsePrivateKey(encodedKey)
 	_, isEncrypted := errors.AsType[*ssh.PassphraseMissingError](err)
 	if isEncrypted {
 		signer, err = ssh.ParsePrivateKeyWithPassphrase(encodedKey, []byte(passphrase))
 	}
-	switch {
-	case err == nil:
-		return signer, nil
-	case isEncrypted && (passphrase == "" || errors.Is(err, x509.IncorrectPasswordError)):
-		return nil, &contract.Failure{Code: contract.FailurePassphraseIncorrect}
+	if err != nil {
+		return nil, newKeyFailure(isEncrypted && (passphrase == "" || errors.Is(err, x509.IncorrectPasswordError)))
 	}
-	return nil, &contract.Failure{Code: contract.FailurePrivateKeyInvalid}
+	return signer, nil
+}
+
+// parseEncryptedPKCS8 reads OpenSSL's default format, which the SSH library does not.
+func parseEncryptedPKCS8(encodedKey []byte, passphrase string) (ssh.Signer, error) {
+	key, err := pkcs8.ParsePKCS8PrivateKey(encodedKey, []byte(passphrase))
+	if err != nil {
+		return nil, newKeyFailure(passphrase == "" || strings.Contains(err.Error(), "incorrect password"))
+	}
+	signer, err := ssh.NewSignerFromKey(key)
+	if err != nil {
+		return nil, newKeyFailure(false)
+	}
+	return signer, nil
+}
+
+func newKeyFailure(isPassphraseIncorrect bool) error {
+	if isPassphraseIncorrect {
+		return &contract.Failure{Code: contract.FailurePassphraseIncorrect}
+	}
+	return &contract.Failure{Code: contract.FailurePrivateKeyInvalid}
 }
 
 // newKeyboardInteractive answers one hidden prompt with password. Any other
