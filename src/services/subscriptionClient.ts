@@ -1,9 +1,4 @@
-import {
-  AxiosHeaders,
-  type AxiosInstance,
-  type AxiosRequestConfig,
-  HttpStatusCode,
-} from 'axios';
+import { AxiosHeaders, type AxiosInstance, HttpStatusCode } from 'axios';
 
 import { APP_NAME } from '../constants/app';
 import { MAX_BODY_BYTES } from '../lib/import/limits';
@@ -14,7 +9,6 @@ import {
   getTransportFailureCode,
   SubscriptionError,
 } from './subscriptionError';
-import { StreamingResponse } from './subscriptionResponse';
 
 const DEFAULT_TIMEOUT_MS = 30_000;
 const MAX_REDIRECT_COUNT = 5;
@@ -24,11 +18,6 @@ const DEVICE_LIMIT_HEADERS = [
   'x-hwid-max-devices-reached',
   'x-hwid-not-supported',
 ];
-
-// StreamingResponse implements only the members that axios reads.
-const FETCH_ENVIRONMENT = {
-  Response: StreamingResponse,
-} as unknown as AxiosRequestConfig['env'];
 
 export interface SubscriptionRequest {
   url: string;
@@ -65,10 +54,7 @@ async function sendRequest(
         'x-hwid': request.clientId,
       },
       responseType: 'text',
-      env: FETCH_ENVIRONMENT,
       maxRedirects: 0,
-      // React Native's Request drops the redirect mode that maxRedirects sets.
-      fetchOptions: { redirect: 'manual' },
       maxContentLength: MAX_BODY_BYTES,
       timeout: timeoutMs,
       signal: request.signal,
