@@ -10,7 +10,7 @@ import {
   startVpnServer,
   type TestNetwork,
 } from './support';
-import { runDig } from './toolAgreement/referencePrograms';
+import { runDig } from './support/toolAgreement/referencePrograms';
 
 const LARGE_RECORDS = [...'abcdefghijkl'].map(
   letter => `large.example.net. 900 TXT "${letter.repeat(250)}"`,

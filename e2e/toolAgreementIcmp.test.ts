@@ -10,13 +10,16 @@ import {
   startVpnServer,
   type TestNetwork,
 } from './support';
-import { runPing, runTraceroute } from './toolAgreement/referencePrograms';
+import {
+  runPing,
+  runTraceroute,
+} from './support/toolAgreement/referencePrograms';
 import {
   addRouterPath,
   type RouterPath,
   TARGET_ADDRESSES,
   TRANSIT_ADDRESSES,
-} from './toolAgreement/routerPath';
+} from './support/toolAgreement/routerPath';
 
 let network: TestNetwork;
 let phone: Phone;

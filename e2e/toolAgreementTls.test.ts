@@ -12,8 +12,8 @@ import {
 import {
   type CertificateOptions,
   issueCertificate,
-} from './toolAgreement/certificateAuthority';
-import { runOpensslClient } from './toolAgreement/openssl';
+} from './support/toolAgreement/certificateAuthority';
+import { runOpensslClient } from './support/toolAgreement/openssl';
 
 let network: TestNetwork;
 let phone: Phone;

@@ -28,11 +28,6 @@ const (
 // longName is echoed in every response, which makes even a refusal large.
 var longName = strings.Repeat(strings.Repeat("x", 59)+".", 4) + "example.com."
 
-// DetectFreeze is DetectConnectionFreeze for a dialer that cannot be reopened.
-func DetectFreeze(ctx context.Context, dialer outbound.Dialer, resolvers []contract.Resolver) bool {
-	return DetectConnectionFreeze(ctx, dialer, resolvers, func() (outbound.Outbound, error) { return nil, errStalled })
-}
-
 // DetectConnectionFreeze reports whether the network stalls each connection of
 // dialer after about 16 KB. On a healthy network it transfers about 28 KB each way.
 //

@@ -26,12 +26,16 @@ func startBackend(t *testing.T, overrides map[string]http.HandlerFunc) string {
 			byteCount, _ := strconv.ParseInt(request.FormValue("bytes"), 10, 64)
 			_, _ = io.CopyN(writer, rand.Reader, byteCount)
 		case path == "/speed/up":
-			byteCount, _ := io.Copy(io.Discard, request.Body)
-			fmt.Fprintf(writer, `{"bytes":%d}`, byteCount)
+			confirmUpload(writer, request)
 		default:
 			writer.WriteHeader(http.StatusNoContent)
 		}
 	}).URL
+}
+
+func confirmUpload(writer http.ResponseWriter, request *http.Request) {
+	byteCount, _ := io.Copy(io.Discard, request.Body)
+	fmt.Fprintf(writer, `{"bytes":%d}`, byteCount)
 }
 
 func respondWith(status int, body string) http.HandlerFunc {
@@ -75,6 +79,15 @@ func TestSpeedTestDoesNotMeasureAnUnconfirmedUpload(t *testing.T) {
 	result := runCappedSpeedTest(t, map[string]http.HandlerFunc{"/speed/up": respondWith(http.StatusOK, `{"bytes":1}`)})
 
 	assert.Equal(t, &transferResult{Error: errBadResponse}, result.Upload)
+}
+
+func TestSpeedTestUploadsThroughAProxyWithoutKeepAlive(t *testing.T) {
+	result := runCappedSpeedTest(t, map[string]http.HandlerFunc{"/speed/up": func(writer http.ResponseWriter, request *http.Request) {
+		writer.Header().Set("Connection", "close")
+		confirmUpload(writer, request)
+	}})
+
+	assert.Empty(t, result.Upload.Error)
 }
 
 func TestSpeedTestFailsADirectionWithoutProgress(t *testing.T) {

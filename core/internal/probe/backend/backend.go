@@ -108,46 +108,31 @@ func (client *Client) Download(ctx context.Context, byteCount int64, destination
 	return err
 }
 
-// Upload returns nil once POST /speed/up has confirmed byteCount bytes of source.
-func (client *Client) Upload(ctx context.Context, byteCount int64, source io.Reader) error {
-	request, err := http.NewRequestWithContext(ctx, http.MethodPost, client.baseURL+"/speed/up", io.LimitReader(source, byteCount))
-	if err != nil {
-		return err
-	}
-	request.ContentLength = byteCount
-	request.Header.Set("Content-Type", "application/octet-stream")
-	body, err := client.sendRequest(request, http.StatusOK)
-	if err != nil {
-		return err
-	}
-	var confirmation struct{ Bytes int64 }
-	if decodeBody(body, &confirmation) != nil || confirmation.Bytes != byteCount {
-		return ErrBadResponse
-	}
-	return nil
-}
-
 func (client *Client) sendGet(ctx context.Context, path string, expectedStatus int) (io.ReadCloser, error) {
 	request, err := http.NewRequestWithContext(ctx, http.MethodGet, client.baseURL+path, nil)
 	if err != nil {
 		return nil, err
 	}
-	return client.sendRequest(request, expectedStatus)
-}
-
-func (client *Client) sendRequest(request *http.Request, expectedStatus int) (io.ReadCloser, error) {
 	response, err := client.transport.RoundTrip(request)
 	if err != nil {
 		return nil, err
 	}
-	if response.StatusCode == expectedStatus {
-		return response.Body, nil
+	if err := checkStatus(response, expectedStatus); err != nil {
+		response.Body.Close()
+		return nil, err
 	}
-	response.Body.Close()
-	if response.StatusCode == http.StatusTooManyRequests {
-		return nil, ErrRateLimited
+	return response.Body, nil
+}
+
+func checkStatus(response *http.Response, expectedStatus int) error {
+	switch response.StatusCode {
+	case expectedStatus:
+		return nil
+	case http.StatusTooManyRequests:
+		return ErrRateLimited
+	default:
+		return fmt.Errorf("%w: status must be %d, got %d", ErrBadResponse, expectedStatus, response.StatusCode)
 	}
-	return nil, fmt.Errorf("%w: status must be %d, got %d", ErrBadResponse, expectedStatus, response.StatusCode)
 }
 
 // decodeBody reads body to its end, so that the connection is reused, and closes it.

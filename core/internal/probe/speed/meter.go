@@ -44,6 +44,14 @@ func (meter *meter) getProgress() progress {
 // progress is a snapshot of a meter, in the order of confirmation.
 type progress []interval
 
+func (progress progress) getFirstStart() time.Duration {
+	firstStart := progress.getLastConfirmation()
+	for _, confirmed := range progress {
+		firstStart = min(firstStart, confirmed.start)
+	}
+	return firstStart
+}
+
 func (progress progress) getLastConfirmation() time.Duration {
 	if len(progress) == 0 {
 		return 0
@@ -70,20 +78,21 @@ func (progress progress) getWindowEnd() time.Duration {
 // getMbpsSince returns the rate from start to the window's end, leaving out the
 // time before the first byte. It returns nil when that span is empty.
 func (progress progress) getMbpsSince(start time.Duration) *float64 {
-	if len(progress) == 0 {
-		return nil
-	}
-	start, end := max(start, progress[0].start), progress.getWindowEnd()
+	start, end := max(start, progress.getFirstStart()), progress.getWindowEnd()
 	if end <= start {
 		return nil
 	}
+	return new(progress.getBytesBetween(start, end) * 8 / 1e6 / (end - start).Seconds())
+}
+
+func (progress progress) getBytesBetween(start, end time.Duration) float64 {
 	byteCount := 0.0
 	for _, confirmed := range progress {
 		if overlap := min(confirmed.end, end) - max(confirmed.start, start); overlap > 0 {
 			byteCount += float64(confirmed.byteCount) * float64(overlap) / float64(confirmed.end-confirmed.start)
 		}
 	}
-	return new(byteCount * 8 / 1e6 / (end - start).Seconds())
+	return byteCount
 }
 
 // getRunningMbps returns nil until the window extends past the warm-up.
@@ -95,10 +104,7 @@ func (progress progress) getRunningMbps() *float64 {
 }
 
 func (progress progress) getSecondHalfMbps() *float64 {
-	if len(progress) == 0 {
-		return nil
-	}
-	return progress.getMbpsSince((progress[0].start + progress.getWindowEnd()) / 2)
+	return progress.getMbpsSince((progress.getFirstStart() + progress.getWindowEnd()) / 2)
 }
 
 func (progress progress) getGaugeMbps() float64 {

@@ -2,10 +2,12 @@ package speed
 
 import (
 	"context"
+	"errors"
 	"math/rand/v2"
 	"sync/atomic"
 	"time"
 
+	"homeport/core/internal/panics"
 	"homeport/core/internal/probe/backend"
 )
 
@@ -15,9 +17,9 @@ const (
 	// maxUploadRequestBytes is the backend's limit.
 	maxUploadRequestBytes = 50_000_000
 	targetRequestDuration = time.Second
-	// maxGrowthFactor keeps a shaper's initial burst from causing a request
-	// that outlasts the test.
-	maxGrowthFactor = 2
+	// pipelineDepth keeps a stream sending while a confirmation travels back. A
+	// stream that waits for each one never fills a link with a long round trip.
+	pipelineDepth = 2
 )
 
 // MeasureUpload takes 4 to 10 seconds, or less when the cap ends it. It counts
@@ -26,22 +28,75 @@ func MeasureUpload(ctx context.Context, options Options) (Rate, error) {
 	return measureDirection(ctx, options, uploadStreamCount, runUploadStream)
 }
 
-func runUploadStream(ctx context.Context, transfer *transfer, client *backend.Client, streamIndex int) error {
-	for byteCount := transfer.reserveBytes(minUploadRequestBytes); byteCount > 0; {
-		start := transfer.getElapsed()
-		if err := client.Upload(ctx, byteCount, newRandomPayload(transfer.UsedBytes)); err != nil {
-			return err
-		}
-		end := transfer.getElapsed()
-		transfer.meter.addInterval(interval{streamIndex, start, end, byteCount})
-		byteCount = transfer.reserveBytes(resizeRequest(byteCount, end-start))
-	}
-	return nil
+type uploadStream struct {
+	transfer  *transfer
+	index     int
+	confirmed progress
 }
 
-func resizeRequest(byteCount int64, duration time.Duration) int64 {
-	factor := min(maxGrowthFactor, targetRequestDuration.Seconds()/duration.Seconds())
-	return min(max(int64(float64(byteCount)*factor), minUploadRequestBytes), maxUploadRequestBytes)
+// runUploadStream reconnects when a proxy closes a connection that has worked.
+func runUploadStream(ctx context.Context, transfer *transfer, client *backend.Client, streamIndex int) error {
+	stream := uploadStream{transfer: transfer, index: streamIndex}
+	for {
+		initialCount := len(stream.confirmed)
+		err := stream.useConnection(ctx, client)
+		isRefused := errors.Is(err, backend.ErrBadResponse) || errors.Is(err, backend.ErrRateLimited)
+		if err == nil || isRefused || ctx.Err() != nil || len(stream.confirmed) == initialCount {
+			return err
+		}
+	}
+}
+
+func (stream *uploadStream) useConnection(ctx context.Context, client *backend.Client) error {
+	ctx, cancel := context.WithCancel(ctx)
+	defer cancel()
+	conn, err := client.OpenUpload(ctx)
+	if err != nil {
+		return err
+	}
+	unsent, unconfirmed := make(chan int64, pipelineDepth), make(chan int64, pipelineDepth)
+	defer close(unsent)
+	go stream.sendRequests(conn, unsent)
+	for start := stream.transfer.getElapsed(); ; {
+		stream.fillPipeline(unsent, unconfirmed)
+		if len(unconfirmed) == 0 {
+			return nil
+		}
+		byteCount := <-unconfirmed
+		if err := conn.ReadConfirmation(byteCount); err != nil {
+			return err
+		}
+		confirmed := interval{stream.index, start, stream.transfer.getElapsed(), byteCount}
+		stream.confirmed = append(stream.confirmed, confirmed)
+		stream.transfer.meter.addInterval(confirmed)
+		start = confirmed.end
+	}
+}
+
+func (stream *uploadStream) fillPipeline(unsent, unconfirmed chan int64) {
+	for len(unconfirmed) < pipelineDepth {
+		byteCount := stream.transfer.reserveBytes(getRequestSize(stream.confirmed))
+		if byteCount == 0 {
+			return
+		}
+		unsent <- byteCount
+		unconfirmed <- byteCount
+	}
+}
+
+func (stream *uploadStream) sendRequests(conn *backend.UploadConnection, byteCounts <-chan int64) {
+	payload := newRandomPayload(stream.transfer.UsedBytes)
+	for byteCount := range byteCounts {
+		// The reader reports a broken connection, and the status that explains it.
+		_ = panics.Catch(func() error { return conn.SendRequest(byteCount, payload) })
+	}
+}
+
+// getRequestSize returns what one stream has delivered in its last second.
+func getRequestSize(confirmed progress) int64 {
+	end := confirmed.getLastConfirmation()
+	byteCount := int64(confirmed.getBytesBetween(end-targetRequestDuration, end))
+	return min(max(byteCount, minUploadRequestBytes), maxUploadRequestBytes)
 }
 
 // randomPayload is an endless source that no link can compress.

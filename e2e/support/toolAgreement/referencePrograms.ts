@@ -1,5 +1,5 @@
-import type { DnsAnswer, DnsRecordType } from '../../src/types/probes';
-import { requireProgram, type Runner } from '../support';
+import type { DnsAnswer, DnsRecordType } from '../../../src/types/probes';
+import { requireProgram, type Runner } from '..';
 
 export interface PingReference {
   sentCount: number;

@@ -1,4 +1,4 @@
-import type { Certificate, TestNetwork } from '../support';
+import type { Certificate, TestNetwork } from '..';
 
 export interface CertificateOptions {
   subject: string;

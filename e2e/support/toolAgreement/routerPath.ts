@@ -1,4 +1,4 @@
-import { createHost, type Host, type TestNetwork } from '../support';
+import { createHost, type Host, type TestNetwork } from '..';
 
 /** phone ─ router ─ backbone (silent) ─ transit ─ target */
 export const TRANSIT_ADDRESSES = {

@@ -6,8 +6,8 @@ import type {
   CertificateDetails,
   ProbeResult,
   SslFinding,
-} from '../../src/types/probes';
-import { formatEndpoint, type Runner } from '../support';
+} from '../../../src/types/probes';
+import { formatEndpoint, type Runner } from '..';
 
 /** The X509_V_ERR codes of OpenSSL's x509_vfy.h. */
 const FINDINGS_BY_ERROR: Record<string, SslFinding> = {
