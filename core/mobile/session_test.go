@@ -179,54 +179,27 @@ func TestStatisticsCountTheTimeSinceTheFirstVerification(t *testing.T) {
 	})
 }
 
-func TestStoredProfileStartsNothing(t *testing.T) {
-	h := newHost(t)
-	h.profile.Mode = contract.ModeControl
+func TestStatisticsReportTheRatesOfTheLastSecond(t *testing.T) {
+	h := newConnectedHost(t)
+	conn := h.ConnectTCP(t, startTCPEcho(t))
+	SetStatisticsEnabled(true)
 
-	h.storeProfile()
+	h.events.waitFor(t, func(event contract.Event) bool {
+		_, _ = conn.Write([]byte("data"))
+		return event.Statistics != nil && event.Statistics.RateIn > 0 && event.Statistics.RateOut > 0
+	})
 
-	assert.Equal(t, contract.ModeControl, h.waitForState(contract.StateDisconnected).LastMode)
+	h.events.waitFor(t, func(event contract.Event) bool { return event.Statistics != nil && event.Statistics.RateIn == 0 })
 }
 
-func TestSystemStartsTheLastMode(t *testing.T) {
-	h := newHost(t)
-	h.profile.Mode = contract.ModeControl
-	h.storeProfile()
+func TestProbeUsesTheTunnelOnlyWhileItIsVerified(t *testing.T) {
+	const request = `{"kind":"dnsLookup","name":"example.com","recordType":"A","route":"tunnel"}`
+	h := newConnectedHost(t)
+	require.NoError(t, StartProbe("verified", request))
+	h.events.waitFor(t, func(event contract.Event) bool { return event.Result != nil })
 
-	require.NoError(t, StartStoredSession("system"))
+	StopSession()
+	require.NoError(t, StartProbe("stopped", request))
 
-	assert.Equal(t, contract.ModeControl, h.waitForState(contract.StateConnected).Mode)
-}
-
-func TestTileStartsTheTunnelAndStoresItAsTheLastMode(t *testing.T) {
-	h := newTunnelHost(t, "vless")
-	h.profile.Mode = contract.ModeControl
-	h.storeProfile()
-
-	require.NoError(t, StartStoredSession("tile"))
-
-	assert.Equal(t, contract.ModeTunnel, h.waitForState(contract.StateConnected).Mode)
-	h.savedProfiles.waitFor(t, func(saved contract.Profile) bool { return saved.Mode == contract.ModeTunnel })
-}
-
-func TestStoredStartFailsWithoutAProfileOrAServer(t *testing.T) {
-	h := newHost(t)
-	assert.ErrorContains(t, StartStoredSession("system"), "no start profile")
-
-	h.profile.Tunnel = nil
-	h.storeProfile()
-
-	assert.ErrorContains(t, StartStoredSession("tile"), "no server")
-}
-
-func TestHostSchedulesTheReminderUntilTheAppTakesOver(t *testing.T) {
-	h := newTunnelHost(t, "vless")
-	h.profile.Tunnel.Reminder = &contract.Reminder{TimeMs: 1}
-	h.storeProfile()
-	require.NoError(t, StartStoredSession("system"))
-	h.statuses.waitFor(t, func(status contract.SystemStatus) bool { return status.Reminder != nil })
-
-	h.startSession()
-
-	h.statuses.waitFor(t, func(status contract.SystemStatus) bool { return status.Reminder == nil })
+	h.events.waitFor(t, func(event contract.Event) bool { return event.Code == "tunnel_unavailable" })
 }
