@@ -99,6 +99,14 @@ describe.each([BLOCK_GAME, ALLOW_BROWSER])('in $appMode mode', settings => {
   });
 });
 
+test('an app installed after the start is blocked in allow mode', async () => {
+  await startControl(ALLOW_BROWSER);
+
+  const newApp = fixture.network.hosts.phone.createRunner({ uid: 10500 });
+
+  expect(await getTcpOutcome(newApp)).toBe('Connection refused');
+});
+
 describe('when a rule starts to block an app', () => {
   async function openFlowAndBlockGame(app, protocol) {
     await startControl();

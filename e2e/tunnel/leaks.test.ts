@@ -14,7 +14,9 @@ import {
   type LeakCounter,
   NO_LEAKS,
   startBackgroundTraffic,
+  startHysteria2Server,
   startLeakCounter,
+  startRealityServer,
   startVpnServer,
 } from '../support';
 
@@ -192,3 +194,22 @@ describe.each(DEBIAN_PROTOCOLS)('with %s, nothing leaks', protocol => {
     expect(await leakCounter.getLeaks()).toEqual(NO_LEAKS);
   });
 });
+
+test.each([
+  { name: 'REALITY', startServer: startRealityServer },
+  { name: 'Hysteria2', startServer: startHysteria2Server },
+])(
+  'with $name, nothing leaks across a network change',
+  async ({ startServer }) => {
+    const { network, phone } = fixture;
+    const { server } = await startServer(network);
+    await phone.connect(createTunnelProfile(network, server));
+    const traffic = startTraffic();
+    await traffic.waitForResponses();
+
+    await phone.switchNetwork('mobile');
+    await traffic.waitForResponses();
+
+    expect(await leakCounter.getLeaks()).toEqual(NO_LEAKS);
+  },
+);
