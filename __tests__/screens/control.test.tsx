@@ -2,6 +2,7 @@ import { act, screen, waitFor } from '@testing-library/react-native';
 
 import { APP_LINKS } from '../../src/constants/app';
 import { startSession } from '../../src/reducers/session/sessionThunks';
+import { updateSettings } from '../../src/reducers/settings/settingsThunks';
 import { renderApp } from '../support/renderApp';
 import { renderConnected, renderWithServer } from '../support/sessionFixtures';
 
@@ -108,4 +109,60 @@ test('strict Private DNS is named as overriding the provider', async () => {
   await press(/Control/, 'tab');
 
   expect(screen.getByText(/\(dns.example.net\) overrides/)).toBeOnTheScreen();
+});
+
+async function renderRunningControl(settings = {}) {
+  const app = await renderApp();
+  await app.dispatch(updateSettings('control', settings));
+  await app.dispatch(startSession('control'));
+  await app.press(/Control/, 'tab');
+  return app;
+}
+
+test('Control says that there is no network', async () => {
+  const { simulation } = await renderRunningControl({ dnsProvider: 'auto' });
+
+  act(() => simulation.setOptions({ isOffline: true }));
+
+  expect(screen.getByText('No internet connection')).toBeOnTheScreen();
+});
+
+test('the Control tab says that Android revoked Control', async () => {
+  const { platform } = await renderRunningControl();
+  const { session } = platform.nativeCore;
+
+  act(() => {
+    session.stop();
+    session.update({ isRevoked: true });
+  });
+
+  expect(screen.getByText(/Android turned this VPN off/)).toBeOnTheScreen();
+});
+
+test('an empty allow list from always-on or a restore asks for an app', async () => {
+  await renderRunningControl({ appMode: 'allow' });
+
+  expect(screen.getByText('Select at least one app')).toBeOnTheScreen();
+});
+
+test('a running block list does not become the allow list before Save', async () => {
+  const { press, store } = await renderRunningControl({
+    appMode: 'block',
+    apps: ['com.example.video'],
+  });
+
+  await press('Allow only selected', 'radio');
+
+  expect(store.getState().settings.control.appMode).toBe('block');
+  expect(await screen.findByRole('checkbox', { name: /Video/ })).toBeChecked();
+});
+
+test('the custom resolver sheet says that its test bypasses a running VPN', async () => {
+  const { press } = await renderConnected();
+  await press(/Control/, 'tab');
+  await press(/DNS provider/);
+
+  await press('Custom IP/DoH', 'radio');
+
+  expect(screen.getByText(/resolver outside the VPN/)).toBeOnTheScreen();
 });

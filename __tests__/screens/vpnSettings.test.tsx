@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { updateSettings } from '../../src/reducers/settings/settingsThunks';
 import { renderApp } from '../support/renderApp';
 import { renderConnected, spyOnProfile } from '../support/sessionFixtures';
 
@@ -104,4 +105,16 @@ test('the kill switch row shows the state that Android reports', async () => {
       screen.getByRole('button', { name: /Kill switch/ }),
     ).toHaveTextContent(/On/),
   );
+});
+
+test('excluded apps do not become the only tunneled ones before Save', async () => {
+  const { dispatch, press, store } = await renderConnected();
+  const splitApps = ['com.example.bank'];
+  await dispatch(updateSettings('vpn', { splitMode: 'exclude', splitApps }));
+  await press('VPN settings');
+
+  await press('Only selected apps', 'radio');
+
+  expect(store.getState().settings.vpn.splitMode).toBe('exclude');
+  expect(await screen.findByRole('checkbox', { name: /Bank/ })).toBeChecked();
 });

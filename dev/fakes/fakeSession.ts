@@ -11,6 +11,8 @@ const ATTEMPT_DURATION_MS = 1200;
 const RATE_IN = 2_400_000;
 const RATE_OUT = 180_000;
 
+const TUN_FAILURE_CODES = ['tun_failed', 'no_installed_app'];
+
 const UNCONFIRMED_HOST_KEY: ConnectionFailure = {
   code: 'fingerprint_unconfirmed',
   stage: 'login',
@@ -30,6 +32,12 @@ export interface FakeSession {
   drop: () => void;
   /** Overrides fields of the snapshot and emits it. */
   update: (changes: Partial<SessionSnapshot>) => void;
+}
+
+/** The core reconnects only when one of these values changes. */
+function getConnectionKey(profile: SessionProfile | null): string {
+  const { server, resolvers } = profile?.tunnel ?? {};
+  return JSON.stringify({ ...server, name: '', expiresAt: '', resolvers });
 }
 
 /** Imitates the core's state machine. No traffic passes through it. */
@@ -88,11 +96,11 @@ export function createFakeSession(
 
   async function attemptConnection(): Promise<void> {
     const attemptNumber = ++attemptCount;
-    const isFirstAttempt = session.mode !== 'tunnel';
     update({
-      state: isFirstAttempt ? 'connecting' : 'reconnecting',
+      state: connectedAtMs === null ? 'connecting' : 'reconnecting',
       mode: 'tunnel',
       activeServerId: profile?.tunnel?.server.id,
+      isTunOpen: true,
       failedServerId: undefined,
       failure: undefined,
     });
@@ -102,8 +110,12 @@ export function createFakeSession(
     }
     const failure = getFailure();
     if (failure) {
+      // The backoff is skipped, so only a missing network stays in `reconnecting`.
+      const isRetried =
+        failure.code === 'no_network' && profile?.tunnel?.autoReconnect;
       update({
-        state: failure.code === 'no_network' ? 'reconnecting' : 'error',
+        state: isRetried ? 'reconnecting' : 'error',
+        isTunOpen: !TUN_FAILURE_CODES.includes(failure.code),
         failure,
       });
     } else {
@@ -113,30 +125,27 @@ export function createFakeSession(
   }
 
   function start(nextProfile: SessionProfile): void {
-    const isSameServer =
+    const isSameConnection =
       session.mode === 'tunnel' &&
-      JSON.stringify(nextProfile.tunnel?.server) ===
-        JSON.stringify(profile?.tunnel?.server);
+      getConnectionKey(nextProfile) === getConnectionKey(profile);
     profile = nextProfile;
-    session = {
-      ...session,
-      lastMode: profile.mode,
-      isTunOpen: true,
-      isRevoked: false,
-    };
+    if (session.mode !== profile.mode) {
+      session = { ...DISCONNECTED_SESSION, lastMode: profile.mode };
+      connectedAtMs = null;
+    }
     if (profile.mode === 'control') {
       const [resolver] = profile.control.resolvers;
       update({
         state: 'connected',
         mode: 'control',
-        activeServerId: undefined,
+        isTunOpen: true,
         failure: undefined,
         resolver: resolver && {
           id: resolver.id,
           isEncrypted: Boolean(resolver.dohUrl),
         },
       });
-    } else if (!isSameServer) {
+    } else if (!isSameConnection || !session.isTunOpen) {
       void attemptConnection();
     }
   }

@@ -74,6 +74,23 @@ export function selectIsActiveServer(
   return mode === 'tunnel' && activeServerId === serverId;
 }
 
+/** The server that the tunnel runs through, or the selected one while it is off. */
+export function selectCurrentServer(state: RootState): Server | null {
+  const { activeServerId } = selectSession(state);
+  return activeServerId
+    ? (selectServerById(state, activeServerId) ?? null)
+    : selectSelectedServer(state);
+}
+
+/** A refresh can remove the server of a running tunnel. */
+export function selectIsActiveServerRemoved(state: RootState): boolean {
+  return (
+    selectSession(state).mode === 'tunnel' &&
+    selectCatalogStatus(state) === 'ready' &&
+    selectCurrentServer(state) === null
+  );
+}
+
 function selectSelectedGroup(state: RootState): Server[] | undefined {
   const server = selectSelectedServer(state);
   return server ? selectGroups(state)[getGroupId(server)] : undefined;

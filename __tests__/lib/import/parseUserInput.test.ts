@@ -138,3 +138,19 @@ test.each([
 ])('refuses %j with %s', async (text, error) => {
   expect(await parseUserInput(text)).toEqual({ kind: 'error', error });
 });
+
+test('Arabic letter marks around a link are ignored', async () => {
+  const link = 'trojan://password@vpn.example.com:443?sni=cdn.example.com';
+
+  expect(await parseUserInput(`\u061c${link}\u061c`)).toEqual(
+    await parseUserInput(link),
+  );
+});
+
+test('a direction mark between a link and the prose after it is ignored', async () => {
+  const link = 'trojan://password@vpn.example.com:443?type=ws&path=%2Fws';
+
+  expect(await parseUserInput(`سرور: \u200e${link}\u200f ممنون`)).toEqual(
+    await parseUserInput(link),
+  );
+});

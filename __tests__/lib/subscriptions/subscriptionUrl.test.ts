@@ -27,6 +27,10 @@ test.each([
       suggestedName: 'My key #2',
     },
   ],
+  [
+    'https://example.com/sub/token\u061c',
+    { url: 'https://example.com/sub/token', isSecure: true, suggestedName: '' },
+  ],
   ['trojan://password@example.com', null],
   ['https://', null],
   ['', null],

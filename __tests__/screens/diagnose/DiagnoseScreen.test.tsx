@@ -36,3 +36,13 @@ test('a slow backend fails only the IP row, and the run is not saved', async () 
   expect(screen.getByText('21 ms')).toBeOnTheScreen();
   expect(await app.readHistory()).toEqual([]);
 });
+
+test('a working connection is not shown as offline while the backend is down', async () => {
+  const app = await openFakeTool('Diagnose', { backendMode: 'refused' });
+
+  await app.press('Check my connection');
+  await screen.findByText(/^The internet works/);
+
+  expect(screen.getByText('No score')).toBeOnTheScreen();
+  expect(screen.queryByText(/^(0|Offline)$/)).toBeNull();
+});

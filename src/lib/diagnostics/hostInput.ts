@@ -2,12 +2,11 @@ import ipaddr from 'ipaddr.js';
 import { toASCII } from 'punycode/punycode.js';
 
 import { normalizeDigits, parseInteger } from '../digits';
+import { removeInvisibleMarks } from '../invisibleMarks';
 
 const MAX_PORT = 65535;
 const MAX_HOSTNAME_LENGTH = 253;
 
-const INVISIBLE_MARKS =
-  /[\u061c\u200b\u200e\u200f\u202a-\u202e\u2066-\u2069\ufeff]/g;
 const FULL_STOPS = /[\u3002\u066b]/g;
 const SCHEME_PATTERN = /^([^/?#]*):\/\//;
 const BRACKETED_PATTERN = /^\[([^\]]*)\](?::(.*))?$/;
@@ -27,6 +26,10 @@ export interface HostPort {
   host: string;
   /** Present only when it was typed. */
   port?: number;
+}
+
+export function parsePort(text: string): number | null {
+  return parseInteger(text, 1, MAX_PORT);
 }
 
 function parseIpv6(text: string): string | null {
@@ -95,8 +98,7 @@ function splitAuthority(authority: string): {
 export function parseHostInput(
   text: string,
 ): HostPort | { error: HostInputError } {
-  const input = text
-    .replace(INVISIBLE_MARKS, '')
+  const input = removeInvisibleMarks(text)
     .normalize('NFKC')
     .replace(FULL_STOPS, '.')
     .trim();
@@ -117,6 +119,6 @@ export function parseHostInput(
   if (portText === undefined) {
     return { host };
   }
-  const port = parseInteger(portText, 1, MAX_PORT);
+  const port = parsePort(portText);
   return port === null ? { error: 'invalid_port' } : { host, port };
 }

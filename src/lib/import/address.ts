@@ -1,9 +1,7 @@
 import ipaddr from 'ipaddr.js';
 
-import { parseHostInput } from '../diagnostics/hostInput';
-import { parseInteger } from '../digits';
+import { parseHostInput, parsePort } from '../diagnostics/hostInput';
 
-const MAX_PORT = 65_535;
 /** Most hosts of a long list. They need no Unicode normalisation, which is slow. */
 const PLAIN_HOSTNAME = /^(?=.{1,63}$)(?:[a-z0-9-]*[a-z0-9]\.)+[a-z]+$/;
 
@@ -16,10 +14,6 @@ export function parseHost(text: string): string | null {
   const isBareHost =
     'host' in result && result.port === undefined && !/[/?#@]/.test(text);
   return isBareHost ? result.host : null;
-}
-
-export function parsePort(text: string): number | null {
-  return parseInteger(text, 1, MAX_PORT);
 }
 
 function parsePortRange(text: string): string | null {

@@ -4,9 +4,10 @@ import {
   PROTOCOLS,
   type ServerConfig,
 } from '../../types/server';
+import { parsePort } from '../diagnostics/hostInput';
 import { parseInteger } from '../digits';
 import { formatHostPort } from '../settings/urlInput';
-import { parseHost, parsePort, parsePortRanges } from './address';
+import { parseHost, parsePortRanges } from './address';
 import { parsePrivateKey } from './privateKey';
 import {
   CONFIG_FIELDS,

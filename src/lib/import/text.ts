@@ -1,5 +1,9 @@
-/** Whitespace (the BOM included), and zero-width and direction marks. */
-const BLANK_CHARACTER = /[\s\u200b-\u200f\u202a-\u202e\u2066-\u2069]/;
+import { INVISIBLE_MARK } from '../invisibleMarks';
+
+/** Whitespace, the zero-width joiners and the invisible marks. */
+const BLANK_CHARACTER = new RegExp(
+  `\\s|\u200c|\u200d|${INVISIBLE_MARK.source}`,
+);
 
 /** Returns the text around the first `separator`, or `[text, '']` without one. */
 export function splitAtFirst(

@@ -1,6 +1,7 @@
 import { parseHostInput } from '../diagnostics/hostInput';
+import { trimBlanks } from '../import/text';
+import { removeInvisibleMarks } from '../invisibleMarks';
 
-const INVISIBLE_MARKS = /[\u200b-\u200f\u202a-\u202e\u2066-\u2069]/g;
 const URL_PATTERN = /^(https?):\/\/([^\s/?#@]+)([/?][^\s#]*)?(#\S*)?$/i;
 
 export interface UrlInput {
@@ -18,7 +19,7 @@ export function formatHostPort(host: string, port?: number): string {
 /** Parses a typed http or https URL without credentials. */
 export function parseUrlInput(text: string): UrlInput | null {
   const [, scheme = '', authority = '', path = ''] =
-    URL_PATTERN.exec(text.replace(INVISIBLE_MARKS, '').trim()) ?? [];
+    URL_PATTERN.exec(trimBlanks(removeInvisibleMarks(text))) ?? [];
   const parsed = parseHostInput(authority);
   if ('error' in parsed) {
     return null;

@@ -1,5 +1,6 @@
+import { parsePort } from '../diagnostics/hostInput';
 import { parseInteger } from '../digits';
-import { parseHost, parsePort, parsePortRanges } from '../import/address';
+import { parseHost, parsePortRanges } from '../import/address';
 import { MAX_ALTER_ID, trimFieldValue } from '../import/buildConfig';
 import { decodeBase64Bytes, decodePercent } from '../import/encoding';
 import { isObject, parseJson } from '../import/json';

@@ -4,9 +4,11 @@ import { updateSettings } from '../settings/settingsThunks';
 import { applyProfile, getProfile } from './profileThunks';
 import { setNotificationPermission, setStartRefusal } from './sessionSlice';
 
+/** Notifications are optional, so a failed call counts as a denial. */
 export function refreshNotificationPermission(): AppThunk {
   return async (dispatch, _getState, { notifications }) => {
-    dispatch(setNotificationPermission(await notifications.hasPermission()));
+    const isGranted = await notifications.hasPermission().catch(() => false);
+    dispatch(setNotificationPermission(isGranted));
   };
 }
 
@@ -16,9 +18,10 @@ function requestNotificationsOnFirstRun(): AppThunk {
     if (getState().settings.preferences.firstRunDone) {
       return;
     }
-    dispatch(
-      setNotificationPermission(await notifications.requestPermission()),
-    );
+    const isGranted = await notifications
+      .requestPermission()
+      .catch(() => false);
+    dispatch(setNotificationPermission(isGranted));
     await dispatch(updateSettings('preferences', { firstRunDone: true }));
   };
 }

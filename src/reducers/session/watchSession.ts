@@ -9,7 +9,10 @@ import type { AppStore, AppThunk, RootState } from '../../store';
 import type { Unsubscribe } from '../../types/nativeCore';
 import { adoptActiveServer } from '../servers/serverThunks';
 import { getProfile, saveStartProfile } from './profileThunks';
-import { setStartProfileStale } from './sessionSlice';
+import {
+  setNotificationPermission,
+  setStartProfileStale,
+} from './sessionSlice';
 
 /** Dispatches `thunk` now, and whenever one of the selected values changes. */
 function watchState(
@@ -48,31 +51,41 @@ function selectReminderValues(state: RootState): unknown[] {
   ];
 }
 
-function selectFailoverValues({ session }: RootState): unknown[] {
-  return [session.snapshot.activeServerId, session.snapshot.failedServerId];
+function selectActiveServerValues({ session }: RootState): unknown[] {
+  return [session.snapshot.activeServerId];
 }
 
 function updateReminder(): AppThunk {
-  return (dispatch, getState, { notifications }) => {
+  return async (dispatch, getState, { notifications }) => {
     const state = getState();
     const reminder =
       selectIsReminderActive(state) &&
       state.session.hasNotificationPermission &&
       dispatch(getProfile()).tunnel?.reminder;
-    return reminder
-      ? notifications.scheduleReminder(reminder)
-      : notifications.cancelReminder();
+    try {
+      await (reminder
+        ? notifications.scheduleReminder(reminder)
+        : notifications.cancelReminder());
+    } catch {
+      // VPN home then shows the reminder as a banner.
+      dispatch(setNotificationPermission(false));
+    }
   };
 }
 
-/** Selects the server that the core's failover has moved the session to. */
-function followFailover(): AppThunk {
+/** Selects the server that the core runs, after a failover or a start without the app. */
+function followActiveServer(): AppThunk {
   return async (dispatch, getState) => {
-    const { activeServerId, failedServerId } = getState().session.snapshot;
-    if (activeServerId && failedServerId) {
-      await dispatch(adoptActiveServer(activeServerId)).catch(() =>
-        dispatch(setStartProfileStale(true)),
-      );
+    const { activeServerId } = getState().session.snapshot;
+    if (!activeServerId) {
+      return;
+    }
+    try {
+      await dispatch(adoptActiveServer(activeServerId));
+    } catch {
+      if (selectSelectedServer(getState())?.id !== activeServerId) {
+        dispatch(setStartProfileStale(true));
+      }
     }
   };
 }
@@ -80,7 +93,7 @@ function followFailover(): AppThunk {
 /** Keeps the selection, the start profile and the reminder in step with the state. */
 export function watchSession(store: AppStore): Unsubscribe {
   const subscriptions = [
-    watchState(store, selectFailoverValues, followFailover()),
+    watchState(store, selectActiveServerValues, followActiveServer()),
     watchState(store, selectProfileValues, saveStartProfile()),
     watchState(store, selectReminderValues, updateReminder()),
   ];

@@ -10,6 +10,9 @@ import type { Settings } from '../../types/settings';
 import { applyProfile } from '../session/profileThunks';
 import { setSettings, SETTINGS_DOCUMENT } from './settingsSlice';
 
+/** Applying a profile can reconnect, and these settings do not affect traffic. */
+const NON_SESSION_SETTINGS = ['killSwitchHint', 'reminderMinutes'];
+
 /** A null `preferredLanguage` selects the phone's language. */
 export function applyLanguage(preferredLanguage: string | null): AppThunk {
   return (_dispatch, _getState, { i18n, system }) => {
@@ -58,7 +61,10 @@ export function updateSettings<Section extends keyof Settings>(
     });
     const activeSection =
       getState().session.snapshot.mode === 'control' ? 'control' : 'vpn';
-    if (section === activeSection) {
+    const affectsSession = Object.keys(changes).some(
+      name => !NON_SESSION_SETTINGS.includes(name),
+    );
+    if (section === activeSection && affectsSession) {
       await dispatch(applyProfile());
     }
   };

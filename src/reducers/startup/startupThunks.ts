@@ -1,3 +1,4 @@
+import { selectSession } from '../../selectors/sessionSelectors';
 import { StorageError } from '../../services/storage/storageError';
 import type { AppThunk } from '../../store';
 import { loadSelectedServer } from '../servers/serverThunks';
@@ -7,8 +8,13 @@ import { applyLanguage, loadSettings } from '../settings/settingsThunks';
 import { setStartupStatus } from './startupSlice';
 
 function loadSession(): AppThunk {
-  return async (dispatch, _getState, { tunnel }) => {
-    dispatch(setSnapshot(await tunnel.getSession()));
+  return async (dispatch, getState, { tunnel }) => {
+    const previousSnapshot = selectSession(getState());
+    const snapshot = await tunnel.getSession();
+    // A state event can overtake the reply, and events alone end in the latest state.
+    if (selectSession(getState()) === previousSnapshot) {
+      dispatch(setSnapshot(snapshot));
+    }
   };
 }
 

@@ -13,6 +13,7 @@ import { updateSettings } from '../../reducers/settings/settingsThunks';
 import { selectIsControlOn } from '../../selectors/sessionSelectors';
 import { selectControlSettings } from '../../selectors/settingsSelectors';
 import { APP_MODES, type AppMode } from '../../types/settings';
+import { OfflineBanner } from '../tools/shared/Notices';
 import { AppPickerRow } from '../vpn/apps/AppPickerRow';
 import { ControlStatus } from './ControlStatus';
 import { GamingDnsSettings } from './GamingDnsSettings';
@@ -26,8 +27,8 @@ export function ControlScreen(): ReactNode {
   const { appMode, apps } = useAppSelector(selectControlSettings);
 
   function selectAppMode(mode: AppMode): void {
-    // A running session applies a mode at once, so its apps are chosen first.
-    if (isOn && mode !== 'off' && apps.length === 0) {
+    // A running session applies a mode at once, so its apps are confirmed first.
+    if (isOn && mode !== 'off') {
       navigation.navigate('AppPicker', { section: 'control', mode });
     } else {
       void save(updateSettings('control', { appMode: mode }));
@@ -37,6 +38,7 @@ export function ControlScreen(): ReactNode {
   return (
     <Screen isTabRoot title={t('tabs.Control')}>
       <ControlStatus />
+      {isOn && <OfflineBanner />}
       <GamingDnsSettings />
       <ListGroup
         title={t('control.appAccess')}

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../components/Banner';
 import { Icon } from '../../components/Icon';
 import { ListGroup } from '../../components/ListGroup';
+import { RevocationBanner } from '../../components/RevocationBanner';
 import { StartRefusalBanner } from '../../components/StartRefusalBanner';
 import { SwitchRow } from '../../components/SwitchRow';
 import { useStartSession } from '../../hooks/useStartSession';
@@ -65,7 +66,7 @@ export function ControlStatus(): ReactNode {
           onChange={() => (isOn ? dispatch(stopSession()) : turnControlOn())}
         />
       </ListGroup>
-      {wasRefused && isAllowListEmpty && (
+      {(wasRefused || isOn) && isAllowListEmpty && (
         <Banner tone="error" message={t('appPicker.selectOne')} />
       )}
       {isOtherModeOn && (
@@ -89,6 +90,7 @@ export function ControlStatus(): ReactNode {
           ]}
         />
       )}
+      {session.lastMode === 'control' && <RevocationBanner />}
       <StartRefusalBanner mode="control" />
     </>
   );

@@ -6,11 +6,13 @@ import {
   TextSettingSheet,
 } from '../../components/TextSettingSheet';
 import { useServices } from '../../contexts/ServicesContext';
+import { useAppSelector } from '../../hooks/useStore';
 import {
   formatResolverInput,
   parseResolverInput,
 } from '../../lib/settings/resolverInput';
 import { updateSettings } from '../../reducers/settings/settingsThunks';
+import { selectTunnelState } from '../../selectors/sessionSelectors';
 import { checkResolver } from '../../services/resolverCheck';
 
 interface CustomDnsSheetProps {
@@ -21,6 +23,7 @@ interface CustomDnsSheetProps {
 export function CustomDnsSheet(sheetProps: CustomDnsSheetProps): ReactNode {
   const { t } = useTranslation();
   const { probes } = useServices();
+  const isTunnelOn = useAppSelector(selectTunnelState) !== 'disconnected';
 
   async function checkText(text: string): Promise<TextCheck> {
     const resolver = parseResolverInput(text);
@@ -43,6 +46,7 @@ export function CustomDnsSheet(sheetProps: CustomDnsSheetProps): ReactNode {
       {...sheetProps}
       title={t('control.custom')}
       label={t('dns.field')}
+      note={isTunnelOn ? t('control.customDirectTest') : undefined}
       checkText={checkText}
     />
   );

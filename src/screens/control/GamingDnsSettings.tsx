@@ -13,7 +13,10 @@ import { useSave } from '../../hooks/useSave';
 import { useAppSelector } from '../../hooks/useStore';
 import { useTheme } from '../../hooks/useTheme';
 import { updateSettings } from '../../reducers/settings/settingsThunks';
-import { selectSession } from '../../selectors/sessionSelectors';
+import {
+  selectHasNetwork,
+  selectSession,
+} from '../../selectors/sessionSelectors';
 import { selectControlSettings } from '../../selectors/settingsSelectors';
 import { DNS_CHOICES, type DnsChoice } from '../../types/settings';
 import { CustomDnsSheet } from './CustomDnsSheet';
@@ -25,13 +28,15 @@ export function GamingDnsSettings(): ReactNode {
   const save = useSave();
   const { dnsProvider, customDns } = useAppSelector(selectControlSettings);
   const session = useAppSelector(selectSession);
+  const hasNetwork = useAppSelector(selectHasNetwork);
   const [openSheet, setOpenSheet] = useState<'providers' | 'custom' | null>(
     null,
   );
   const closeSheet = (): void => setOpenSheet(null);
   const resolver = session.mode === 'control' ? session.resolver : undefined;
-  const isMeasuring =
-    dnsProvider === 'auto' && session.mode === 'control' && !resolver;
+  const isForwarding =
+    session.mode === 'control' && session.state === 'connected' && hasNetwork;
+  const isMeasuring = dnsProvider === 'auto' && isForwarding && !resolver;
 
   function getChoiceName(choice: string): string {
     if (choice === 'custom' || choice === 'auto') {

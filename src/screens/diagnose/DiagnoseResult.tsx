@@ -25,16 +25,21 @@ import { type Check, listChecks } from './checks';
 
 const STATUS_ICON_SIZE = 24;
 
-function formatSummary(
-  { verdict }: DiagnosePayload,
-  { t }: TextContext,
-): string {
+/** A score of 0 that the backend caused does not describe the connection. */
+function getScoredVerdict({
+  verdict,
+}: DiagnosePayload): DiagnosePayload['verdict'] {
+  return verdict?.message === 'backend_unreachable' ? undefined : verdict;
+}
+
+function formatSummary(payload: DiagnosePayload, { t }: TextContext): string {
+  const verdict = getScoredVerdict(payload);
   return verdict
     ? joinParts(
         t('diagnose.score', { score: verdict.score }),
         t(`diagnose.bands.${verdict.band}`),
       )
-    : '';
+    : t('diagnose.noScore');
 }
 
 function ScoreGauge({ verdict }: Pick<DiagnosePayload, 'verdict'>): ReactNode {
@@ -47,7 +52,7 @@ function ScoreGauge({ verdict }: Pick<DiagnosePayload, 'verdict'>): ReactNode {
       accessibilityLabel={
         verdict
           ? t('diagnose.score', { score: verdict.score })
-          : t('history.empty')
+          : t('diagnose.noScore')
       }
     >
       <AppText
@@ -94,6 +99,7 @@ export function DiagnoseResult({
   const text = useTextContext();
   const { t } = text;
   const { verdict, isCaptivePortal } = payload;
+  const scoredVerdict = getScoredVerdict(payload);
   const checks = listChecks(payload, text);
   const completedCount = checks.filter(check => check.tone).length;
   const pendingMessage = isRunning
@@ -101,12 +107,16 @@ export function DiagnoseResult({
     : t('tools.hints.diagnose');
   return (
     <>
-      <ScoreGauge verdict={verdict} />
+      <ScoreGauge verdict={scoredVerdict} />
       {verdict && (
         <Badge
           isCentered
-          tone={BAND_TONES[verdict.band]}
-          label={t(`diagnose.bands.${verdict.band}`)}
+          tone={scoredVerdict ? BAND_TONES[verdict.band] : 'warning'}
+          label={
+            scoredVerdict
+              ? t(`diagnose.bands.${verdict.band}`)
+              : t('diagnose.noScore')
+          }
         />
       )}
       <AppText color={verdict ? 'textPrimary' : 'textSecondary'} isCentered>

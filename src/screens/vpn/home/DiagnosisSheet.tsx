@@ -16,10 +16,10 @@ import {
   getStageResults,
   type StageResult,
 } from '../../../lib/session/diagnosis';
-import { useAppNavigation } from '../../../navigation/routes';
 import type { Tone } from '../../../theme/colors';
 import type { Server } from '../../../types/server';
 import type { ConnectionFailure } from '../../../types/session';
+import { useFailureAction } from './useFailureAction';
 
 const RESULT_ICONS: Record<
   StageResult['result'],
@@ -43,12 +43,12 @@ export function DiagnosisSheet({
 }: DiagnosisSheetProps): ReactNode {
   const { t } = useTranslation();
   const { system } = useServices();
-  const navigation = useAppNavigation();
+  const action = useFailureAction(failure, server);
   const copyText = useCopyText();
 
-  function openEditor(serverId: string): void {
+  function runAction(): void {
     onClose();
-    navigation.navigate('ServerEditor', { serverId });
+    action.onPress();
   }
 
   return (
@@ -64,12 +64,7 @@ export function DiagnosisSheet({
               copyText(formatFailureReport(failure, server, system.appVersion))
             }
           />
-          {server && (
-            <Button
-              label={t('failure.editServer')}
-              onPress={() => openEditor(server.id)}
-            />
-          )}
+          <Button label={action.label} onPress={runAction} />
         </ButtonRow>
       }
     >

@@ -6,7 +6,7 @@ import type { ButtonAction } from '../../../components/Button';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { describeFailure } from '../../../lib/session/diagnosis';
 import { retrySession } from '../../../reducers/session/sessionThunks';
-import { selectSelectedServer } from '../../../selectors/serverSelectors';
+import { selectCurrentServer } from '../../../selectors/serverSelectors';
 import {
   selectSession,
   selectTunnelFailure,
@@ -18,14 +18,16 @@ import { FingerprintDialog } from './FingerprintDialog';
 function FailureBanner({ failure }: { failure: ConnectionFailure }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { state, isTunOpen, activeServerId } = useAppSelector(selectSession);
-  const selectedServer = useAppSelector(selectSelectedServer);
-  const server = selectedServer?.id === activeServerId ? selectedServer : null;
+  const { state, isTunOpen } = useAppSelector(selectSession);
+  const server = useAppSelector(selectCurrentServer);
   const { fingerprint } = failure;
   const [overlay, setOverlay] = useState<'diagnosis' | 'fingerprint' | null>(
     fingerprint ? 'fingerprint' : null,
   );
   const closeOverlay = (): void => setOverlay(null);
+  const trafficText = isTunOpen
+    ? t('vpn.trafficBlocked')
+    : t('vpn.trafficNotTunneled');
 
   const actions: ButtonAction[] = [
     { label: t('common.details'), onPress: () => setOverlay('diagnosis') },
@@ -46,9 +48,7 @@ function FailureBanner({ failure }: { failure: ConnectionFailure }): ReactNode {
     <>
       <Banner
         tone={state === 'error' ? 'error' : 'warning'}
-        title={
-          state === 'error' && isTunOpen ? t('vpn.trafficBlocked') : undefined
-        }
+        title={state === 'error' ? trafficText : undefined}
         message={describeFailure(failure, server, t)}
         actions={actions}
       />

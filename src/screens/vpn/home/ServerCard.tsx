@@ -10,14 +10,14 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { PROTOCOL_NAMES } from '../../../lib/format/protocolName';
 import { useAppNavigation } from '../../../navigation/routes';
 import {
+  selectCurrentServer,
   selectHasServers,
-  selectSelectedServer,
 } from '../../../selectors/serverSelectors';
 
 export function ServerCard(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
-  const server = useAppSelector(selectSelectedServer);
+  const server = useAppSelector(selectCurrentServer);
   const hasServers = useAppSelector(selectHasServers);
   if (!hasServers) {
     return (

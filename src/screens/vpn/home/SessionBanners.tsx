@@ -2,26 +2,27 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
+import { RevocationBanner } from '../../../components/RevocationBanner';
 import { StartRefusalBanner } from '../../../components/StartRefusalBanner';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { saveStartProfile } from '../../../reducers/session/profileThunks';
-import { selectSelectedServer } from '../../../selectors/serverSelectors';
+import { selectCurrentServer } from '../../../selectors/serverSelectors';
 import { selectSession } from '../../../selectors/sessionSelectors';
+import { RemovedServerBanner } from './RemovedServerBanner';
 
 /** Tells the user about each change to the session that they did not make. */
 export function SessionBanners(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { mode, isRevoked, activeServerId, failedServerId } =
-    useAppSelector(selectSession);
-  const server = useAppSelector(selectSelectedServer);
+  const { mode, failedServerId } = useAppSelector(selectSession);
+  const server = useAppSelector(selectCurrentServer);
   const isProfileStale = useAppSelector(
     state => state.session.isStartProfileStale,
   );
   return (
     <>
       <StartRefusalBanner mode="tunnel" />
-      {isRevoked && <Banner tone="warning" message={t('vpn.revoked')} />}
+      <RevocationBanner />
       {mode === 'control' && (
         <Banner tone="primary" message={t('vpn.controlRunning')} />
       )}
@@ -31,9 +32,7 @@ export function SessionBanners(): ReactNode {
           message={t('vpn.failedOver', { name: server.name })}
         />
       )}
-      {mode === 'tunnel' && activeServerId !== server?.id && (
-        <Banner tone="warning" message={t('vpn.removedServer')} />
-      )}
+      <RemovedServerBanner />
       {isProfileStale && (
         <Banner
           tone="error"

@@ -44,8 +44,8 @@ export function VpnHomeScreen(): ReactNode {
         <ReminderBanner name={server.name} expiresAt={server.expiresAt} />
       )}
       <ServerCard />
-      {(server || isRunning) && <TrafficCard />}
       <PlanBanners />
+      {(server || isRunning) && <TrafficCard />}
       <SshBannerCard />
       <KillSwitchHint />
     </Screen>

@@ -15,6 +15,7 @@ import { updateSettings } from '../../../reducers/settings/settingsThunks';
 import { selectVpnSettings } from '../../../selectors/settingsSelectors';
 import { SPLIT_MODES, type SplitMode } from '../../../types/settings';
 import { AppPickerRow } from '../apps/AppPickerRow';
+import { RemovedServerBanner } from '../home/RemovedServerBanner';
 import { ConnectionSettings } from './ConnectionSettings';
 import { MoreSettings } from './MoreSettings';
 
@@ -26,7 +27,8 @@ export function VpnSettingsScreen(): ReactNode {
   const { lanBypass, splitMode, splitApps } = useAppSelector(selectVpnSettings);
 
   function selectSplitMode(mode: SplitMode): void {
-    if (mode !== 'off' && splitApps.length === 0) {
+    // Both modes read splitApps, with opposite meanings, so the list is confirmed first.
+    if (mode !== 'off') {
       navigation.navigate('AppPicker', { section: 'vpn', mode });
     } else {
       void save(updateSettings('vpn', { splitMode: mode }));
@@ -35,6 +37,7 @@ export function VpnSettingsScreen(): ReactNode {
 
   return (
     <Screen title={t('vpnSettings.title')}>
+      <RemovedServerBanner />
       <ConnectionSettings lockdownState={lockdownState} />
       <ListGroup title={t('vpnSettings.routing')}>
         <SwitchRow

@@ -1,0 +1,76 @@
+import { setImmediate } from 'node:timers/promises';
+
+import { addServer } from '../../src/reducers/servers/serverThunks';
+import { startSession } from '../../src/reducers/session/sessionThunks';
+import { updateSettings } from '../../src/reducers/settings/settingsThunks';
+import { startApp } from '../../src/reducers/startup/startupThunks';
+import { selectSelectedServer } from '../../src/selectors/serverSelectors';
+import { selectTunnelState } from '../../src/selectors/sessionSelectors';
+import { createConfig } from '../support/serverFixtures';
+import { startStore } from '../support/startStore';
+
+const NOTIFICATION_ERROR = new Error('notification service failed');
+
+async function startTunnel() {
+  const app = await startStore();
+  await app.dispatch(addServer(createConfig('Oslo')));
+  await app.dispatch(startSession('tunnel'));
+  await app.simulation.waitFor(0);
+  return app;
+}
+
+test('a state event that overtakes the startup snapshot is kept', async () => {
+  const { dispatch, select, services } = await startTunnel();
+  const { nativeCore } = services;
+  const connectedJson = await nativeCore.getSessionJson();
+  nativeCore.getSessionJson = async () => {
+    await nativeCore.stopSession();
+    return connectedJson;
+  };
+
+  await dispatch(startApp());
+
+  expect(select(selectTunnelState)).toBe('disconnected');
+});
+
+test('the server that an outdated start profile started becomes the selection', async () => {
+  const { dispatch, select, services } = await startTunnel();
+  const { id } = await dispatch(addServer(createConfig('Riga')));
+
+  services.nativeCore.session.update({ activeServerId: id });
+  await setImmediate();
+
+  expect(select(selectSelectedServer).name).toBe('Riga');
+});
+
+test('the app starts when the notification permission cannot be read', async () => {
+  const { dispatch, select, services } = await startStore();
+  jest
+    .spyOn(services.notifications, 'hasPermission')
+    .mockRejectedValue(NOTIFICATION_ERROR);
+
+  await dispatch(startApp());
+
+  expect(select(state => state.startup)).toBe('ready');
+});
+
+test('a failed notification prompt does not reject the start', async () => {
+  const { dispatch, services } = await startStore();
+  jest
+    .spyOn(services.notifications, 'requestPermission')
+    .mockRejectedValue(NOTIFICATION_ERROR);
+
+  await expect(dispatch(startSession('control'))).resolves.toBeUndefined();
+});
+
+test.each([{ killSwitchHint: false }, { reminderMinutes: 30 }])(
+  'the change %j does not call startSession, which can reconnect',
+  async changes => {
+    const { dispatch, services } = await startTunnel();
+    const startCoreSession = jest.spyOn(services.nativeCore, 'startSession');
+
+    await dispatch(updateSettings('vpn', changes));
+
+    expect(startCoreSession).not.toHaveBeenCalled();
+  },
+);

@@ -1,0 +1,49 @@
+import { useTranslation } from 'react-i18next';
+
+import type { ButtonAction } from '../../../components/Button';
+import { useServices } from '../../../contexts/ServicesContext';
+import { useAppNavigation } from '../../../navigation/routes';
+import type { Server } from '../../../types/server';
+import type { ConnectionFailure } from '../../../types/session';
+
+/** Returns the action that opens the screen on which `failure` can be fixed. */
+export function useFailureAction(
+  { code, stage }: ConnectionFailure,
+  server: Server | null,
+): ButtonAction {
+  const { t } = useTranslation();
+  const { system } = useServices();
+  const navigation = useAppNavigation();
+  const subscriptionId = server?.subscriptionId;
+
+  if (stage === 'network' || code === 'tun_failed') {
+    return {
+      label: t('common.openSettings'),
+      onPress: () =>
+        system.openSettings(code === 'tun_failed' ? 'vpn' : 'network'),
+    };
+  }
+  if (code === 'no_installed_app' || code === 'server_offline') {
+    return {
+      label: t('common.openSettings'),
+      onPress: () => navigation.navigate('VpnSettings'),
+    };
+  }
+  if (code === 'plan_expired' && subscriptionId) {
+    return {
+      label: t('failure.openSubscription'),
+      onPress: () =>
+        navigation.navigate('SubscriptionDetail', { subscriptionId }),
+    };
+  }
+  if (!server || code === 'connection_lost' || code === 'connection_frozen') {
+    return {
+      label: t('vpn.chooseServer'),
+      onPress: () => navigation.navigate('ServerList'),
+    };
+  }
+  return {
+    label: t('failure.editServer'),
+    onPress: () => navigation.navigate('ServerEditor', { serverId: server.id }),
+  };
+}
