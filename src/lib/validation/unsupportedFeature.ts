@@ -3,19 +3,25 @@ import {
   SECURITY_LAYERS,
   type ServerConfig,
 } from '../../types/server';
-
-type JsonObject = Record<string, unknown>;
+import {
+  type JsonObject,
+  parseJson,
+  readObject,
+  readText,
+} from '../import/json';
+import {
+  getNetworkModes,
+  HYSTERIA_OBFUSCATIONS,
+  SHADOWSOCKS_METHODS,
+} from '../import/serverFields';
 
 /** The name of a feature, and whether the server uses it. */
 type FeatureCheck = [feature: string, isUsed: boolean];
 
 const VMESS_CIPHER = /^(|auto|aes-128-gcm|chacha20-poly1305|none|zero)$/i;
 const VISION_FLOW = /^xtls-rprx-vision(-udp443)?$/;
-const SHADOWSOCKS_METHOD =
-  /^((2022-blake3-)?aes-(128|256)-gcm|x?chacha20-ietf-poly1305|2022-blake3-chacha20-poly1305)$/;
 const FINGERPRINT =
   /^(|chrome|firefox|safari|ios|android|edge|360|qq|random|randomized|randomizednoalpn|unsafe|hello.*)$/;
-const XHTTP_MODES = ['', 'auto', 'packet-up', 'stream-up', 'stream-one'];
 const XHTTP_OPTION_NAMES = `
   host path mode headers xmux downloadsettings nogrpcheader nosseheader
   xpaddingbytes xpaddingobfsmode xpaddingkey xpaddingheader xpaddingplacement xpaddingmethod
@@ -66,7 +72,7 @@ function getProtocolFeature(config: ServerConfig): string | null {
     case 'trojan':
       return isEnabled(config.flow) ? 'Trojan flow' : null;
     case 'hysteria2':
-      return ['', 'salamander', 'gecko'].includes(obfs)
+      return ['', ...HYSTERIA_OBFUSCATIONS].includes(obfs)
         ? null
         : 'Hysteria2 obfs';
     case 'ssh':
@@ -95,7 +101,7 @@ function getCipherFeature({
   prefix = '',
 }: ServerConfig): string | null {
   return findUsedFeature([
-    ['Shadowsocks cipher', !SHADOWSOCKS_METHOD.test(method)],
+    ['Shadowsocks cipher', !SHADOWSOCKS_METHODS.includes(method)],
     ['Shadowsocks 2022 + prefix', prefix !== '' && method.startsWith('2022-')],
   ]);
 }
@@ -126,13 +132,14 @@ function getPluginFeature(config: ServerConfig): string | null {
 function getTransportFeature(config: ServerConfig): string | null {
   const { protocol, network = 'tcp', mode = '', headerType } = config;
   const isTcp = network === 'tcp';
+  const hasUnknownMode = !['', ...getNetworkModes(network)].includes(mode);
   return findUsedFeature([
     ['Transport', !NETWORKS.includes(network)],
     [`SSH + ${network}`, protocol === 'ssh' && !isTcp],
     [`Hysteria2 + ${network}`, protocol === 'hysteria2' && !isTcp],
     ['TCP header', isTcp && isEnabled(headerType) && headerType !== 'http'],
-    ['gRPC mode', network === 'grpc' && !['', 'gun', 'multi'].includes(mode)],
-    ['XHTTP mode', network === 'xhttp' && !XHTTP_MODES.includes(mode)],
+    ['gRPC mode', network === 'grpc' && hasUnknownMode],
+    ['XHTTP mode', network === 'xhttp' && hasUnknownMode],
   ]);
 }
 
@@ -152,7 +159,7 @@ function getXhttpOptionFeature(config: ServerConfig): string | null {
   if (!options.downloadSettings) {
     return null;
   }
-  const { network, security, finalmask } = toObject(options.downloadSettings);
+  const { network, security, finalmask } = readObject(options.downloadSettings);
   const isSupported =
     (network === 'xhttp' || network === 'splithttp') &&
     SECURITY_LAYERS.some(layer => layer === (security || 'none')) &&
@@ -194,8 +201,7 @@ function getFinalMaskFeature(config: ServerConfig): string | null {
 
 function getMaskFeature(masks: unknown, supportedType: RegExp): string | null {
   const unsupportedType = (Array.isArray(masks) ? masks : [])
-    .map(mask => toObject(mask).type)
-    .map(type => (typeof type === 'string' ? type : ''))
+    .map(mask => readText(readObject(mask).type))
     .find(type => !supportedType.test(type));
   return unsupportedType === undefined
     ? null
@@ -204,15 +210,5 @@ function getMaskFeature(masks: unknown, supportedType: RegExp): string | null {
 
 /** Malformed JSON counts as empty: it is an invalid field, not a feature. */
 function parseJsonObject(text: string | undefined): JsonObject {
-  try {
-    return text ? toObject(JSON.parse(text)) : {};
-  } catch {
-    return {};
-  }
-}
-
-function toObject(value: unknown): JsonObject {
-  return typeof value === 'object' && value !== null
-    ? (value as JsonObject)
-    : {};
+  return text ? readObject(parseJson(text)) : {};
 }

@@ -12,10 +12,13 @@ import (
 	"homeport/core/internal/outbound"
 )
 
-// ReadBufferSize is the most that a Socket reads with one system call.
-const ReadBufferSize = 64 << 10
+// readBufferSize is the most that a Socket reads with one system call.
+const readBufferSize = 64 << 10
 
-var readBuffers = sync.Pool{New: func() any { return new([ReadBufferSize]byte) }}
+// handshakeReceiveCount covers the longest handshake, which is an SSH key login.
+const handshakeReceiveCount = 16
+
+var readBuffers = sync.Pool{New: func() any { return new([readBufferSize]byte) }}
 
 // Socket is a TCP connection to a server. It reads many TLS records with one
 // system call, and holds a buffer only while that buffer has data. It hides the
@@ -25,9 +28,10 @@ type Socket struct {
 	tcp   *net.TCPConn
 	scope *outbound.Scope
 
-	buffer        *[ReadBufferSize]byte
+	buffer        *[readBufferSize]byte
 	unread        []byte
 	beforeReceive func() error
+	receiveCount  int
 }
 
 // Read must not be called concurrently with itself.
@@ -38,6 +42,10 @@ func (socket *Socket) Read(payload []byte) (int, error) {
 		}
 		if err := socket.fillBuffer(); err != nil {
 			return 0, err
+		}
+		if socket.receiveCount < handshakeReceiveCount {
+			socket.receiveCount++
+			socket.sendAcknowledgement()
 		}
 	}
 	length := copy(payload, socket.unread)
@@ -68,7 +76,7 @@ func (socket *Socket) fillBuffer() error {
 	}
 	var readErr error
 	err = rawConn.Read(func(fileDescriptor uintptr) bool {
-		socket.buffer = readBuffers.Get().(*[ReadBufferSize]byte)
+		socket.buffer = readBuffers.Get().(*[readBufferSize]byte)
 		var length int
 		length, readErr = unix.Read(int(fileDescriptor), socket.buffer[:])
 		socket.setUnread(socket.buffer[:max(length, 0)])

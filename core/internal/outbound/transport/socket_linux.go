@@ -38,6 +38,14 @@ func (socket *Socket) IsClosed() bool {
 	return isClosed
 }
 
+// sendAcknowledgement skips the kernel's 40 ms delay. A server that uses Nagle's
+// algorithm, such as OpenSSH, holds its next message until the ACK arrives.
+func (socket *Socket) sendAcknowledgement() {
+	controlSocket(socket.tcp, func(fileDescriptor int) {
+		_ = unix.SetsockoptInt(fileDescriptor, unix.IPPROTO_TCP, unix.TCP_QUICKACK, 1)
+	})
+}
+
 // ReportICMPErrors makes reads fail on errors such as port unreachable, until
 // stop is called. Where the kernel refuses that, such errors remain timeouts.
 func (socket *PacketSocket) ReportICMPErrors() (stop func()) {

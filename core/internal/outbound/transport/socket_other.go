@@ -17,6 +17,8 @@ func (socket *Socket) IsClosed() bool {
 	return socket.SetWriteDeadline(time.Time{}) != nil
 }
 
+func (*Socket) sendAcknowledgement() {}
+
 // ReportICMPErrors leaves ICMP errors to become timeouts.
 func (*PacketSocket) ReportICMPErrors() (stop func()) {
 	return func() {}
