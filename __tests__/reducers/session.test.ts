@@ -1,15 +1,23 @@
 import { setImmediate } from 'node:timers/promises';
 
-import { addServer } from '../../src/reducers/servers/serverThunks';
+import { SAMPLE_SUBSCRIPTION_URL } from '../../dev/fakes/fakeHttp';
+import {
+  addServer,
+  loadServers,
+} from '../../src/reducers/servers/serverThunks';
 import { startSession } from '../../src/reducers/session/sessionThunks';
 import { updateSettings } from '../../src/reducers/settings/settingsThunks';
 import { startApp } from '../../src/reducers/startup/startupThunks';
+import { addSubscription } from '../../src/reducers/subscriptions/subscriptionThunks';
 import { selectSelectedServer } from '../../src/selectors/serverSelectors';
 import { selectTunnelState } from '../../src/selectors/sessionSelectors';
 import { createConfig } from '../support/serverFixtures';
 import { startStore } from '../support/startStore';
 
 const NOTIFICATION_ERROR = new Error('notification service failed');
+const TWO_DAYS_MS = 48 * 3_600_000;
+
+afterEach(() => jest.restoreAllMocks());
 
 async function startTunnel() {
   const app = await startStore();
@@ -74,3 +82,32 @@ test.each([{ killSwitchHint: false }, { reminderMinutes: 30 }])(
     expect(startCoreSession).not.toHaveBeenCalled();
   },
 );
+
+test('the start profile is not rewritten before its failover servers have loaded', async () => {
+  const { dispatch, storage } = await startStore();
+  await dispatch(addServer(createConfig('Oslo')));
+  await dispatch(addServer(createConfig('Riga')));
+  await dispatch(updateSettings('vpn', { failover: true }));
+  const restarted = await startStore({ storage });
+  const { getStartProfile } = restarted.services.nativeCore;
+  await setImmediate();
+  expect(getStartProfile()).toBeNull();
+
+  await restarted.dispatch(loadServers());
+  await setImmediate();
+
+  expect(getStartProfile().tunnel.failoverServers).toHaveLength(1);
+});
+
+test('a due subscription is refreshed once the tunnel is verified', async () => {
+  const { dispatch, services, simulation } = await startStore();
+  await dispatch(addSubscription({ url: SAMPLE_SUBSCRIPTION_URL, name: '' }));
+  jest.spyOn(Date, 'now').mockReturnValue(Date.now() + TWO_DAYS_MS);
+  const sendRequest = jest.spyOn(services.http, 'get');
+
+  await dispatch(startSession('tunnel'));
+  await simulation.waitFor(0);
+  await setImmediate();
+
+  expect(sendRequest).toHaveBeenCalledTimes(1);
+});

@@ -1,4 +1,8 @@
-import { type Language, LANGUAGES } from '../constants/languages';
+import {
+  type Language,
+  LANGUAGES,
+  RIGHT_TO_LEFT_LANGUAGES,
+} from '../constants/languages';
 
 const TRADITIONAL_CHINESE_SUBTAGS = ['hant', 'tw', 'hk', 'mo'];
 
@@ -24,4 +28,8 @@ function matchLanguage(languageTag: string): Language | undefined {
 /** Returns the first of the BCP 47 `languageTags` that the app supports, or English. */
 export function resolveLanguage(languageTags: string[]): Language {
   return languageTags.map(matchLanguage).find(Boolean) ?? 'en';
+}
+
+export function isRightToLeftLanguage(languageTag: string): boolean {
+  return RIGHT_TO_LEFT_LANGUAGES.includes(resolveLanguage([languageTag]));
 }

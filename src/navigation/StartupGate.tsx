@@ -1,9 +1,10 @@
-import { type ReactNode, useEffect } from 'react';
+import { type ReactNode, useEffect, useEffectEvent } from 'react';
 import { useStore } from 'react-redux';
 
 import { RecoveryPage } from '../components/RecoveryPage';
 import { StorageFailure } from '../components/StorageFailure';
 import { useServices } from '../contexts/ServicesContext';
+import { useDirectionRestart } from '../hooks/useDirectionRestart';
 import { useForegroundEffect } from '../hooks/useForegroundEffect';
 import { useAppDispatch, useAppSelector } from '../hooks/useStore';
 import { setSnapshot } from '../reducers/session/sessionSlice';
@@ -19,6 +20,9 @@ const useAppStore = useStore.withTypes<AppStore>();
 function StartedApp(): ReactNode {
   const store = useAppStore();
   useEffect(() => watchSession(store), [store]);
+  // React Native's first start is left to right in every language of the phone.
+  const offerRestart = useEffectEvent(useDirectionRestart().offerRestart);
+  useEffect(() => void offerRestart(), []);
   useForegroundEffect(() => {
     void store.dispatch(refreshNotificationPermission());
     void store.dispatch(refreshDueSubscriptions());

@@ -1,13 +1,18 @@
 import { shallowEqual } from 'react-redux';
 
 import {
+  selectCatalogStatus,
   selectFailoverServers,
   selectSelectedServer,
 } from '../../selectors/serverSelectors';
-import { selectIsReminderActive } from '../../selectors/sessionSelectors';
+import {
+  selectIsReminderActive,
+  selectTunnelState,
+} from '../../selectors/sessionSelectors';
 import type { AppStore, AppThunk, RootState } from '../../store';
 import type { Unsubscribe } from '../../types/nativeCore';
 import { adoptActiveServer } from '../servers/serverThunks';
+import { refreshDueSubscriptions } from '../subscriptions/subscriptionThunks';
 import { getProfile, saveStartProfile } from './profileThunks';
 import {
   setNotificationPermission,
@@ -32,11 +37,18 @@ function watchState(
   return store.subscribe(checkState);
 }
 
+function selectAreFailoverServersLoading(state: RootState): boolean {
+  return (
+    state.settings.vpn.failover && selectCatalogStatus(state) === 'loading'
+  );
+}
+
 function selectProfileValues(state: RootState): unknown[] {
   return [
     state.settings,
     state.session.snapshot.lastMode,
     selectSelectedServer(state),
+    selectAreFailoverServersLoading(state),
     ...(state.settings.vpn.failover ? selectFailoverServers(state) : []),
   ];
 }
@@ -53,6 +65,24 @@ function selectReminderValues(state: RootState): unknown[] {
 
 function selectActiveServerValues({ session }: RootState): unknown[] {
   return [session.snapshot.activeServerId];
+}
+
+/** An earlier write would remove the failover servers of a running session. */
+function updateStartProfile(): AppThunk {
+  return async (dispatch, getState) => {
+    if (!selectAreFailoverServersLoading(getState())) {
+      await dispatch(saveStartProfile());
+    }
+  };
+}
+
+/** On a filtered network, a provider may be reachable only through the tunnel. */
+function refreshThroughTunnel(): AppThunk {
+  return async (dispatch, getState) => {
+    if (selectTunnelState(getState()) === 'connected') {
+      await dispatch(refreshDueSubscriptions());
+    }
+  };
 }
 
 function updateReminder(): AppThunk {
@@ -90,11 +120,16 @@ function followActiveServer(): AppThunk {
   };
 }
 
-/** Keeps the selection, the start profile and the reminder in step with the state. */
+/** Synchronises the selection, start profile, subscriptions and reminder with the state. */
 export function watchSession(store: AppStore): Unsubscribe {
   const subscriptions = [
     watchState(store, selectActiveServerValues, followActiveServer()),
-    watchState(store, selectProfileValues, saveStartProfile()),
+    watchState(store, selectProfileValues, updateStartProfile()),
+    watchState(
+      store,
+      state => [selectTunnelState(state)],
+      refreshThroughTunnel(),
+    ),
     watchState(store, selectReminderValues, updateReminder()),
   ];
   return () => subscriptions.forEach(unsubscribe => unsubscribe());

@@ -1,5 +1,4 @@
-import { RIGHT_TO_LEFT_LANGUAGES } from '../../constants/languages';
-import { resolveLanguage } from '../../lib/language';
+import { isRightToLeftLanguage, resolveLanguage } from '../../lib/language';
 import {
   DEFAULT_SETTINGS,
   settingsSchema,
@@ -19,7 +18,7 @@ export function applyLanguage(preferredLanguage: string | null): AppThunk {
     const language = resolveLanguage(
       preferredLanguage ? [preferredLanguage] : system.getLanguageTags(),
     );
-    system.setRightToLeft(RIGHT_TO_LEFT_LANGUAGES.includes(language));
+    system.setRightToLeft(isRightToLeftLanguage(language));
     return activateLanguage(i18n, language);
   };
 }

@@ -8,37 +8,29 @@ import {
   type Language,
   LANGUAGE_NAMES,
   LANGUAGES,
-  RIGHT_TO_LEFT_LANGUAGES,
 } from '../../constants/languages';
-import { useConfirm } from '../../contexts/ConfirmContext';
 import { useServices } from '../../contexts/ServicesContext';
+import { useDirectionRestart } from '../../hooks/useDirectionRestart';
 import { useSave } from '../../hooks/useSave';
 import { useAppSelector } from '../../hooks/useStore';
-import { resolveLanguage } from '../../lib/language';
+import { isRightToLeftLanguage, resolveLanguage } from '../../lib/language';
 import { updateSettings } from '../../reducers/settings/settingsThunks';
 import { selectPreferences } from '../../selectors/settingsSelectors';
 
 export function LanguageSheet({ onClose }: { onClose: () => void }): ReactNode {
   const { t } = useTranslation();
   const { system } = useServices();
-  const requestConfirmation = useConfirm();
+  const { confirmRestart } = useDirectionRestart();
   const save = useSave();
   const preferences = useAppSelector(selectPreferences);
 
   async function selectLanguage(language: Language | null): Promise<void> {
     onClose();
-    const isRightToLeft = RIGHT_TO_LEFT_LANGUAGES.includes(
+    const isRightToLeft = isRightToLeftLanguage(
       language ?? resolveLanguage(system.getLanguageTags()),
     );
     const needsRestart = isRightToLeft !== system.isRightToLeft();
-    if (
-      needsRestart &&
-      !(await requestConfirmation({
-        title: t('about.restartTitle'),
-        message: t('about.restartMessage'),
-        confirmLabel: t('common.restart'),
-      }))
-    ) {
+    if (needsRestart && !(await confirmRestart())) {
       return;
     }
     const isSaved = await save(updateSettings('preferences', { language }));

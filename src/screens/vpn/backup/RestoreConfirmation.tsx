@@ -7,9 +7,8 @@ import { DetailRow } from '../../../components/DetailRow';
 import { FieldError } from '../../../components/FieldError';
 import { ListGroup } from '../../../components/ListGroup';
 import { showToast } from '../../../components/Toast';
-import { RIGHT_TO_LEFT_LANGUAGES } from '../../../constants/languages';
-import { useConfirm } from '../../../contexts/ConfirmContext';
 import { useServices } from '../../../contexts/ServicesContext';
+import { useDirectionRestart } from '../../../hooks/useDirectionRestart';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import type { BackupContent } from '../../../lib/backup/backupFile';
@@ -30,9 +29,9 @@ export function RestoreConfirmation({
 }: RestoreConfirmationProps): ReactNode {
   const { t } = useTranslation();
   const { formatDateTime } = useFormatter();
-  const { i18n, system } = useServices();
+  const { i18n } = useServices();
   const dispatch = useAppDispatch();
-  const requestConfirmation = useConfirm();
+  const { offerRestart } = useDirectionRestart();
   const { isRunning, errorMessage, runTask } = useBackupTask();
   const currentCatalog = useAppSelector(selectCatalog);
   const isTunnelRunning = useAppSelector(selectTunnelState) !== 'disconnected';
@@ -42,23 +41,6 @@ export function RestoreConfirmation({
       servers: Object.values(groups).flat().length,
       subscriptions: subscriptions.length,
     });
-
-  /** The restored language may be written in the other direction. */
-  async function offerRestart(): Promise<void> {
-    const isRightToLeft = RIGHT_TO_LEFT_LANGUAGES.some(
-      language => language === i18n.language,
-    );
-    const isConfirmed =
-      isRightToLeft !== system.isRightToLeft() &&
-      (await requestConfirmation({
-        title: t('about.restartTitle'),
-        message: t('about.restartMessage'),
-        confirmLabel: t('common.restart'),
-      }));
-    if (isConfirmed) {
-      await system.restartApp();
-    }
-  }
 
   async function applyBackup(): Promise<void> {
     await dispatch(restoreBackup(content));
