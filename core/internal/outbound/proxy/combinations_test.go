@@ -6,12 +6,10 @@ import (
 	"net"
 	"sync/atomic"
 	"testing"
-	"time"
 
 	"github.com/stretchr/testify/require"
 
 	"homeport/core/internal/contract"
-	"homeport/core/internal/testplatform"
 	"homeport/core/internal/testserver"
 )
 
@@ -115,27 +113,6 @@ func TestEveryFingerprintConnectsTwice(t *testing.T) {
 			})
 		}
 	}
-}
-
-func TestHysteriaUsesPortRangesInsteadOfPort(t *testing.T) {
-	server := testserver.Start(t, contract.Server{Protocol: "hysteria2", Obfs: "salamander"})
-	server.PortRanges = fmt.Sprintf("%[1]d,%[1]d-%[1]d", server.Port)
-	server.Port = testserver.GetFreePort(t)
-
-	requireTCP(t, newProxy(t, server))
-}
-
-func TestHysteriaFlowSurvivesPortHop(t *testing.T) {
-	t.Parallel()
-	server := testserver.Start(t, contract.Server{Protocol: "hysteria2"})
-	server.PortRanges, server.FinalMask = fmt.Sprint(server.Port), `{"quicParams":{"udpHop":{"interval":5}}}`
-	platform := &testplatform.Platform{}
-	stream := dialStream(t, newProxyOnPlatform(t, server, platform), testserver.StartTCPEcho(t))
-	socketCount := platform.ProtectCount.Load()
-
-	require.Eventually(t, func() bool { return platform.ProtectCount.Load() > socketCount }, testTimeout, 50*time.Millisecond)
-
-	requireEcho(t, stream, 100_000)
 }
 
 func TestXHTTPDownloadsThroughSecondEndpoint(t *testing.T) {

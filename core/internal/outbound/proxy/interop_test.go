@@ -103,8 +103,12 @@ func TestInteropShadowsocksPlugins(t *testing.T) {
 	}
 	runConcurrently(t, cases, func(t *testing.T, plugin pluginCase) {
 		template := contract.Server{Protocol: "shadowsocks", Method: "aes-128-gcm", Plugin: plugin.client, PluginOptions: plugin.options}
+		server := startShadowsocks(t, template, "--plugin", plugin.program, "--plugin-opts", plugin.options)
 
-		requireStreamBehaviour(t, startShadowsocks(t, template, "--plugin", plugin.program, "--plugin-opts", plugin.options))
+		requireStreamBehaviour(t, server)
+		if plugin.client == "obfs-local" || plugin.options == "server" {
+			requireUDP(t, newProxy(t, server))
+		}
 	})
 }
 

@@ -61,7 +61,7 @@ func requireWholeUploadAfterClose(t *testing.T, dialer outbound.Dialer) {
 func requireLateReplyAfterHalfClose(t *testing.T, dialer outbound.Dialer) {
 	stream := dialStream(t, dialer, testserver.StartTCP(t, func(conn net.Conn) {
 		_, _ = io.ReadFull(conn, make([]byte, len("request")))
-		time.Sleep(3 * time.Second)
+		time.Sleep(10 * time.Second)
 		_, _ = conn.Write([]byte("reply"))
 	}))
 
@@ -80,7 +80,7 @@ func TestUploadArrivesWholeAfterImmediateClose(t *testing.T) {
 	})
 }
 
-func TestReplyThreeSecondsAfterHalfCloseIsDelivered(t *testing.T) {
+func TestReplyTenSecondsAfterHalfCloseIsDelivered(t *testing.T) {
 	t.Parallel()
 	runConcurrently(t, streamTemplates, func(t *testing.T, template contract.Server) {
 		requireLateReplyAfterHalfClose(t, newProxy(t, testserver.Start(t, template)))
@@ -171,10 +171,19 @@ func TestDNSAndQUICPortsCarryUDP(t *testing.T) {
 	})
 }
 
+func TestShadowsocksSendsUDPAroundV2RayPlugin(t *testing.T) {
+	server := testserver.Start(t, contract.Server{Protocol: "shadowsocks"})
+	server.Plugin, server.PluginOptions = "v2ray-plugin", "path=/"
+
+	requireUDP(t, newProxy(t, server))
+}
+
 func TestUDPIsRefusedWhereItCannotBeCarried(t *testing.T) {
 	templates := map[string]contract.Server{
 		"QUIC over Vision":           {Protocol: "vless", Security: "tls", Flow: vision},
 		"Shadowsocks over WebSocket": {Protocol: "shadowsocks", Network: "ws"},
+		"v2ray-plugin over TLS":      {Protocol: "shadowsocks", Plugin: "v2ray-plugin", PluginOptions: "tls"},
+		"v2ray-plugin with a path":   {Protocol: "shadowsocks", Plugin: "v2ray-plugin", PluginOptions: "path=/tunnel"},
 		"SSH without udpgw":          {Protocol: "ssh"},
 	}
 	runConcurrently(t, templates, func(t *testing.T, template contract.Server) {

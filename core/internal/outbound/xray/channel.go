@@ -2,9 +2,11 @@ package xray
 
 import (
 	"cmp"
+	"errors"
 	"io"
 	"slices"
 	"sync"
+	"sync/atomic"
 	"time"
 
 	"github.com/xtls/xray-core/common/buf"
@@ -17,6 +19,9 @@ const (
 	// halfCloseDelay is the download silence after which the end of the upload
 	// is passed on. Servers end the whole flow within 2 seconds of receiving it.
 	halfCloseDelay = 5 * time.Second
+	// replyTimeout replaces halfCloseDelay while the last upload has no reply. It
+	// also delays a destination that waits for the end of the upload, as FTP does.
+	replyTimeout   = 15 * time.Second
 	maxPayloadSize = 64 << 10
 	// maxPendingBufferCount bounds the memory for a run of very small records.
 	maxPendingBufferCount = 64
@@ -33,6 +38,9 @@ type channel struct {
 	halfCloseMutex sync.Mutex
 	isDelivering   bool
 	halfCloseTimer *time.Timer
+
+	isReplyPending  atomic.Bool
+	isHalfCloseSent atomic.Bool
 }
 
 func newChannel(request *request) *channel {
@@ -57,6 +65,13 @@ func (channel *channel) CopyDownload(writer io.Writer) error {
 	}
 	for {
 		pending.MultiBuffer = append(pending.MultiBuffer, payload...)
+		if !payload.IsEmpty() {
+			channel.isReplyPending.Store(false)
+		}
+		if errors.Is(err, io.EOF) && channel.isHalfCloseSent.Load() {
+			// The server may have ended the flow before the destination did.
+			err = io.ErrUnexpectedEOF
+		}
 		if err != nil || len(pending.MultiBuffer) >= maxPendingBufferCount {
 			if err := cmp.Or(flush(), err); err != nil {
 				return err
@@ -69,6 +84,7 @@ func (channel *channel) CopyDownload(writer io.Writer) error {
 func (channel *channel) WriteChunk(chunk []byte) error {
 	channel.writeMutex.Lock()
 	defer channel.writeMutex.Unlock()
+	channel.isReplyPending.Store(true)
 	for payload := range slices.Chunk(chunk, maxPayloadSize) {
 		channel.isHeaderSent = true
 		if err := channel.request.writePayload(buf.MultiBuffer{buf.FromBytes(payload)}); err != nil {
@@ -81,7 +97,7 @@ func (channel *channel) WriteChunk(chunk []byte) error {
 func (channel *channel) CloseWrite() error {
 	channel.halfCloseMutex.Lock()
 	defer channel.halfCloseMutex.Unlock()
-	channel.halfCloseTimer = time.AfterFunc(halfCloseDelay, func() { _ = channel.request.closeWrite() })
+	channel.halfCloseTimer = time.AfterFunc(channel.getHalfCloseDelay(), channel.sendHalfClose)
 	if channel.isDelivering {
 		channel.halfCloseTimer.Stop()
 	}
@@ -107,6 +123,18 @@ func (channel *channel) sendHeader() {
 	}
 }
 
+func (channel *channel) sendHalfClose() {
+	channel.isHalfCloseSent.Store(true)
+	_ = channel.request.closeWrite()
+}
+
+func (channel *channel) getHalfCloseDelay() time.Duration {
+	if channel.isReplyPending.Load() {
+		return replyTimeout
+	}
+	return halfCloseDelay
+}
+
 // setDelivering pauses halfCloseTimer while the app has not taken a chunk.
 func (channel *channel) setDelivering(isDelivering bool) {
 	channel.halfCloseMutex.Lock()
@@ -117,6 +145,6 @@ func (channel *channel) setDelivering(isDelivering bool) {
 	case isDelivering:
 		channel.halfCloseTimer.Stop()
 	default:
-		channel.halfCloseTimer.Reset(halfCloseDelay)
+		channel.halfCloseTimer.Reset(channel.getHalfCloseDelay())
 	}
 }

@@ -96,7 +96,7 @@ func normalizeError(err error) error {
 		return nil
 	case transport.GetFailureCode(err) != "":
 		return requestError{err}
-	case errors.Is(err, io.EOF), isWebSocketClose && closeErr.Code != websocket.CloseAbnormalClosure:
+	case errors.Is(err, io.EOF), isWebSocketClose && websocket.IsCloseError(closeErr, websocket.CloseNormalClosure, websocket.CloseNoStatusReceived):
 		return io.EOF
 	}
 	return requestError{err}

@@ -50,9 +50,7 @@ func (client *shadowsocksClient) openRequest(ctx context.Context, destination xn
 			return client.cipher.initializeStream(opened, destination)
 		})
 	}
-	// UDP bypasses the transport, so it cannot pass a web server or a CDN.
-	server := client.server
-	if server.Plugin == "v2ray-plugin" || cmp.Or(server.Network, "tcp") != "tcp" || cmp.Or(server.Security, "none") != "none" {
+	if !isReachableOverUDP(client.server) {
 		return nil, outbound.ErrUDPRefused
 	}
 	return dialRequest(ctx, client.dialUDP, func(opened *request) error {
@@ -60,6 +58,17 @@ func (client *shadowsocksClient) openRequest(ctx context.Context, destination xn
 		client.cipher.initializePackets(opened)
 		return nil
 	})
+}
+
+// isReachableOverUDP is false where a transport, TLS or a path suggests a web server
+// or a CDN in front of server. UDP bypasses the transport and the plugin (SIP003).
+func isReachableOverUDP(server contract.Server) bool {
+	isDirect := cmp.Or(server.Network, "tcp") == "tcp"
+	if server.Plugin == "v2ray-plugin" {
+		server = applyV2RayPluginOptions(server)
+		isDirect = cmp.Or(server.Path, "/") == "/"
+	}
+	return isDirect && cmp.Or(server.Security, "none") == "none"
 }
 
 func (client *shadowsocksClient) dialUDP(ctx context.Context) (*connection, error) {
