@@ -6,15 +6,6 @@ const { version } = require('./package.json');
 const target = require('./scripts/androidTarget.json');
 const serverLinkSchemes = require('./src/services/device/serverLinkSchemes.json');
 
-const backendUrl = process.env.EXPO_PUBLIC_BACKEND_URL ?? '';
-const isHttpsUrl =
-  backendUrl.startsWith('https://') && URL.canParse(backendUrl);
-if (process.env.NODE_ENV === 'production' && !isHttpsUrl) {
-  throw new Error(
-    `EXPO_PUBLIC_BACKEND_URL must be an https:// URL in a release build, got "${backendUrl}"`,
-  );
-}
-
 const [major, minor, patch] = version.split('.').map(Number);
 
 /** Absolute, because Gradle resolves a relative URL against each module's directory. */
@@ -36,7 +27,7 @@ const BLOCKED_PERMISSIONS = [
 ];
 
 /** @type {import('expo/config').ExpoConfig} */
-module.exports = {
+const appConfig = {
   name: 'Homeport',
   slug: 'homeport',
   version,
@@ -108,4 +99,20 @@ module.exports = {
     './plugins/withoutScannerMetrics',
     './plugins/withReleaseSigning',
   ],
+};
+
+function checkBackendUrl(backendUrl = '') {
+  if (!backendUrl.startsWith('https://') || !URL.canParse(backendUrl)) {
+    throw new Error(
+      `EXPO_PUBLIC_BACKEND_URL must be an https:// URL in a release build, got "${backendUrl}"`,
+    );
+  }
+}
+
+// A function, because Expo loads this file before it sets NODE_ENV.
+module.exports = function getAppConfig() {
+  if (process.env.NODE_ENV === 'production') {
+    checkBackendUrl(process.env.EXPO_PUBLIC_BACKEND_URL);
+  }
+  return appConfig;
 };

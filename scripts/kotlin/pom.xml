@@ -1,5 +1,5 @@
 <?xml version="1.0" encoding="UTF-8"?>
-<!-- Runs a Kotlin command-line tool: mvn -P PROFILE -Darguments="..." exec:exec -->
+<!-- Runs a class with the libraries of a profile: mvn -P PROFILE -DmainClass=NAME -Darguments="..." exec:exec -->
 <project xmlns="http://maven.apache.org/POM/4.0.0">
   <modelVersion>4.0.0</modelVersion>
   <groupId>app.homeport</groupId>
@@ -7,18 +7,24 @@
   <version>1.0.0</version>
   <packaging>pom</packaging>
 
+  <properties>
+    <classDirectory>${project.basedir}</classDirectory>
+  </properties>
+
   <profiles>
     <profile>
       <id>kotlinc</id>
-      <properties>
-        <mainClass>org.jetbrains.kotlin.cli.jvm.K2JVMCompiler</mainClass>
-      </properties>
       <dependencies>
         <dependency>
           <groupId>org.jetbrains.kotlin</groupId>
           <artifactId>kotlin-compiler-embeddable</artifactId>
           <!-- The version that React Native builds with. -->
           <version>2.1.20</version>
+        </dependency>
+        <dependency>
+          <groupId>com.squareup.okhttp3</groupId>
+          <artifactId>okhttp</artifactId>
+          <version>4.9.2</version>
         </dependency>
       </dependencies>
     </profile>
@@ -45,6 +51,7 @@
   </profiles>
 
   <build>
+    <outputDirectory>${classDirectory}</outputDirectory>
     <plugins>
       <plugin>
         <groupId>org.codehaus.mojo</groupId>

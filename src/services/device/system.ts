@@ -4,7 +4,6 @@ import * as Linking from 'expo-linking';
 import { getLocales } from 'expo-localization';
 import { I18nManager } from 'react-native';
 
-import { deviceModule } from '../../../modules/device';
 import { version } from '../../../package.json';
 import { APP_LINKS } from '../../constants/app';
 import type { System } from '../../types/platform';
@@ -48,6 +47,16 @@ function isSupportedUrl(url: string): boolean {
   );
 }
 
+/**
+ * Unlike Linking.getInitialURL, this also finds a link that arrived while the
+ * app was loading, and does not repeat it after `restartApp`.
+ */
+function takePendingUrl(): string | null {
+  const url = Linking.getLinkingURL();
+  Linking.clearInitialURL();
+  return url && isSupportedUrl(url) ? url : null;
+}
+
 export const system: System = {
   appVersion: version,
   getLanguageTags: () => getLocales().map(locale => locale.languageTag),
@@ -65,12 +74,10 @@ export const system: System = {
     await Linking.openURL(url);
   },
   pickDateTime,
-  getInitialUrl: async () => {
-    const url = await deviceModule.takeLaunchUrl();
-    return url && isSupportedUrl(url) ? url : null;
-  },
+  getInitialUrl: () => Promise.resolve(takePendingUrl()),
   addUrlListener: listener => {
     const subscription = Linking.addEventListener('url', ({ url }) => {
+      Linking.clearInitialURL();
       if (isSupportedUrl(url)) {
         listener(url);
       }
