@@ -203,3 +203,16 @@ func TestProbeUsesTheTunnelOnlyWhileItIsVerified(t *testing.T) {
 
 	h.events.waitFor(t, func(event contract.Event) bool { return event.Code == "tunnel_unavailable" })
 }
+
+func TestRetryUsesTheNetworkThatArrivedDuringATunFailure(t *testing.T) {
+	h := newTunnelHost(t, "vless")
+	h.setNetwork("")
+	h.isTunFailing.Store(true)
+	h.startSession()
+	h.setNetwork("wifi")
+	h.isTunFailing.Store(false)
+
+	RetrySession()
+
+	h.waitForState(contract.StateConnected)
+}

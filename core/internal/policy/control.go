@@ -35,6 +35,11 @@ func (controlPolicy) IsResolverAddress(destination netip.AddrPort) bool {
 	return destination.Port() == DNSPort && !isGroupAddress(destination.Addr())
 }
 
+// IsDirectSenderAllowed accepts every peer, as a socket does without Control.
+func (controlPolicy) IsDirectSenderAllowed(sender netip.Addr) bool {
+	return !isUnroutable(sender)
+}
+
 func (policy controlPolicy) GetAction(destination netip.AddrPort, getOwner OwnerLookup) Action {
 	switch {
 	case isGroupAddress(destination.Addr()):

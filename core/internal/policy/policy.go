@@ -51,6 +51,8 @@ type Policy interface {
 	// IsResolverAddress reports whether the forwarder serves destination.
 	IsResolverAddress(destination netip.AddrPort) bool
 	GetAction(destination netip.AddrPort, getOwner OwnerLookup) Action
+	// IsDirectSenderAllowed reports whether a direct UDP flow may receive from sender.
+	IsDirectSenderAllowed(sender netip.Addr) bool
 }
 
 // New returns the rules of profile's mode on network.
@@ -84,6 +86,9 @@ type RefuseAll struct{}
 
 // IsResolverAddress is always false.
 func (RefuseAll) IsResolverAddress(netip.AddrPort) bool { return false }
+
+// IsDirectSenderAllowed is always false.
+func (RefuseAll) IsDirectSenderAllowed(netip.Addr) bool { return false }
 
 // GetAction lets no flow through.
 func (RefuseAll) GetAction(destination netip.AddrPort, _ OwnerLookup) Action {

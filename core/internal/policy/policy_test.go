@@ -129,3 +129,11 @@ func TestOwnerIsNotLookedUpWithoutAnAppRule(t *testing.T) {
 		assert.Zero(t, lookupCount, profile.Mode)
 	}
 }
+
+func TestLANBypassAcceptsDatagramsFromTheLANOnly(t *testing.T) {
+	rules := New(newTunnelProfile(true, contract.SplitModeOff), contract.Network{})
+
+	assert.True(t, rules.IsDirectSenderAllowed(netip.MustParseAddr("192.168.1.10")))
+	assert.False(t, rules.IsDirectSenderAllowed(netip.MustParseAddr("203.0.113.1")))
+	assert.False(t, rules.IsDirectSenderAllowed(netip.MustParseAddr("127.0.0.1")))
+}

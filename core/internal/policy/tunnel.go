@@ -17,9 +17,13 @@ func (tunnelPolicy) IsResolverAddress(destination netip.AddrPort) bool {
 	return destination == ResolverAddress
 }
 
+func (policy tunnelPolicy) IsDirectSenderAllowed(sender netip.Addr) bool {
+	return policy.isBypassed(sender)
+}
+
 func (policy tunnelPolicy) GetAction(destination netip.AddrPort, getOwner OwnerLookup) Action {
 	address, port := destination.Addr(), destination.Port()
-	isBypassed := policy.hasLANBypass && containsAddress(lanPrefixes, address)
+	isBypassed := policy.isBypassed(address)
 	switch {
 	case isGroupAddress(address):
 		return ActionDrop
@@ -36,6 +40,10 @@ func (policy tunnelPolicy) GetAction(destination netip.AddrPort, getOwner OwnerL
 	default:
 		return ActionProxy
 	}
+}
+
+func (policy tunnelPolicy) isBypassed(address netip.Addr) bool {
+	return policy.hasLANBypass && containsAddress(lanPrefixes, address)
 }
 
 // requiresOwner reports whether a flow must prove that it is from a tunneled

@@ -81,6 +81,9 @@ func (current *udpFlow) copyReplies(first *netstack.Datagram) {
 		if err != nil || current.ctx.Err() != nil {
 			return
 		}
+		if current.action == policy.ActionDirect && !relay.getPolicy().IsDirectSenderAllowed(sender.Addr()) {
+			continue
+		}
 		current.association.hasTraffic.Store(true)
 		current.upstream.recordResponse(sender.Addr())
 		relay.bytesIn.Add(int64(size))

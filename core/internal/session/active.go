@@ -79,16 +79,15 @@ func (active *activeSession) connectControlDNS() {
 }
 
 func (active *activeSession) applyNetwork(hasChanged bool) {
-	if active.tunFailure != nil {
-		return
+	if active.tunFailure == nil {
+		active.applyPolicy()
 	}
-	active.applyPolicy()
 	if hasChanged {
 		active.relay.ResetDirectFlows()
 	}
 	if active.tunnel != nil {
 		active.tunnel.SetNetwork(active.network.GetState())
-	} else if hasChanged {
+	} else if hasChanged && active.control.isStarted {
 		active.connectControlDNS()
 	}
 }

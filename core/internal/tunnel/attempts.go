@@ -28,6 +28,10 @@ func (t *Tunnel) startAttempt() *connection {
 }
 
 func (t *Tunnel) handleAttemptResult(attempt *connection, failure *contract.Failure) {
+	if !slices.Contains(t.attempts, attempt) {
+		// Another attempt was verified first, and this one is only draining.
+		return
+	}
 	t.attempts = removeConnection(t.attempts, attempt)
 	if failure == nil {
 		t.enterConnected(attempt)

@@ -171,3 +171,24 @@ func TestSigningInToAPortalRetriesAtOnce(t *testing.T) {
 		f.requireStatus(contract.StateConnected, "")
 	})
 }
+
+func TestLateResultOfAnOverlappedAttemptIsIgnored(t *testing.T) {
+	for name, slow := range map[string]behavior{"success": {delay: 4 * time.Second}, "failure": silent} {
+		t.Run(name, func(t *testing.T) {
+			runTest(t, func(t *testing.T, f *fixture) {
+				f.startWith(refusing)
+				f.setBehavior("first", slow)
+				f.advanceClock(2 * time.Second)
+				f.openFlow()()
+				f.setBehavior("first", working)
+				f.advanceClock(time.Second)
+				expected := f.tunnel.verified.Load()
+
+				f.advanceClock(time.Minute)
+
+				assert.Equal(t, []contract.State{contract.StateConnected}, f.states)
+				assert.Same(t, expected, f.tunnel.verified.Load())
+			})
+		})
+	}
+}

@@ -72,6 +72,13 @@ func (t *Tunnel) completeFailover() {
 	t.enterConnected(best)
 }
 
+func (t *Tunnel) cancelDisabledFailover() {
+	if len(t.profile.FailoverServers) == 0 && len(t.failover.candidates) > 0 {
+		t.cancelFailover()
+		t.updateFailureState()
+	}
+}
+
 func (t *Tunnel) cancelFailover() {
 	t.failover.graceTimer.stop()
 	for _, candidate := range t.failover.candidates {

@@ -89,3 +89,15 @@ func TestActiveServerIsKeptWhenItReturnsWithTheCandidates(t *testing.T) {
 		assert.Equal(t, Status{State: contract.StateConnected, ActiveServer: f.profile.Server}, f.tunnel.GetStatus())
 	})
 }
+
+func TestTurningFailoverOffCancelsItsCandidates(t *testing.T) {
+	runTest(t, func(t *testing.T, f *fixture) {
+		f.loseFirstServer(behavior{delay: 5 * time.Second}, silent)
+
+		f.profile.FailoverServers = nil
+		f.applyProfile()
+		f.advanceClock(10 * time.Second)
+
+		assert.Equal(t, "first", f.tunnel.GetStatus().ActiveServer.ID)
+	})
+}

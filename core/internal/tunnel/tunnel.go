@@ -86,6 +86,7 @@ func (t *Tunnel) GetStatus() Status {
 func (t *Tunnel) ApplyProfile(profile contract.TunnelProfile) {
 	previous := t.profile
 	t.profile = profile
+	t.cancelDisabledFailover()
 	isActiveServer := isSameServer(profile.Server, t.status.ActiveServer)
 	if isActiveServer {
 		t.status.ActiveServer = profile.Server
@@ -113,6 +114,7 @@ func (t *Tunnel) RefreshProfile(profile contract.TunnelProfile) {
 	}
 	hasChanged := !isSameServer(profile.Server, t.status.ActiveServer)
 	t.status.ActiveServer, t.profile.Server, t.profile.FailoverServers = profile.Server, profile.Server, profile.FailoverServers
+	t.cancelDisabledFailover()
 	if hasChanged && t.status.State != contract.StateConnected {
 		t.restart()
 	}
