@@ -146,3 +146,13 @@ func TestFailedECHLookupPreventsHandshake(t *testing.T) {
 
 	require.Equal(t, newFailure(contract.FailureTLSFailed, contract.StageTLS), getFailure(t, newProxy(t, observer.server), testTimeout))
 }
+
+func TestEncryptedClientHelloIsAcceptedWithEveryFingerprint(t *testing.T) {
+	key, configList := generateECHKey(t)
+	for _, fingerprint := range []string{"firefox", "safari", "ios", "android", "edge", "360", "qq", "random", "randomized", "unsafe"} {
+		observer := startTLSObserver(t, &tls.Config{EncryptedClientHelloKeys: []tls.EncryptedClientHelloKey{key}})
+		observer.server.ECHConfigList, observer.server.ClientHelloFingerprint = configList, fingerprint
+
+		require.True(t, observer.observeHandshake(t, newProxy(t, observer.server)).ECHAccepted, fingerprint)
+	}
+}

@@ -39,6 +39,11 @@ type echRecord struct {
 	expiresAt  time.Time
 }
 
+func newECHRecord(configList []byte, ttl time.Duration) *echRecord {
+	// Round(0) selects the wall clock, since the monotonic one stops in suspend.
+	return &echRecord{configList, time.Now().Round(0).Add(max(ttl, minECHLifetime))}
+}
+
 // newECHSource accepts base64, or "[name+]https://resolver" or "[name+]udp://resolver".
 func newECHSource(server contract.Server, network *underlay.Network) (*echSource, error) {
 	source := &echSource{network: network, name: GetServerName(server)}
@@ -63,7 +68,7 @@ func newECHSource(server contract.Server, network *underlay.Network) (*echSource
 }
 
 func (source *echSource) setConfigList(configList []byte) {
-	source.record.Store(&echRecord{configList, time.Now().Add(minECHLifetime)})
+	source.record.Store(newECHRecord(configList, 0))
 }
 
 // getConfigList returns nil only for a server without ECH: a failed lookup never
@@ -98,8 +103,7 @@ func findECHRecord(response *dns.Msg) *echRecord {
 		}
 		for _, parameter := range record.Value {
 			if config, isECH := parameter.(*dns.SVCBECHConfig); isECH && len(config.ECH) > 0 {
-				lifetime := max(time.Duration(record.Hdr.Ttl)*time.Second, minECHLifetime)
-				return &echRecord{config.ECH, time.Now().Add(lifetime)}
+				return newECHRecord(config.ECH, time.Duration(record.Hdr.Ttl)*time.Second)
 			}
 		}
 	}

@@ -41,6 +41,9 @@ func NewTLSClient(server contract.Server, network *underlay.Network, helloID utl
 	if err != nil {
 		return nil, err
 	}
+	if server.ECHConfigList != "" && !hasECHExtension(helloID) {
+		helloID = utls.HelloChrome_Auto
+	}
 	return &TLSClient{
 		serverName: GetServerName(server),
 		helloID:    helloID,
@@ -151,6 +154,11 @@ func removeUnpairedHybridGroup(spec utls.ClientHelloSpec) {
 		groups.Curves = slices.DeleteFunc(groups.Curves, isHybridGroup)
 		shares.KeyShares = slices.DeleteFunc(shares.KeyShares, isHybridShare)
 	}
+}
+
+func hasECHExtension(helloID utls.ClientHelloID) bool {
+	spec, err := utls.UTLSIdToSpec(helloID)
+	return err == nil && findExtension[utls.EncryptedClientHelloExtension](spec) >= 0
 }
 
 func findExtension[Extension utls.TLSExtension](spec utls.ClientHelloSpec) int {

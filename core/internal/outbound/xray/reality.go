@@ -14,6 +14,10 @@ import (
 	"homeport/core/internal/outbound/transport"
 )
 
+// maxUnverifiedSize bounds the handshake, and the pages of the cover site that
+// Xray reads into memory after a rejection.
+const maxUnverifiedSize = 64 << 10
+
 var rawURLEncodingReplacer = strings.NewReplacer("+", "-", "/", "_", "=", "")
 
 // realityFields maps the names in Xray's configuration errors to ServerConfig fields.
@@ -35,12 +39,17 @@ func newRealityLayer(server contract.Server) (layer, error) {
 		return nil, transport.NewInvalidFieldError("spiderX")
 	}
 	return func(ctx context.Context, conn net.Conn) (net.Conn, error) {
-		secured, err := reality.UClient(conn, config, ctx, xnet.Destination{})
+		limited, removeLimit := limitReads(conn, maxUnverifiedSize)
+		secured, err := reality.UClient(limited, config, ctx, xnet.Destination{})
+		if err == nil {
+			removeLimit()
+			return secured, nil
+		}
 		// A server that rejects the key or the short ID lets its cover site answer.
-		if err != nil && transport.GetFailureCode(transport.StepTLS.ClassifyError(err)) == contract.FailureTLSFailed {
+		if transport.GetFailureCode(transport.StepTLS.ClassifyError(err)) == contract.FailureTLSFailed {
 			return nil, &contract.Failure{Code: contract.FailureRealityRejected, Stage: contract.StageTLS}
 		}
-		return secured, err
+		return nil, err
 	}, nil
 }
 

@@ -83,9 +83,9 @@ func (upgrade upgrade) handshakeWebSocket(conn net.Conn, earlyData []byte) (net.
 		header.Set("Sec-WebSocket-Protocol", base64.RawURLEncoding.EncodeToString(earlyData))
 	}
 	// The library would buffer a response header of any size.
-	limited := &io.LimitedReader{R: conn, N: transport.MaxResponseHeaderSize}
+	limited, removeLimit := limitReads(conn, transport.MaxResponseHeaderSize)
 	dialer := websocket.Dialer{
-		NetDial:          func(_, _ string) (net.Conn, error) { return &readerConn{conn, limited}, nil },
+		NetDial:          func(_, _ string) (net.Conn, error) { return limited, nil },
 		HandshakeTimeout: transport.ConnectTimeout,
 		WriteBufferSize:  webSocketFrameSize,
 		WriteBufferPool:  &webSocketWriteBuffers,
@@ -93,7 +93,7 @@ func (upgrade upgrade) handshakeWebSocket(conn net.Conn, earlyData []byte) (net.
 	upgraded, response, err := dialer.Dial(upgrade.url.String(), header)
 	switch {
 	case err == nil:
-		limited.N = math.MaxInt64
+		removeLimit()
 		return xwebsocket.NewConnection(upgraded, conn.RemoteAddr(), nil, 0), nil
 	case response != nil && response.StatusCode != http.StatusSwitchingProtocols:
 		return nil, transport.NewHTTPStatusError(response.StatusCode)
@@ -174,4 +174,10 @@ type readerConn struct {
 
 func (conn *readerConn) Read(payload []byte) (int, error) {
 	return conn.reader.Read(payload)
+}
+
+// limitReads makes reads end after byteCount bytes, until removeLimit is called.
+func limitReads(conn net.Conn, byteCount int64) (limited net.Conn, removeLimit func()) {
+	reader := &io.LimitedReader{R: conn, N: byteCount}
+	return &readerConn{conn, reader}, func() { reader.N = math.MaxInt64 }
 }
