@@ -3,8 +3,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Asset } from 'expo-asset';
 
-import { RIGHT_TO_LEFT_LANGUAGES } from '../src/constants/languages';
-import { resolveLanguage } from '../src/lib/language';
+import { isRightToLeftLanguage, resolveLanguage } from '../src/lib/language';
 import type { System } from '../src/types/platform';
 
 const FONTS_BY_WEIGHT = {
@@ -23,7 +22,7 @@ export function setUpBrowserPreview(): Partial<System> {
     document.fonts.add(new FontFace('Inter', source, { weight }));
   }
   const language = resolveLanguage([...navigator.languages]);
-  const isRightToLeft = RIGHT_TO_LEFT_LANGUAGES.includes(language);
+  const isRightToLeft = isRightToLeftLanguage(language);
   document.documentElement.lang = language;
   document.dir = isRightToLeft ? 'rtl' : 'ltr';
   const style = document.createElement('style');

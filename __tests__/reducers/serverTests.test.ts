@@ -1,5 +1,9 @@
 import { commitCatalog } from '../../src/reducers/servers/catalogThunks';
-import { importServers } from '../../src/reducers/servers/serverThunks';
+import {
+  deleteServer,
+  importServers,
+  updateServer,
+} from '../../src/reducers/servers/serverThunks';
 import {
   selectFastestServer,
   testServers,
@@ -215,3 +219,20 @@ describe('selectFastestServer', () => {
     expect(await app.dispatch(selectFastestServer(servers))).toBeUndefined();
   });
 });
+
+test.each([
+  ['deleted', server => deleteServer(server.id)],
+  ['edited', server => updateServer(server.id, { ...server, port: 8443 })],
+])(
+  'a server that is %s while it is queued gets no download',
+  async (_, changeServer) => {
+    probeMocks.speedTest.mockImplementationOnce(async () => {
+      await app.dispatch(changeServer(servers[0]));
+      return SPEED_RESULT;
+    });
+
+    await app.dispatch(testServers(servers));
+
+    expect(getSpeedRequests()).toMatchObject([{ server: servers[1] }]);
+  },
+);

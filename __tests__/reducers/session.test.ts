@@ -111,3 +111,13 @@ test('a due subscription is refreshed once the tunnel is verified', async () => 
 
   expect(sendRequest).toHaveBeenCalledTimes(1);
 });
+
+test('startup never sets the direction of a phone language that the user replaced', async () => {
+  const { dispatch, services, storage } = await startStore();
+  await dispatch(updateSettings('preferences', { language: 'fa' }));
+  const system = { ...services.system, setRightToLeft: jest.fn() };
+
+  await startStore({ storage, services: { system } });
+
+  expect(system.setRightToLeft.mock.calls).toEqual([[true]]);
+});

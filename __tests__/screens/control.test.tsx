@@ -131,7 +131,7 @@ test('the Control tab says that Android revoked Control', async () => {
   const { platform } = await renderRunningControl();
   const { session } = platform.nativeCore;
 
-  act(() => {
+  await act(async () => {
     session.stop();
     session.update({ isRevoked: true });
   });

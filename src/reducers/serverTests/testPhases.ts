@@ -1,5 +1,6 @@
 import type { Measurements } from '../../lib/servers/measurements';
 import { getTunnelResolvers } from '../../lib/session/buildProfile';
+import { selectServerById } from '../../selectors/serverSelectors';
 import { selectMeasurement } from '../../selectors/serverTestSelectors';
 import {
   selectHasNetwork,
@@ -137,9 +138,14 @@ export function runSpeedPhase(
     let hasSucceeded = false;
     let batch: Measurements = {};
     dispatch(startTestPhase({ phase: 'speed', totalCount: queue.length }));
-    for (const [index, server] of queue.entries()) {
+    for (const [index, { id }] of queue.entries()) {
       if (selectNetwork(getState()).id !== network.id) {
         throw new ProbeError('network_changed');
+      }
+      // A queued server can be deleted, or edited, which drops its measurement.
+      const server = selectServerById(getState(), id);
+      if (!server || !selectMeasurement(getState(), id)) {
+        continue;
       }
       dispatch(setActiveServers([server.id]));
       const speedMbps = await dispatch(measureSpeed(server, signal));
@@ -150,7 +156,7 @@ export function runSpeedPhase(
       if (hasSucceeded) {
         dispatch(addTestResults(batch));
         batch = {};
-      } else if (index + 1 === failureLimit) {
+      } else if (index + 1 >= failureLimit) {
         throw new ProbeError('unreachable');
       }
     }

@@ -18,18 +18,18 @@ export function applyLanguage(preferredLanguage: string | null): AppThunk {
     const language = resolveLanguage(
       preferredLanguage ? [preferredLanguage] : system.getLanguageTags(),
     );
-    system.setRightToLeft(isRightToLeftLanguage(language));
     return activateLanguage(i18n, language);
   };
 }
 
 /** Makes `settings`, which are already stored, the current ones. */
 export function activateSettings(settings: Settings): AppThunk {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, { i18n, system }) => {
     const { language } = settings.preferences;
     if (language !== getState().settings.preferences.language) {
       await dispatch(applyLanguage(language));
     }
+    system.setRightToLeft(isRightToLeftLanguage(i18n.language));
     dispatch(setSettings(settings));
   };
 }

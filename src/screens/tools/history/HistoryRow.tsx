@@ -54,8 +54,7 @@ export function HistoryRow({
           isLastOfDay && styles.lastSegment,
         ]}
       >
-        {/* The key keeps a recycled row from inheriting an open swipe. */}
-        <SwipeToDelete key={result.id} onDelete={onDelete}>
+        <SwipeToDelete itemId={result.id} onDelete={onDelete}>
           <ListRow
             leading={<IconTile {...TOOL_ICONS[result.tool]} />}
             title={result.target || toolName}
