@@ -42,9 +42,14 @@ type quicDialer struct {
 type http3Conn struct {
 	*quic.Conn
 	client *http3.ClientConn
+	idle   *idleClock
 }
 
+// IsClosed first closes a connection that the server dropped during a suspend.
 func (conn *http3Conn) IsClosed() bool {
+	if conn.idle.isExpired() {
+		conn.Close()
+	}
 	return conn.Context().Err() != nil
 }
 
@@ -76,16 +81,18 @@ func (dialer *quicDialer) dialHTTP3(ctx context.Context) (*http3Conn, error) {
 	}
 	// Later on, one ICMP error must not end the connection and all its flows.
 	defer socket.ReportICMPErrors()()
-	packetConn, err := dialer.masks.wrapPacketConn(dialer.addPortHopping(socket, address))
+	config := dialer.getConfig()
+	idle := &idleClock{timeout: config.MaxIdleTimeout}
+	packetConn, err := dialer.masks.wrapPacketConn(dialer.addPortHopping(idle.observeSocket(socket), address, idle))
 	if err != nil {
 		return nil, err
 	}
-	conn, err := quic.Dial(ctx, packetConn, net.UDPAddrFromAddrPort(address), tlsConfig, dialer.getConfig())
+	conn, err := quic.Dial(ctx, packetConn, net.UDPAddrFromAddrPort(address), tlsConfig, config)
 	if err != nil {
 		packetConn.Close()
 		return nil, classifyQUICError(err)
 	}
-	dialed := &http3Conn{Conn: conn, client: (&http3.Transport{}).NewClientConn(conn)}
+	dialed := &http3Conn{Conn: conn, client: (&http3.Transport{}).NewClientConn(conn), idle: idle}
 	err = dialer.connector.Add(dialed)
 	context.AfterFunc(conn.Context(), func() {
 		_ = dialer.connector.Release(dialed)
@@ -121,13 +128,17 @@ func (dialer *quicDialer) getConfig() *quic.Config {
 	}
 }
 
-func (dialer *quicDialer) addPortHopping(socket net.PacketConn, address netip.AddrPort) net.PacketConn {
+func (dialer *quicDialer) addPortHopping(socket net.PacketConn, address netip.AddrPort, idle *idleClock) net.PacketConn {
 	hopping := dialer.parameters.UdpHop
 	if len(hopping.Ports) == 0 {
 		return socket
 	}
 	listen := func(*net.UDPAddr) (net.PacketConn, error) {
-		return dialer.connector.ListenUDP(dialer.connector.GetContext())
+		next, err := dialer.connector.ListenUDP(dialer.connector.GetContext())
+		if err != nil {
+			return nil, err
+		}
+		return idle.observeSocket(next), nil
 	}
 	addresses := udphop.ToAddrs(address.Addr().AsSlice(), hopping.Ports)
 	minInterval, maxInterval := time.Duration(hopping.IntervalMin)*time.Second, time.Duration(hopping.IntervalMax)*time.Second
