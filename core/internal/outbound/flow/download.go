@@ -10,6 +10,10 @@ import (
 	"homeport/core/internal/outbound"
 )
 
+// DownloadChunkSize is the best size for the writes of Channel.CopyDownload: with
+// its headers, such a chunk is one packet on the TUN interface.
+const DownloadChunkSize = 63 << 10
+
 // maxDiscardedBytes is the download after Close at which lingering is abandoned.
 const maxDiscardedBytes = 64 << 10
 

@@ -8,12 +8,15 @@ import (
 	"time"
 
 	"homeport/core/internal/outbound"
+	"homeport/core/internal/outbound/flow"
 )
 
 const (
 	initialBufferSize = 4 << 10
 	// maxPacketSize is the largest payload of an SSH packet.
 	maxPacketSize = 32 << 10
+	// fullReadsPerGrowth keeps the buffers of short flows small.
+	fullReadsPerGrowth = 8
 	// flushTimeout bounds how long a closed channel waits for the server's window.
 	flushTimeout = 30 * time.Second
 )
@@ -48,15 +51,18 @@ func startChannel(session *session, conn outbound.Stream, release func()) *chann
 	return started
 }
 
-// copyUntilError allocates a large buffer only for a flow that fills a small one.
+// copyUntilError doubles its buffer for as long as reads keep filling it.
 func copyUntilError(writer io.Writer, reader io.Reader) error {
+	fullReadCount := 0
 	for buffer := make([]byte, initialBufferSize); ; {
 		length, readErr := reader.Read(buffer)
 		if _, writeErr := writer.Write(buffer[:length]); readErr != nil || writeErr != nil {
 			return cmp.Or(readErr, writeErr)
 		}
-		if length == len(buffer) && length < maxPacketSize {
-			buffer = make([]byte, maxPacketSize)
+		if length == len(buffer) && length < flow.DownloadChunkSize {
+			if fullReadCount++; fullReadCount%fullReadsPerGrowth == 0 {
+				buffer = make([]byte, min(2*length, flow.DownloadChunkSize))
+			}
 		}
 	}
 }

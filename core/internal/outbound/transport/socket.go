@@ -1,6 +1,7 @@
 package transport
 
 import (
+	"bufio"
 	"errors"
 	"io"
 	"net"
@@ -32,15 +33,17 @@ type Socket struct {
 	unread        []byte
 	beforeReceive func() error
 	receiveCount  int
+	// hasBacklog is true when the last system call filled the buffer.
+	hasBacklog bool
+
+	writeMutex sync.Mutex
+	batch      *bufio.Writer
 }
 
 // Read must not be called concurrently with itself.
 func (socket *Socket) Read(payload []byte) (int, error) {
 	if len(socket.unread) == 0 {
-		if err := socket.beforeReceive(); err != nil {
-			return 0, err
-		}
-		if err := socket.fillBuffer(); err != nil {
+		if err := socket.receiveData(); err != nil {
 			return 0, err
 		}
 		if socket.receiveCount < handshakeReceiveCount {
@@ -53,8 +56,8 @@ func (socket *Socket) Read(payload []byte) (int, error) {
 	return length, nil
 }
 
-// SetBeforeReceive makes Read call callback before each system call, any of which
-// can block. It must be called from the goroutine that reads.
+// SetBeforeReceive makes Read call callback before it waits for the server. It
+// must be called from the goroutine that reads.
 func (socket *Socket) SetBeforeReceive(callback func() error) {
 	socket.beforeReceive = callback
 }
@@ -69,7 +72,19 @@ func (socket *Socket) Close() error {
 	return socket.scope.Release(socket.tcp)
 }
 
-func (socket *Socket) fillBuffer() error {
+func (socket *Socket) receiveData() error {
+	if socket.hasBacklog {
+		if err := socket.fillBuffer(false); !errors.Is(err, unix.EAGAIN) {
+			return err
+		}
+	}
+	if err := socket.beforeReceive(); err != nil {
+		return err
+	}
+	return socket.fillBuffer(true)
+}
+
+func (socket *Socket) fillBuffer(isBlocking bool) error {
 	rawConn, err := socket.tcp.SyscallConn()
 	if err != nil {
 		return err
@@ -80,7 +95,8 @@ func (socket *Socket) fillBuffer() error {
 		var length int
 		length, readErr = unix.Read(int(fileDescriptor), socket.buffer[:])
 		socket.setUnread(socket.buffer[:max(length, 0)])
-		return !errors.Is(readErr, unix.EAGAIN)
+		socket.hasBacklog = length == readBufferSize
+		return !isBlocking || !errors.Is(readErr, unix.EAGAIN)
 	})
 	switch {
 	case err != nil:

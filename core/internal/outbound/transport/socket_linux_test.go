@@ -3,6 +3,7 @@ package transport
 import (
 	"io"
 	"net"
+	"os"
 	"testing"
 	"testing/iotest"
 	"time"
@@ -60,6 +61,47 @@ func TestBufferedReadsSkipBeforeReceive(t *testing.T) {
 
 	require.NoError(t, err)
 	require.Equal(t, 1, callCount)
+}
+
+func TestDrainedBacklogCallsBeforeReceive(t *testing.T) {
+	_, socket, _ := connectSocket(t)
+	socket.hasBacklog = true
+	socket.SetBeforeReceive(func() error { return io.ErrClosedPipe })
+
+	_, err := socket.Read(make([]byte, 1))
+
+	require.ErrorIs(t, err, io.ErrClosedPipe)
+}
+
+func TestBatchedWritesAreSentWhenTheBatchEnds(t *testing.T) {
+	_, socket, peer := connectSocket(t)
+	received := make([]byte, len("record"))
+
+	err := socket.BatchWrites(func() error {
+		_, writeErr := socket.Write([]byte("record"))
+		require.NoError(t, peer.SetReadDeadline(time.Now().Add(20*time.Millisecond)))
+		_, readErr := peer.Read(received)
+		require.ErrorIs(t, readErr, os.ErrDeadlineExceeded)
+		return writeErr
+	})
+
+	require.NoError(t, err)
+	require.NoError(t, peer.SetReadDeadline(time.Time{}))
+	_, err = io.ReadFull(peer, received)
+	require.NoError(t, err)
+	require.Equal(t, "record", string(received))
+}
+
+func TestBatchWritesReportsAClosedSocket(t *testing.T) {
+	_, socket, _ := connectSocket(t)
+	socket.Close()
+
+	err := socket.BatchWrites(func() error {
+		_, err := socket.Write([]byte("record"))
+		return err
+	})
+
+	require.ErrorIs(t, err, net.ErrClosed)
 }
 
 func TestRoundTripTimeComesFromOpenSockets(t *testing.T) {

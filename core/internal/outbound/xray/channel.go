@@ -23,8 +23,6 @@ const (
 	// also delays a destination that waits for the end of the upload, as FTP does.
 	replyTimeout   = 15 * time.Second
 	maxPayloadSize = 64 << 10
-	// maxPendingBufferCount bounds the memory for a run of very small records.
-	maxPendingBufferCount = 64
 )
 
 // channel is the flow.Channel of a TCP request.
@@ -52,19 +50,17 @@ func newChannel(request *request) *channel {
 // CopyDownload decodes everything that has already arrived before it writes,
 // since large writes become large packets on the TUN interface.
 func (channel *channel) CopyDownload(writer io.Writer) error {
-	var pending buf.MultiBufferContainer
-	flush := func() error {
+	pending := downloadBuffer{target: writerFunc(func(chunk []byte) (int, error) {
 		channel.setDelivering(true)
 		defer channel.setDelivering(false)
-		return flushBuffers(&pending, writer)
-	}
+		return writer.Write(chunk)
+	})}
 	// Until the first payload, a postponed handshake may read on another goroutine.
 	payload, err := channel.request.readPayload()
 	if err == nil {
-		channel.request.setBeforeReceive(flush)
+		channel.request.setBeforeReceive(pending.flush)
 	}
 	for {
-		pending.MultiBuffer = append(pending.MultiBuffer, payload...)
 		if !payload.IsEmpty() {
 			channel.isReplyPending.Store(false)
 		}
@@ -72,10 +68,8 @@ func (channel *channel) CopyDownload(writer io.Writer) error {
 			// The server may have ended the flow before the destination did.
 			err = io.ErrUnexpectedEOF
 		}
-		if err != nil || len(pending.MultiBuffer) >= maxPendingBufferCount {
-			if err := cmp.Or(flush(), err); err != nil {
-				return err
-			}
+		if writeErr := pending.writeBuffers(payload); writeErr != nil || err != nil {
+			return cmp.Or(writeErr, pending.flush(), err)
 		}
 		payload, err = channel.request.readPayload()
 	}

@@ -13,11 +13,13 @@ import (
 const streamBufferSize = 32 << 10
 
 // connection carries one request to the server. Its functions act on the socket
-// or multiplexed stream beneath its layers, and do not block.
+// or multiplexed stream beneath its layers. Only batchWrites blocks.
 type connection struct {
 	io.Closer
 	closeWrite       func() error
 	setBeforeReceive func(callback func() error)
+	// batchWrites is transport.Socket's BatchWrites, or nil.
+	batchWrites func(write func() error) error
 	// conn is the outermost layer.
 	conn net.Conn
 }
@@ -62,6 +64,12 @@ func (*streamConn) RemoteAddr() net.Addr             { return &net.TCPAddr{} }
 func (*streamConn) SetDeadline(time.Time) error      { return errors.ErrUnsupported }
 func (*streamConn) SetReadDeadline(time.Time) error  { return errors.ErrUnsupported }
 func (*streamConn) SetWriteDeadline(time.Time) error { return errors.ErrUnsupported }
+
+type writerFunc func(payload []byte) (int, error)
+
+func (write writerFunc) Write(payload []byte) (int, error) {
+	return write(payload)
+}
 
 type readerFunc func(payload []byte) (int, error)
 

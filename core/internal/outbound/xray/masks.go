@@ -75,7 +75,8 @@ func (masks *masks) wrapConnection(connection *connection) error {
 	if err != nil {
 		return transport.NewInvalidFieldError("finalMask")
 	}
-	connection.conn = masked
+	// A mask chooses the size and the timing of each write.
+	connection.conn, connection.batchWrites = masked, nil
 	return nil
 }
 

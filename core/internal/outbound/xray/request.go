@@ -13,14 +13,17 @@ import (
 	"homeport/core/internal/outbound/transport"
 )
 
+const maxTLSRecordSize = 16 << 10
+
 // request is the encoder and the decoder of one proxy request. Reads must not
 // run concurrently with each other, nor writes.
 type request struct {
 	*connection
 	// output collects what encoder produces, beginning with the request header,
 	// so that each payload leaves in one write.
-	output  buf.MultiBufferContainer
-	encoder buf.Writer
+	output     buf.MultiBufferContainer
+	encoder    buf.Writer
+	hasWritten bool
 	// newDecoder consumes the response header. The first read calls it.
 	newDecoder func() (buf.Reader, error)
 	decoder    buf.Reader
@@ -50,7 +53,17 @@ func (request *request) writePayload(payload buf.MultiBuffer) (err error) {
 	if err := request.encoder.WriteMultiBuffer(payload); err != nil {
 		return normalizeError(err)
 	}
-	return normalizeError(flushBuffers(&request.output, request.conn))
+	return normalizeError(request.flushOutput())
+}
+
+func (request *request) flushOutput() error {
+	flush := func() error { return flushBuffers(&request.output, request.conn) }
+	// The first write may wait for the response to a postponed handshake.
+	if request.hasWritten && request.batchWrites != nil && request.output.Len() > maxTLSRecordSize {
+		return request.batchWrites(flush)
+	}
+	request.hasWritten = request.hasWritten || !request.output.IsEmpty()
+	return flush()
 }
 
 func (request *request) readPayload() (payload buf.MultiBuffer, err error) {

@@ -155,7 +155,7 @@ func (dialer *secureDialer) dialOnce(ctx context.Context) (*socketConnection, er
 	if err != nil {
 		return nil, err
 	}
-	secured := &connection{Closer: socket, closeWrite: socket.CloseWrite, setBeforeReceive: socket.SetBeforeReceive, conn: socket}
+	secured := &connection{Closer: socket, closeWrite: socket.CloseWrite, setBeforeReceive: socket.SetBeforeReceive, batchWrites: socket.BatchWrites, conn: socket}
 	if err = dialer.masks.wrapConnection(secured); err == nil && dialer.security != nil {
 		err = dialer.connector.RunStep(ctx, transport.StepTLS, socket, func() (err error) {
 			secured.conn, err = dialer.security(ctx, secured.conn)
