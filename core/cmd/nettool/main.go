@@ -16,6 +16,9 @@ var subcommands = map[string]func(arguments []string) error{
 	"destination": runDestination,
 	"poll":        runPoll,
 	"udp-client":  runUDPClient,
+	"fetch":       runFetch,
+	"flows":       runFlows,
+	"udp-rate":    runUDPRate,
 }
 
 func main() {
