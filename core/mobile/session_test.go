@@ -216,3 +216,14 @@ func TestRetryUsesTheNetworkThatArrivedDuringATunFailure(t *testing.T) {
 
 	h.waitForState(contract.StateConnected)
 }
+
+func TestPanicDuringAnUpdateBlocksTrafficWithTheTunOpen(t *testing.T) {
+	h := newConnectedHost(t)
+	h.platform.OpenTunFunc = func(string) (int32, error) { panic("host fault") }
+
+	h.profile.Tunnel.LANBypass = true
+	h.startSession()
+
+	assert.Equal(t, contract.FailureInternalError, h.waitForState(contract.StateError).Failure.Code)
+	h.requireFlowRefusal()
+}

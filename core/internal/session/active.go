@@ -21,8 +21,9 @@ type activeSession struct {
 	// Exactly one of tunnel and control is set.
 	tunnel  *tunnel.Tunnel
 	control *controlDNS
-	// tunFailure is set while the TUN could not be made to match profile.
-	tunFailure *contract.Failure
+	// blockingFailure is set while the TUN could not be made to match profile,
+	// and after a panic.
+	blockingFailure *contract.Failure
 	// isManagedByApp is true once the app has applied a profile.
 	isManagedByApp bool
 	// connectTimeMs is the elapsed real time at the first StateConnected.
@@ -64,7 +65,7 @@ func (active *activeSession) applyPolicy() {
 // startUpstream follows the opening of the TUN, because Android can protect a
 // socket only while the VPN service runs.
 func (active *activeSession) startUpstream() {
-	active.tunFailure = nil
+	active.blockingFailure = nil
 	if active.tunnel != nil {
 		active.tunnel.ApplyProfile(*active.profile.Tunnel)
 	} else if !active.control.isStarted || !reflect.DeepEqual(active.control.resolvers, active.profile.Control.Resolvers) {
@@ -79,7 +80,7 @@ func (active *activeSession) connectControlDNS() {
 }
 
 func (active *activeSession) applyNetwork(hasChanged bool) {
-	if active.tunFailure == nil {
+	if active.blockingFailure == nil {
 		active.applyPolicy()
 	}
 	if hasChanged {
@@ -92,8 +93,8 @@ func (active *activeSession) applyNetwork(hasChanged bool) {
 	}
 }
 
-func (active *activeSession) blockTraffic(tunFailure *contract.Failure) {
-	active.tunFailure = tunFailure
+func (active *activeSession) blockTraffic(blockingFailure *contract.Failure) {
+	active.blockingFailure = blockingFailure
 	active.relay.SetPolicy(policy.RefuseAll{})
 	active.stopUpstream()
 }
@@ -115,10 +116,10 @@ func (active *activeSession) close() {
 // getStatus describes Control as a tunnel without a server.
 func (active *activeSession) getStatus() tunnel.Status {
 	switch {
-	case active.tunFailure != nil && active.tunnel != nil:
-		return tunnel.Status{State: contract.StateError, Failure: active.tunFailure, ActiveServer: active.profile.Tunnel.Server}
-	case active.tunFailure != nil:
-		return tunnel.Status{State: contract.StateError, Failure: active.tunFailure}
+	case active.blockingFailure != nil && active.tunnel != nil:
+		return tunnel.Status{State: contract.StateError, Failure: active.blockingFailure, ActiveServer: active.profile.Tunnel.Server}
+	case active.blockingFailure != nil:
+		return tunnel.Status{State: contract.StateError, Failure: active.blockingFailure}
 	case active.tunnel != nil:
 		return active.tunnel.GetStatus()
 	default:

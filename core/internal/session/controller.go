@@ -10,6 +10,7 @@ import (
 	"github.com/jonboulle/clockwork"
 
 	"homeport/core/internal/contract"
+	"homeport/core/internal/panics"
 	"homeport/core/internal/policy"
 	"homeport/core/internal/tunnel"
 	"homeport/core/internal/underlay"
@@ -106,7 +107,7 @@ func (c *Controller) Retry() {
 	c.synchronize(func() {
 		switch {
 		case c.active == nil:
-		case c.active.tunFailure != nil:
+		case c.active.blockingFailure != nil:
 			c.configureSession(c.active.profile)
 		case c.active.tunnel != nil:
 			c.active.tunnel.Retry()
@@ -159,11 +160,18 @@ func (c *Controller) GetTunnel() *tunnel.Tunnel {
 	return c.active.tunnel
 }
 
-// synchronize runs update under the lock and publishes what it changed.
+// synchronize runs update under the lock and publishes what it changed. A panic
+// blocks traffic, because the end of the process would close the TUN.
 func (c *Controller) synchronize(update func()) {
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
-	update()
+	err := panics.Catch(func() error {
+		update()
+		return nil
+	})
+	if err != nil && c.active != nil {
+		c.active.blockTraffic(&contract.Failure{Code: contract.FailureInternalError})
+	}
 	c.publishChanges()
 	c.updateSampler()
 }

@@ -72,6 +72,7 @@ func TestFailoverDoesNotRepeatARejectedLogin(t *testing.T) {
 	runTest(t, func(t *testing.T, f *fixture) {
 		f.loseFirstServer(rejecting, refusing)
 
+		f.setNetwork(cellular)
 		f.advanceClock(3 * time.Minute)
 
 		f.requireStatus(contract.StateError, contract.FailureTimeout)

@@ -141,6 +141,7 @@ func (t *Tunnel) SetNetwork(network contract.Network) {
 // Retry dials again after a failure, and resets the backoff.
 func (t *Tunnel) Retry() {
 	if t.status.Failure != nil {
+		t.failover.rejectedServers = nil
 		t.restart()
 	}
 }
@@ -156,7 +157,6 @@ func (t *Tunnel) Stop() {
 func (t *Tunnel) restart() {
 	t.closeConnections()
 	t.status.Failure, t.isFailureTerminal, t.failureCount = nil, false, 0
-	t.failover.rejectedServers = nil
 	if t.hasConnected {
 		t.setState(contract.StateReconnecting)
 	} else {
