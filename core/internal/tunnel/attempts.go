@@ -45,6 +45,7 @@ func (t *Tunnel) handleAttemptResult(attempt *connection, failure *contract.Fail
 func (t *Tunnel) handleFailure(failure *contract.Failure, advancesBackoff bool) {
 	failure = t.applyNetworkCause(failure)
 	t.isFailureTerminal = health.IsTerminal(failure)
+	t.isFailureAfterLogin = failure.Code == contract.FailureServerOffline
 	t.status.Failure = t.applyExpiryCause(failure)
 	if !t.isReconnectAllowed() {
 		t.closeConnections()
@@ -88,7 +89,7 @@ func (t *Tunnel) requestAttempt() {
 		return
 	}
 	interval := demandInterval
-	if t.status.Failure.Code == contract.FailureServerOffline {
+	if t.isFailureAfterLogin {
 		interval = loginDemandInterval
 	}
 	if delay := interval - t.config.Clock.Since(t.lastAttemptTime); delay > 0 {

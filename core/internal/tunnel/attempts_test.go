@@ -192,3 +192,14 @@ func TestLateResultOfAnOverlappedAttemptIsIgnored(t *testing.T) {
 		})
 	}
 }
+
+func TestExpiredPlanKeepsTheIntervalBetweenLogins(t *testing.T) {
+	runTest(t, func(t *testing.T, f *fixture) {
+		f.profile.Server.ExpiresAt = "2020-01-01T00:00:00Z"
+		f.startWith(behavior{failure: &contract.Failure{Code: contract.FailureServerOffline, Stage: contract.StageTraffic}})
+
+		f.openFlowsFor(time.Minute)
+
+		assert.LessOrEqual(t, len(f.proxies), 1+len(retryDelays)+int(time.Minute/loginDemandInterval))
+	})
+}

@@ -56,8 +56,9 @@ type Tunnel struct {
 	carrier        *connection
 	carrierChanged chan struct{}
 
-	hasConnected      bool
-	isFailureTerminal bool
+	hasConnected        bool
+	isFailureTerminal   bool
+	isFailureAfterLogin bool
 	// failureCount counts the failures that advance the backoff.
 	failureCount    int
 	lastAttemptTime time.Time
