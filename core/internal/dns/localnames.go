@@ -3,8 +3,10 @@ package dns
 import (
 	"fmt"
 	"slices"
+	"strings"
 
 	wire "github.com/miekg/dns"
+	"golang.org/x/net/publicsuffix"
 )
 
 var localZones = listLocalZones()
@@ -35,5 +37,12 @@ func isLocalQuestion(question wire.Question, searchDomains []string) bool {
 	}
 	return wire.CountLabel(question.Name) == 1 ||
 		slices.ContainsFunc(localZones, containsName) ||
-		slices.ContainsFunc(searchDomains, containsName)
+		slices.ContainsFunc(searchDomains, func(domain string) bool { return containsName(domain) && !isPublicSuffix(domain) })
+}
+
+// isPublicSuffix keeps a network from claiming every name under a suffix such as "com".
+func isPublicSuffix(domain string) bool {
+	domain = strings.ToLower(strings.TrimSuffix(domain, "."))
+	suffix, isICANN := publicsuffix.PublicSuffix(domain)
+	return isICANN && suffix == domain
 }

@@ -10,11 +10,7 @@ import (
 	"homeport/core/internal/panics"
 )
 
-var (
-	errNoEndpoint = errors.New("resolvers must contain an IP address or a DoH URL")
-	// errAttemptSkipped is never the error of a race.
-	errAttemptSkipped = errors.New("attempt was skipped")
-)
+var errNoEndpoint = errors.New("resolvers must contain an IP address or a DoH URL")
 
 // race runs staggered attempts until one succeeds.
 type race[T any] struct {
@@ -51,9 +47,7 @@ func (race race[T]) run(ctx context.Context) (T, error) {
 			if result.err == nil || isServerFailure(result.err) {
 				return result.value, result.err
 			}
-			if firstErr == nil && !errors.Is(result.err, errAttemptSkipped) {
-				firstErr = result.err
-			}
+			firstErr = cmp.Or(firstErr, result.err)
 			failedCount++
 		case <-nextAttempt:
 		case <-ctx.Done():

@@ -30,7 +30,7 @@ func ignoreQuery(dnstest.Query) *wire.Msg { return nil }
 
 func newNetwork(systemRecords ...string) *underlay.Network {
 	network := underlay.New(&testplatform.Platform{QuerySystemDNSFunc: testplatform.NewResolver(systemRecords...)})
-	network.SetState(contract.Network{ID: "wifi", SearchDomains: []string{"Office.test"}})
+	network.SetState(contract.Network{ID: "wifi", SearchDomains: []string{"Office.test", "COM"}})
 	return network
 }
 
