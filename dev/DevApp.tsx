@@ -28,13 +28,12 @@ declare global {
 type DevRuntime = Pick<DevControls, 'simulation' | 'platform' | 'services'>;
 
 function createRuntime(): DevRuntime {
+  if (Platform.OS === 'web') {
+    setUpBrowserPreview();
+  }
   const simulation = createSimulation();
   const platform = createFakePlatform(simulation);
-  const services = createDevServices(
-    platform,
-    simulation,
-    Platform.OS === 'web' ? setUpBrowserPreview() : {},
-  );
+  const services = createDevServices(platform, simulation);
   return { simulation, platform, services };
 }
 

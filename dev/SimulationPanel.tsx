@@ -79,7 +79,7 @@ export function SimulationPanel({
           { top: insets.top, backgroundColor: colors.warning },
         ]}
       >
-        <AppText variant="tab" color="onAccent">
+        <AppText variant="tab" color="onAccent" allowFontScaling={false}>
           Simulated tunnel
         </AppText>
       </Pressable>

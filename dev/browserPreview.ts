@@ -2,9 +2,10 @@ import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
 import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import { Asset } from 'expo-asset';
+import { I18nManager } from 'react-native';
 
 import { isRightToLeftLanguage, resolveLanguage } from '../src/lib/language';
-import type { System } from '../src/types/platform';
+import { emulateFontScale } from './fontScalePreview';
 
 const FONTS_BY_WEIGHT = {
   400: Inter_400Regular,
@@ -14,15 +15,20 @@ const FONTS_BY_WEIGHT = {
 
 /**
  * Gives the page what Android gives the app: the embedded font, the layout
- * direction, and text that aligns with that direction.
+ * direction, text that aligns with that direction, and the font scale, which
+ * is the query parameter `fontScale`.
  */
-export function setUpBrowserPreview(): Partial<System> {
+export function setUpBrowserPreview(): void {
   for (const [weight, font] of Object.entries(FONTS_BY_WEIGHT)) {
     const source = `url("${Asset.fromModule(font).uri}")`;
     document.fonts.add(new FontFace('Inter', source, { weight }));
   }
+  emulateFontScale(
+    Number(new URLSearchParams(location.search).get('fontScale') ?? 1),
+  );
   const language = resolveLanguage([...navigator.languages]);
   const isRightToLeft = isRightToLeftLanguage(language);
+  I18nManager.isRTL = isRightToLeft;
   document.documentElement.lang = language;
   document.dir = isRightToLeft ? 'rtl' : 'ltr';
   const style = document.createElement('style');
@@ -30,5 +36,4 @@ export function setUpBrowserPreview(): Partial<System> {
     [dir='auto']:not([class*='r-textAlign']) { text-align: ${isRightToLeft ? 'right' : 'left'} }
     input, textarea { outline: none }`;
   document.head.append(style);
-  return { isRightToLeft: () => isRightToLeft };
 }

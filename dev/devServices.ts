@@ -5,7 +5,6 @@ import { getLocales } from 'expo-localization';
 import { I18nManager } from 'react-native';
 
 import { createServices, type Services } from '../src/services/services';
-import type { System } from '../src/types/platform';
 import { createFakeBackend } from './fakes/fakeBackend';
 import type { FakePlatform } from './fakes/fakePlatform';
 import type { Simulation } from './fakes/simulation';
@@ -20,7 +19,6 @@ function getBackendUrl(): string {
 export function createDevServices(
   platform: FakePlatform,
   simulation: Simulation,
-  systemOverrides: Partial<System>,
 ): Services {
   const services = createServices({
     ...platform,
@@ -35,7 +33,6 @@ export function createDevServices(
       isRightToLeft: () => I18nManager.isRTL,
       setRightToLeft: isRightToLeft => I18nManager.forceRTL(isRightToLeft),
       restartApp: () => reloadAppAsync(),
-      ...systemOverrides,
     },
   });
   return {

@@ -154,16 +154,19 @@ function hashText(text: string): number {
 
 function scriptSpeedTest({
   server,
+  maxDownloadBytes = Infinity,
 }: ProbeRequest<'speedTest'>): ProbeScript<'speedTest'> {
   if (server?.host === UNREACHABLE_HOST) {
     return { intervalMs: 5000, outcome: 'timeout' };
   }
   const downloadMbps = server ? 10 + hashText(server.name) : 94.2;
+  const getUsedBytes = (sampleCount: number): number =>
+    Math.min(maxDownloadBytes, sampleCount * 1_400_000);
   const samples = [
     ...createSpeedSamples('ping', 24),
     ...createSpeedSamples('download', downloadMbps),
     ...(server ? [] : createSpeedSamples('upload', 38.6)),
-  ].map((sample, index) => ({ ...sample, usedBytes: index * 1_400_000 }));
+  ].map((sample, index) => ({ ...sample, usedBytes: getUsedBytes(index) }));
   return {
     intervalMs: SPEED_SAMPLE_INTERVAL_MS,
     samples,
@@ -178,7 +181,7 @@ function scriptSpeedTest({
       upload: server
         ? null
         : { mbps: 38.6, loadedLatencyMs: 182, isApproximate: false },
-      usedBytes: samples.length * 1_400_000,
+      usedBytes: getUsedBytes(samples.length),
     },
   };
 }

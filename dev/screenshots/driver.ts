@@ -1,6 +1,7 @@
 import path from 'node:path';
 import type { Page } from 'playwright-core';
 
+import { auditPage } from './audit';
 import type { Driver } from './scene';
 
 const ANIMATION_SETTLE_MS = 650;
@@ -40,6 +41,9 @@ export function createDriver(page: Page, outputDirectory: string): Driver {
   async function capture(name: string): Promise<void> {
     await page.waitForTimeout(ANIMATION_SETTLE_MS);
     await page.evaluate(scrollToPage, 0);
+    for (const fault of await auditPage(page)) {
+      console.warn(`${path.basename(outputDirectory)}/${name}: ${fault}`);
+    }
     for (let pageIndex = 0; pageIndex < MAX_PAGE_COUNT; pageIndex++) {
       const suffix = pageIndex === 0 ? '' : `_${pageIndex + 1}`;
       await page.screenshot({

@@ -2,30 +2,16 @@ import { readdirSync } from 'node:fs';
 import path from 'node:path';
 import { execFileSync } from 'node:child_process';
 import { parseArgs } from 'node:util';
-import {
-  type Browser,
-  type BrowserContextOptions,
-  chromium,
-} from 'playwright-core';
+import { type Browser, chromium } from 'playwright-core';
 
 import { createDriver } from './driver';
 import { METRO_URL, startMetro } from './metro';
 import type { Scene } from './scene';
+import { DEFAULT_VARIANT_NAMES, getVariant } from './variants';
 
 const SCENE_DIRECTORY = path.join(__dirname, 'scenes');
 const OUTPUT_DIRECTORY = path.resolve(__dirname, '../../build/screenshots');
 const LOAD_TIMEOUT_MS = 240_000;
-
-const PHONE = { width: 390, height: 844 };
-const SMALL_PHONE = { width: 320, height: 640 };
-
-const VARIANTS: Record<string, BrowserContextOptions> = {
-  dark: { colorScheme: 'dark', locale: 'en-US', viewport: PHONE },
-  light: { colorScheme: 'light', locale: 'en-US', viewport: PHONE },
-  de: { colorScheme: 'light', locale: 'de-DE', viewport: SMALL_PHONE },
-  fa: { colorScheme: 'dark', locale: 'fa-IR', viewport: SMALL_PHONE },
-  zh: { colorScheme: 'dark', locale: 'zh-CN', viewport: SMALL_PHONE },
-};
 
 async function captureScene(
   browser: Browser,
@@ -35,7 +21,8 @@ async function captureScene(
   const { runScene } = (await import(
     path.join(SCENE_DIRECTORY, `${sceneName}.ts`)
   )) as { runScene: Scene };
-  const page = await browser.newPage(VARIANTS[variantName]);
+  const { fontScale = 1, ...contextOptions } = getVariant(variantName);
+  const page = await browser.newPage(contextOptions);
   const driver = createDriver(page, path.join(OUTPUT_DIRECTORY, variantName));
   page.on('pageerror', error =>
     console.error(`${sceneName}: ${error.message}`),
@@ -43,7 +30,9 @@ async function captureScene(
   try {
     // An unanswered socket keeps Fast Refresh from changing a scene midway.
     await page.routeWebSocket(/./, () => {});
-    await page.goto(METRO_URL, { timeout: LOAD_TIMEOUT_MS });
+    await page.goto(`${METRO_URL}/?fontScale=${fontScale}`, {
+      timeout: LOAD_TIMEOUT_MS,
+    });
     await page.getByTestId('simulation-label').waitFor();
     await driver.setOptions({ delayScale: 0 });
     await runScene(driver);
@@ -64,7 +53,7 @@ async function captureScreenshots(): Promise<void> {
       variant: {
         type: 'string',
         multiple: true,
-        default: Object.keys(VARIANTS),
+        default: DEFAULT_VARIANT_NAMES,
       },
     },
   });
