@@ -49,10 +49,11 @@ type speedTestResult struct {
 }
 
 type speedTest struct {
-	run       *run
-	request   speedTestRequest
-	dialer    outbound.Dialer
-	usedBytes atomic.Int64
+	run           *run
+	request       speedTestRequest
+	dialer        outbound.Dialer
+	usedBytes     atomic.Int64
+	roundTripTime time.Duration
 }
 
 func runSpeedTest(ctx context.Context, run *run, request speedTestRequest) (speedTestResult, error) {
@@ -72,6 +73,9 @@ func runSpeedTest(ctx context.Context, run *run, request speedTestRequest) (spee
 	idle, err := test.measureIdleLatency(ctx, pingClient)
 	if err != nil {
 		return speedTestResult{}, err
+	}
+	if idle.MedianMs != nil {
+		test.roundTripTime = time.Duration(*idle.MedianMs) * time.Millisecond
 	}
 	download := test.addLoadedLatency(ctx, pingClient, test.measureDownload)
 	upload := test.addLoadedLatency(ctx, pingClient, test.measureUpload)
@@ -126,10 +130,11 @@ func (test *speedTest) measureUpload(ctx context.Context) transferResult {
 
 func (test *speedTest) newOptions(ctx context.Context, phase string, maxBytes int64) speed.Options {
 	return speed.Options{
-		NewClient: test.newClient,
-		MaxBytes:  maxBytes,
-		UsedBytes: &test.usedBytes,
-		OnSample:  func(elapsed time.Duration, mbps float64) { test.emitSample(ctx, phase, elapsed, mbps) },
+		NewClient:     test.newClient,
+		MaxBytes:      maxBytes,
+		RoundTripTime: test.roundTripTime,
+		UsedBytes:     &test.usedBytes,
+		OnSample:      func(elapsed time.Duration, mbps float64) { test.emitSample(ctx, phase, elapsed, mbps) },
 	}
 }
 

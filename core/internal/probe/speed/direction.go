@@ -15,13 +15,18 @@ import (
 )
 
 const (
-	minDuration     = 4 * time.Second
-	maxDuration     = 10 * time.Second
-	progressTimeout = 5 * time.Second
-	sampleInterval  = 125 * time.Millisecond
+	// minMeasuredDuration follows the warm-up.
+	minMeasuredDuration = 2 * time.Second
+	maxDuration         = 10 * time.Second
+	progressTimeout     = 5 * time.Second
+	sampleInterval      = 125 * time.Millisecond
 	// A rate is stable once it has stayed within stableRatio for stableDuration.
 	stableRatio    = 0.03
 	stableDuration = 1500 * time.Millisecond
+	// The warm-up is excluded from a rate, because TCP starts slowly.
+	warmUpRoundTrips  = 20
+	minWarmUpDuration = 2 * time.Second
+	maxWarmUpDuration = 6 * time.Second
 )
 
 // Options configures one direction.
@@ -30,6 +35,8 @@ type Options struct {
 	NewClient func() *backend.Client
 	// MaxBytes caps the payload. 0 means no cap.
 	MaxBytes int64
+	// RoundTripTime is that of the idle link. 0 means unknown.
+	RoundTripTime time.Duration
 	// UsedBytes is increased by every payload byte, confirmed or not.
 	UsedBytes *atomic.Int64
 	// OnSample receives the rate of the last second, 8 times a second.
@@ -76,11 +83,12 @@ func measureDirection(ctx context.Context, options Options, streamCount int, run
 	if err != nil {
 		return Rate{}, err
 	}
-	return computeRate(progress, elapsed)
+	return options.computeRate(progress, elapsed)
 }
 
 func (transfer *transfer) waitUntilComplete(streamsDone <-chan error) error {
 	ticks := time.Tick(sampleInterval)
+	warmUpDuration := transfer.getWarmUpDuration()
 	var runningRates []float64
 	for {
 		select {
@@ -93,12 +101,12 @@ func (transfer *transfer) waitUntilComplete(streamsDone <-chan error) error {
 			return os.ErrDeadlineExceeded
 		}
 		transfer.OnSample(elapsed, progress.getGaugeMbps())
-		if mbps := progress.getRunningMbps(); mbps != nil {
+		if mbps := progress.getRunningMbps(warmUpDuration); mbps != nil {
 			runningRates = append(runningRates, *mbps)
 		}
 		// A stalled transfer has a constant rate too.
 		isAdvancing := elapsed-progress.getWindowEnd() < stableDuration
-		if elapsed >= maxDuration || (elapsed >= minDuration && isAdvancing && isStable(runningRates)) {
+		if elapsed >= maxDuration || (elapsed >= warmUpDuration+minMeasuredDuration && isAdvancing && isStable(runningRates)) {
 			return nil
 		}
 	}
@@ -114,9 +122,14 @@ func isStable(rates []float64) bool {
 	return slices.Max(recent)-slices.Min(recent) <= stableRatio*slices.Max(recent)
 }
 
-func computeRate(progress progress, elapsed time.Duration) (Rate, error) {
-	if mbps := progress.getRunningMbps(); mbps != nil && elapsed >= minDuration {
-		return Rate{Mbps: *mbps}, nil
+func (options Options) getWarmUpDuration() time.Duration {
+	return min(max(warmUpRoundTrips*options.RoundTripTime, minWarmUpDuration), maxWarmUpDuration)
+}
+
+func (options Options) computeRate(progress progress, elapsed time.Duration) (Rate, error) {
+	warmUpDuration := options.getWarmUpDuration()
+	if mbps := progress.getRunningMbps(warmUpDuration); mbps != nil && elapsed >= warmUpDuration+minMeasuredDuration {
+		return Rate{Mbps: *mbps, IsApproximate: warmUpDuration < warmUpRoundTrips*options.RoundTripTime}, nil
 	}
 	if mbps := progress.getSecondHalfMbps(); mbps != nil {
 		return Rate{Mbps: *mbps, IsApproximate: true}, nil

@@ -21,7 +21,7 @@ type simulation struct {
 }
 
 // simulateDirection runs one stream on a fake clock. getMbps is the link's rate.
-func simulateDirection(t *testing.T, maxBytes int64, getMbps func(elapsed time.Duration) float64) (result simulation) {
+func simulateDirection(t *testing.T, options Options, getMbps func(elapsed time.Duration) float64) (result simulation) {
 	const stepDuration = 100 * time.Millisecond
 	runStream := func(ctx context.Context, transfer *transfer, _ *backend.Client, _ int) error {
 		for ctx.Err() == nil {
@@ -39,11 +39,9 @@ func simulateDirection(t *testing.T, maxBytes int64, getMbps func(elapsed time.D
 	}
 	synctest.Test(t, func(t *testing.T) {
 		startTime := time.Now()
-		result.rate, result.err = measureDirection(t.Context(), Options{
-			NewClient: func() *backend.Client { return backend.NewClient(nil, "") },
-			MaxBytes:  maxBytes,
-			OnSample:  func(time.Duration, float64) { result.sampleCount++ },
-		}, 1, runStream)
+		options.NewClient = func() *backend.Client { return backend.NewClient(nil, "") }
+		options.OnSample = func(time.Duration, float64) { result.sampleCount++ }
+		result.rate, result.err = measureDirection(t.Context(), options, 1, runStream)
 		result.duration = time.Since(startTime)
 	})
 	return result
@@ -60,34 +58,45 @@ func changeRateAt(changeTime time.Duration, initialMbps, finalMbps float64) func
 }
 
 func TestTheFirstTwoSecondsAreExcluded(t *testing.T) {
-	result := simulateDirection(t, 0, changeRateAt(2*time.Second, 400, 80))
+	result := simulateDirection(t, Options{}, changeRateAt(2*time.Second, 400, 80))
 
 	assert.InEpsilon(t, 80, result.rate.Mbps, 0.001)
 	assert.False(t, result.rate.IsApproximate)
 }
 
+func TestALongRoundTripExtendsTheWarmUp(t *testing.T) {
+	result := simulateDirection(t, Options{RoundTripTime: 250 * time.Millisecond}, changeRateAt(5*time.Second, 8, 80))
+
+	assert.InEpsilon(t, 80, result.rate.Mbps, 0.001)
+	assert.False(t, result.rate.IsApproximate)
+}
+
+func TestARoundTripTooLongForTheWarmUpGivesAnApproximateRate(t *testing.T) {
+	assert.True(t, simulateDirection(t, Options{RoundTripTime: 600 * time.Millisecond}, changeRateAt(0, 0, 80)).rate.IsApproximate)
+}
+
 func TestAStableRateEndsAfterFourSeconds(t *testing.T) {
-	result := simulateDirection(t, 0, changeRateAt(0, 0, 80))
+	result := simulateDirection(t, Options{}, changeRateAt(0, 0, 80))
 
 	assert.InDelta(t, 4, result.duration.Seconds(), 0.2)
 	assert.GreaterOrEqual(t, result.sampleCount, 16)
 }
 
 func TestARisingRateEndsAfterTenSeconds(t *testing.T) {
-	result := simulateDirection(t, 0, func(elapsed time.Duration) float64 { return 1 + elapsed.Seconds() })
+	result := simulateDirection(t, Options{}, func(elapsed time.Duration) float64 { return 1 + elapsed.Seconds() })
 
 	assert.InDelta(t, 10, result.duration.Seconds(), 0.2)
 }
 
 func TestAnEarlyCapGivesTheSecondHalfAsApproximate(t *testing.T) {
-	result := simulateDirection(t, 21_000_000, changeRateAt(time.Second, 8, 80))
+	result := simulateDirection(t, Options{MaxBytes: 21_000_000}, changeRateAt(time.Second, 8, 80))
 
 	assert.InEpsilon(t, 80, result.rate.Mbps, 0.001)
 	assert.True(t, result.rate.IsApproximate)
 }
 
 func TestAStalledTransferFailsAndIsNotStable(t *testing.T) {
-	assert.ErrorIs(t, simulateDirection(t, 0, changeRateAt(2400*time.Millisecond, 80, 0)).err, os.ErrDeadlineExceeded)
+	assert.ErrorIs(t, simulateDirection(t, Options{}, changeRateAt(2400*time.Millisecond, 80, 0)).err, os.ErrDeadlineExceeded)
 }
 
 func TestTheWindowEndsAtTheEarliestFinalConfirmation(t *testing.T) {
@@ -96,7 +105,7 @@ func TestTheWindowEndsAtTheEarliestFinalConfirmation(t *testing.T) {
 		{streamIndex: 1, start: time.Second, end: 5 * time.Second, byteCount: 4_000_000},
 	}
 
-	rate, err := computeRate(confirmed, 5*time.Second)
+	rate, err := Options{}.computeRate(confirmed, 5*time.Second)
 
 	require.NoError(t, err)
 	assert.Equal(t, Rate{Mbps: 16}, rate)

@@ -7,10 +7,8 @@ import (
 )
 
 const (
-	// warmUpDuration is excluded from a rate, because TCP starts slowly.
-	warmUpDuration = 2 * time.Second
-	minWindow      = 250 * time.Millisecond
-	gaugeWindow    = time.Second
+	minWindow   = 250 * time.Millisecond
+	gaugeWindow = time.Second
 	// maxStreamLag is how far a stream may trail the others and still bound the window.
 	maxStreamLag = 3 * time.Second
 )
@@ -96,7 +94,7 @@ func (progress progress) getBytesBetween(start, end time.Duration) float64 {
 }
 
 // getRunningMbps returns nil until the window extends past the warm-up.
-func (progress progress) getRunningMbps() *float64 {
+func (progress progress) getRunningMbps(warmUpDuration time.Duration) *float64 {
 	if progress.getWindowEnd() < warmUpDuration+minWindow {
 		return nil
 	}

@@ -17,9 +17,11 @@ const (
 	// maxUploadRequestBytes is the backend's limit.
 	maxUploadRequestBytes = 50_000_000
 	targetRequestDuration = time.Second
-	// pipelineDepth keeps a stream sending while a confirmation travels back. A
-	// stream that waits for each one never fills a link with a long round trip.
-	pipelineDepth = 2
+	// Pipelining keeps a stream sending while a confirmation travels back. Each
+	// pipelineStep of round-trip time adds a request, so that only TCP limits the rate.
+	minPipelineDepth = 2
+	maxPipelineDepth = 5
+	pipelineStep     = 150 * time.Millisecond
 )
 
 // MeasureUpload takes 4 to 10 seconds, or less when the cap ends it. It counts
@@ -54,6 +56,7 @@ func (stream *uploadStream) useConnection(ctx context.Context, client *backend.C
 	if err != nil {
 		return err
 	}
+	pipelineDepth := min(minPipelineDepth+int(stream.transfer.RoundTripTime/pipelineStep), maxPipelineDepth)
 	unsent, unconfirmed := make(chan int64, pipelineDepth), make(chan int64, pipelineDepth)
 	defer close(unsent)
 	go stream.sendRequests(conn, unsent)
@@ -74,7 +77,7 @@ func (stream *uploadStream) useConnection(ctx context.Context, client *backend.C
 }
 
 func (stream *uploadStream) fillPipeline(unsent, unconfirmed chan int64) {
-	for len(unconfirmed) < pipelineDepth {
+	for len(unconfirmed) < cap(unconfirmed) {
 		byteCount := stream.transfer.reserveBytes(getRequestSize(stream.confirmed))
 		if byteCount == 0 {
 			return
