@@ -1,8 +1,10 @@
 package netstack
 
 import (
+	"cmp"
 	"errors"
 	"fmt"
+	"io"
 	"os"
 	"sync"
 	"syscall"
@@ -10,6 +12,8 @@ import (
 
 	"golang.org/x/sys/unix"
 )
+
+const maxBatchLength = 32
 
 // device is a TUN file descriptor that is registered with the runtime's poller.
 type device struct {
@@ -34,13 +38,16 @@ func newDevice(fileDescriptor int) (*device, error) {
 // startReading calls handlePacket for each packet. The slice is reused afterwards.
 func (d *device) startReading(handlePacket func(packet []byte)) {
 	d.reader.Go(func() {
-		packet := make([]byte, maxPacketSize)
-		for {
-			size, err := d.file.Read(packet)
-			if err != nil {
-				return
+		batch := packetBatch{storage: make([]byte, 2*maxPacketSize)}
+		var readErr error
+		deliverBatch := func(fileDescriptor uintptr) bool {
+			readErr = batch.readPackets(int(fileDescriptor))
+			for _, packet := range batch.packets {
+				handlePacket(packet)
 			}
-			handlePacket(packet[:size])
+			return !errors.Is(readErr, unix.EAGAIN)
+		}
+		for readErr == nil && d.rawConn.Read(deliverBatch) == nil {
 		}
 	})
 }
@@ -66,4 +73,25 @@ func (d *device) writePacket(parts [][]byte) error {
 func (d *device) close() {
 	_ = d.file.Close()
 	d.reader.Wait()
+}
+
+// packetBatch holds the packets that were queued on a device. When gVisor receives
+// them together, it sends one ACK and wakes the relay once.
+type packetBatch struct {
+	storage []byte
+	packets [][]byte
+}
+
+// readPackets replaces batch.packets. It returns nil when the batch is full, and
+// EAGAIN when the device has no more.
+func (batch *packetBatch) readPackets(fileDescriptor int) error {
+	batch.packets = batch.packets[:0]
+	for unused := batch.storage; len(unused) >= maxPacketSize && len(batch.packets) < maxBatchLength; {
+		size, err := unix.Read(fileDescriptor, unused)
+		if size <= 0 {
+			return cmp.Or(err, io.EOF)
+		}
+		batch.packets, unused = append(batch.packets, unused[:size]), unused[size:]
+	}
+	return nil
 }
