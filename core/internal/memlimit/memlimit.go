@@ -10,7 +10,7 @@ import (
 )
 
 const (
-	minLimitBytes = 88 << 20
+	minLimitBytes = 72 << 20
 	// headroomPercent of the live memory is left for garbage and runtime metadata.
 	headroomPercent = 40
 )

@@ -83,7 +83,17 @@ func (client *TLSClient) Handshake(ctx context.Context, conn net.Conn) (*utls.UC
 	if err := secured.HandshakeContext(ctx); err != nil {
 		return nil, client.adaptToFailure(err, secured.ConnectionState(), isResuming)
 	}
+	ReleaseKeyShares(secured)
 	return secured, nil
+}
+
+// ReleaseKeyShares frees the ephemeral private keys of a completed TLS 1.3 handshake.
+// uTLS would keep their 8 KB for as long as the connection is open.
+func ReleaseKeyShares(conn *utls.UConn) {
+	// TLS 1.2 can renegotiate, for which uTLS reuses the handshake state.
+	if conn.ConnectionState().Version == utls.VersionTLS13 {
+		conn.HandshakeState.State13.KeyShareKeys = nil
+	}
 }
 
 // GetQUICConfig returns the same policy for crypto/tls, which QUIC requires.

@@ -43,6 +43,7 @@ func newRealityLayer(server contract.Server) (layer, error) {
 		secured, err := reality.UClient(limited, config, ctx, xnet.Destination{})
 		if err == nil {
 			removeLimit()
+			transport.ReleaseKeyShares(secured.(*reality.UConn).UConn)
 			return secured, nil
 		}
 		// A server that rejects the key or the short ID lets its cover site answer.

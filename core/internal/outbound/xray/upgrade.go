@@ -26,6 +26,9 @@ import (
 // webSocketFrameSize plus a frame header fills two TLS records.
 const webSocketFrameSize = 32<<10 - 16
 
+// webSocketReadBufferSize is for frame headers. Larger reads bypass the buffer.
+const webSocketReadBufferSize = 512
+
 var webSocketWriteBuffers sync.Pool
 
 // upgrade is the HTTP request with which WebSocket and HTTPUpgrade begin.
@@ -87,6 +90,7 @@ func (upgrade upgrade) handshakeWebSocket(conn net.Conn, earlyData []byte) (net.
 	dialer := websocket.Dialer{
 		NetDial:          func(_, _ string) (net.Conn, error) { return limited, nil },
 		HandshakeTimeout: transport.ConnectTimeout,
+		ReadBufferSize:   webSocketReadBufferSize,
 		WriteBufferSize:  webSocketFrameSize,
 		WriteBufferPool:  &webSocketWriteBuffers,
 	}
