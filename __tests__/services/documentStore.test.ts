@@ -165,3 +165,26 @@ test('erasing after a lost key permits new documents', async () => {
 
   expect(await readDocument(openStore(), 'note')).toBe('new');
 });
+
+test.each([0, 1, 500, 501, 1000])(
+  'an array of %i items reads back unchanged',
+  async length => {
+    const { openStore } = createDevice();
+    const items = Array.from({ length }, (_, index) => [`🇩🇪 ${index}`]);
+    await openStore().writeDocuments({ items });
+
+    expect(await readDocument(openStore(), 'items')).toEqual(items);
+  },
+);
+
+test('a document whose parser rejects cannot be overwritten', async () => {
+  const store = createDevice().openStore();
+  await store.writeDocuments({ note: 1 });
+  await store
+    .readDocument('note', () => Promise.reject(new Error('wrong shape')))
+    .catch(ignoreError);
+
+  await expect(store.writeDocuments({ note: 2 })).rejects.toMatchObject({
+    code: 'corrupt_data',
+  });
+});

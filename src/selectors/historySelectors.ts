@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 
+import { sortByKey } from '../lib/sortByKey';
 import type { HistoryStatus } from '../reducers/history/historySlice';
 import type { RootState } from '../store';
 import type { ToolResult } from '../types/toolResult';
@@ -12,10 +13,8 @@ export function selectHistoryStatus(state: RootState): HistoryStatus {
 export const selectHistory = createSelector(
   (state: RootState) => state.history.resultsByTool,
   (resultsByTool): ToolResult[] =>
-    Object.values(resultsByTool)
-      .flat()
-      .sort(
-        (left, right) =>
-          Date.parse(right.createdAt) - Date.parse(left.createdAt),
-      ),
+    sortByKey(
+      Object.values(resultsByTool).flat(),
+      ({ createdAt }) => -Date.parse(createdAt),
+    ),
 );

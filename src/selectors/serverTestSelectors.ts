@@ -14,7 +14,8 @@ export function selectIsServerUnderTest(
   state: RootState,
   serverId: string,
 ): boolean {
-  return serverId in state.serverTests.activeServerIds;
+  const { activeServerIds, unsavedMeasurements } = state.serverTests;
+  return serverId in activeServerIds && !(serverId in unsavedMeasurements);
 }
 
 export function selectMeasurement(

@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import type { Cipher, PickedFile } from '../../types/platform';
 import { measurementsSchema } from '../servers/measurements';
-import { serverSchema, serversSchema } from '../servers/serverSchema';
+import { parseServers, serverSchema } from '../servers/serverSchema';
 import { settingsSchema } from '../settings/settingsSchema';
 import { subscriptionsSchema } from '../subscriptions/subscriptionSchema';
 
@@ -23,7 +23,7 @@ const contentSchema = z.object({
   createdAt: z.iso.datetime(),
   catalog: z.object({
     selectedServer: serverSchema.nullable(),
-    groups: z.record(z.string(), serversSchema),
+    groups: z.record(z.string(), z.unknown().transform(parseServers)),
     subscriptions: subscriptionsSchema,
   }),
   measurements: measurementsSchema,
@@ -47,9 +47,12 @@ export class BackupError extends Error {
   }
 }
 
-function classifyError<T>(code: BackupErrorCode, operation: () => T): T {
+async function classifyError<T>(
+  code: BackupErrorCode,
+  operation: () => T | Promise<T>,
+): Promise<T> {
   try {
-    return operation();
+    return await operation();
   } catch {
     throw new BackupError(code);
   }
@@ -96,7 +99,7 @@ export async function readBackupEnvelope(
   const fileText = await file.readText().catch(() => {
     throw new BackupError('unreadable');
   });
-  const header = classifyError('not_a_backup', () =>
+  const header = await classifyError('not_a_backup', () =>
     headerSchema.parse(JSON.parse(fileText.trim())),
   );
   if (header.formatVersion > FORMAT_VERSION) {
@@ -112,10 +115,10 @@ export async function decryptBackup(
   passphrase: string,
 ): Promise<BackupContent> {
   const key = await deriveBackupKey(cipher, passphrase, salt);
-  const plaintext = classifyError('wrong_passphrase', () =>
+  const plaintext = await classifyError('wrong_passphrase', () =>
     cipher.decryptText(key, ciphertext),
   );
   return classifyError('not_a_backup', () =>
-    contentSchema.parse(JSON.parse(plaintext)),
+    contentSchema.parseAsync(JSON.parse(plaintext)),
   );
 }

@@ -14,6 +14,9 @@ import {
   type ToolPayloads,
   type ToolResult,
 } from '../../types/toolResult';
+import { mapInBatches } from '../batches';
+
+const RESULTS_PER_BATCH = 20;
 
 const ICMP_ERRORS = [
   'network_unreachable',
@@ -159,9 +162,13 @@ const envelopesSchema = z.array(
   }),
 );
 
-/** Throws unless `value` is a list of completed results of `tool`. */
-export function parseToolResults(tool: Tool, value: unknown): ToolResult[] {
-  return envelopesSchema.parse(value).map(envelope => ({
+/** Rejects unless `value` is a list of completed results of `tool`. */
+export async function parseToolResults(
+  tool: Tool,
+  value: unknown,
+): Promise<ToolResult[]> {
+  const envelopes = envelopesSchema.parse(value);
+  return mapInBatches(envelopes, RESULTS_PER_BATCH, envelope => ({
     ...envelope,
     tool,
     payload: PAYLOAD_SCHEMAS[tool].parse(envelope.payload),

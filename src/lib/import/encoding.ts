@@ -1,7 +1,7 @@
 import base64 from 'base-64';
 
 import { splitText } from '../splitText';
-import { processInBatches, type ProgressOptions } from './scheduler';
+import { processInBatches, type ProgressOptions } from '../batches';
 import { trimTrailing } from './text';
 
 /** A multiple of 4, so that each chunk holds whole bytes. */

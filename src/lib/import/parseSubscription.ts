@@ -5,7 +5,7 @@ import { buildConfig } from './buildConfig';
 import { MAX_LINK_BYTES } from './limits';
 import { parseMetadata } from './metadata';
 import { readEntry } from './readEntry';
-import { processInBatches, type ProgressOptions } from './scheduler';
+import { processInBatches, type ProgressOptions } from '../batches';
 import { getConfigKey } from './serverFields';
 import type {
   BodyContent,

@@ -2,7 +2,7 @@ import { MAX_LINK_BYTES } from './limits';
 import { findSubscriptionUrls } from './links/findLinks';
 import { parseLink } from './parseLink';
 import { type ParsedServerList, parseServerList } from './parseSubscription';
-import type { ProgressOptions } from './scheduler';
+import type { ProgressOptions } from '../batches';
 import type { BodyErrorCode } from './types';
 
 export type InputErrorCode =

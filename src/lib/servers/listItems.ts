@@ -1,6 +1,7 @@
 import type { Server } from '../../types/server';
 import type { Subscription } from '../../types/subscription';
 import { normalizeDigits } from '../digits';
+import { sortByKey } from '../sortByKey';
 import { type Catalog, MANUAL_GROUP_ID } from './catalog';
 import type { SortOrder } from './listOptions';
 import { type Measurements, sortByLatency, sortBySpeed } from './measurements';
@@ -57,11 +58,7 @@ function getTextKeys(server: Server): TextKeys {
 }
 
 function sortByName(servers: Server[]): Server[] {
-  return [...servers].sort((left, right) => {
-    const leftKey = getTextKeys(left).sortKey;
-    const rightKey = getTextKeys(right).sortKey;
-    return Number(leftKey > rightKey) - Number(leftKey < rightKey);
-  });
+  return sortByKey(servers, server => getTextKeys(server).sortKey);
 }
 
 const SORT_FUNCTIONS: Record<

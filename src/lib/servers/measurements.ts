@@ -2,6 +2,7 @@ import { z } from 'zod';
 
 import type { Server } from '../../types/server';
 import { FAILURE_CODES } from '../../types/session';
+import { sortByKey } from '../sortByKey';
 
 const measurementSchema = z.object({
   latencyMs: z.number().optional(),
@@ -29,11 +30,7 @@ export function sortByLatency(
   servers: Server[],
   measurements: Measurements,
 ): Server[] {
-  return [...servers].sort(
-    (left, right) =>
-      getLatencyRank(measurements[left.id]) -
-      getLatencyRank(measurements[right.id]),
-  );
+  return sortByKey(servers, ({ id }) => getLatencyRank(measurements[id]));
 }
 
 /** Highest speed first. Servers without a speed follow in latency order. */
@@ -41,9 +38,9 @@ export function sortBySpeed(
   servers: Server[],
   measurements: Measurements,
 ): Server[] {
-  const getSpeed = ({ id }: Server): number => measurements[id]?.speedMbps ?? 0;
-  return sortByLatency(servers, measurements).sort(
-    (left, right) => getSpeed(right) - getSpeed(left),
+  return sortByKey(
+    sortByLatency(servers, measurements),
+    ({ id }) => -(measurements[id]?.speedMbps ?? 0),
   );
 }
 

@@ -7,6 +7,9 @@ import {
   type Server,
   type ServerConfig,
 } from '../../types/server';
+import { mapInBatches } from '../batches';
+
+const SERVERS_PER_BATCH = 200;
 
 const optionalText = z.string().optional();
 
@@ -70,4 +73,10 @@ export const serverSchema: z.ZodType<Server> = z.object({
   ...recordShape,
 });
 
-export const serversSchema = z.array(serverSchema);
+/** Rejects unless `value` is an array of servers. It yields to the event loop. */
+export async function parseServers(value: unknown): Promise<Server[]> {
+  const entries = z.array(z.unknown()).parse(value);
+  return mapInBatches(entries, SERVERS_PER_BATCH, entry =>
+    serverSchema.parse(entry),
+  );
+}

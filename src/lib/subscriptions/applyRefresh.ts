@@ -1,5 +1,6 @@
 import type { Server } from '../../types/server';
 import type { Subscription } from '../../types/subscription';
+import { mapInBatches } from '../batches';
 import type { ParsedSubscription } from '../import/types';
 import {
   type Catalog,
@@ -7,6 +8,8 @@ import {
   upsertSubscription,
 } from '../servers/catalog';
 import { matchServers } from './matchServers';
+
+const SERVERS_PER_BATCH = 500;
 
 /** The fields of a subscription that no response changes. */
 export type SubscriptionSource = Pick<
@@ -43,12 +46,12 @@ function buildSubscription({
   };
 }
 
-function buildServers(
+async function buildServers(
   storedServers: Server[],
   { source, content, refreshedAt, generateId }: Refresh,
-): Server[] {
-  const matches = matchServers(storedServers, content.servers);
-  return content.servers.map(config => {
+): Promise<Server[]> {
+  const matches = await matchServers(storedServers, content.servers);
+  return mapInBatches(content.servers, SERVERS_PER_BATCH, config => {
     const stored = matches.get(config);
     return {
       ...config,
@@ -63,11 +66,14 @@ function buildServers(
 }
 
 /** Adds or updates a subscription and its servers from a successful response. */
-export function applyRefresh(catalog: Catalog, refresh: Refresh): Catalog {
+export async function applyRefresh(
+  catalog: Catalog,
+  refresh: Refresh,
+): Promise<Catalog> {
   const groupId = refresh.source.id;
   return replaceGroup(
     upsertSubscription(catalog, buildSubscription(refresh)),
     groupId,
-    buildServers(catalog.groups[groupId] ?? [], refresh),
+    await buildServers(catalog.groups[groupId] ?? [], refresh),
   );
 }

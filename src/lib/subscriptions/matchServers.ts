@@ -1,4 +1,7 @@
 import type { Server, ServerConfig } from '../../types/server';
+import { processInBatches } from '../batches';
+
+const CONFIGS_PER_BATCH = 1000;
 
 interface MatchPass {
   fields: (keyof ServerConfig)[];
@@ -21,6 +24,7 @@ const ENDPOINT_FIELDS = [...HOSTLESS_ENDPOINT_FIELDS, 'host'] as const;
 
 /** Panels vary the name, SNI, short id, Host header and address per request. */
 const MATCH_PASSES: MatchPass[] = [
+  { fields: [...ENDPOINT_FIELDS], requiresUniqueness: true },
   { fields: [...ENDPOINT_FIELDS, 'name'] },
   { fields: [...ENDPOINT_FIELDS, 'hostHeader', 'sni'] },
   { fields: [...ENDPOINT_FIELDS, 'hostHeader'] },
@@ -30,25 +34,25 @@ const MATCH_PASSES: MatchPass[] = [
   { fields: [...HOSTLESS_ENDPOINT_FIELDS], requiresUniqueness: true },
 ];
 
-function groupByFields<T extends ServerConfig>(
+async function groupByFields<T extends ServerConfig>(
   configs: Set<T>,
   fields: (keyof ServerConfig)[],
-): Map<string, T[]> {
+): Promise<Map<string, T[]>> {
   const groups = new Map<string, T[]>();
-  for (const config of configs) {
+  await processInBatches([...configs], CONFIGS_PER_BATCH, config => {
     const key = JSON.stringify(fields.map(field => config[field]));
     const group = groups.get(key) ?? [];
     group.push(config);
     groups.set(key, group);
-  }
+  });
   return groups;
 }
 
 /** Maps refreshed `configs`, one-to-one, to the `storedServers` that they replace. */
-export function matchServers(
+export async function matchServers(
   storedServers: Server[],
   configs: ServerConfig[],
-): Map<ServerConfig, Server> {
+): Promise<Map<ServerConfig, Server>> {
   const matches = new Map<ServerConfig, Server>();
   const unmatchedServers = new Set(storedServers);
   const unmatchedConfigs = new Set(configs);
@@ -68,8 +72,9 @@ export function matchServers(
     if (unmatchedServers.size === 0) {
       break;
     }
-    const configGroups = groupByFields(unmatchedConfigs, fields);
-    for (const [key, servers] of groupByFields(unmatchedServers, fields)) {
+    const configGroups = await groupByFields(unmatchedConfigs, fields);
+    const serverGroups = await groupByFields(unmatchedServers, fields);
+    for (const [key, servers] of serverGroups) {
       const candidates = configGroups.get(key) ?? [];
       const isUnique = servers.length === 1 && candidates.length === 1;
       if (isUnique || !requiresUniqueness) {

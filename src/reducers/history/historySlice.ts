@@ -1,4 +1,4 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 
 import type { StorageErrorCode } from '../../services/storage/storageError';
 import type { Tool, ToolResult } from '../../types/toolResult';
@@ -20,6 +20,8 @@ export const historySlice = createSlice({
   initialState,
   reducers: {
     setToolResults(state, { payload }: PayloadAction<ResultsByTool>) {
+      // Immer does not traverse a frozen list, which can hold 40,000 chart points.
+      Object.values(payload).forEach(results => freeze(results));
       Object.assign(state.resultsByTool, payload);
     },
     setHistoryStatus(state, { payload }: PayloadAction<HistoryStatus>) {

@@ -1,4 +1,9 @@
-import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import {
+  createSlice,
+  freeze,
+  original,
+  type PayloadAction,
+} from '@reduxjs/toolkit';
 
 import type { Measurements } from '../../lib/servers/measurements';
 
@@ -14,6 +19,7 @@ interface ServerTestsState {
   measurements: Measurements;
   /** Results of the running phase. Only their own rows read them. */
   unsavedMeasurements: Measurements;
+  /** These servers are under test until `unsavedMeasurements` has their result. */
   activeServerIds: Record<string, true>;
   /** Null while no test runs. */
   progress: TestProgress | null;
@@ -26,12 +32,13 @@ const initialState: ServerTestsState = {
   progress: null,
 };
 
+// The records have up to 20,000 keys. Immer does not traverse a frozen value.
 export const serverTestsSlice = createSlice({
   name: 'serverTests',
   initialState,
   reducers: {
     setMeasurements(state, { payload }: PayloadAction<Measurements>) {
-      state.measurements = payload;
+      state.measurements = freeze(payload);
     },
     startTestPhase(
       state,
@@ -41,14 +48,17 @@ export const serverTestsSlice = createSlice({
       state.unsavedMeasurements = {};
     },
     setActiveServers(state, { payload }: PayloadAction<string[]>) {
-      state.activeServerIds = Object.fromEntries(payload.map(id => [id, true]));
+      state.activeServerIds = freeze(
+        Object.fromEntries(payload.map(id => [id, true])),
+      );
     },
     addTestResults(state, { payload }: PayloadAction<Measurements>) {
-      const serverIds = Object.keys(payload);
-      Object.assign(state.unsavedMeasurements, payload);
-      serverIds.forEach(serverId => delete state.activeServerIds[serverId]);
+      state.unsavedMeasurements = freeze({
+        ...original(state.unsavedMeasurements),
+        ...payload,
+      });
       if (state.progress) {
-        state.progress.completedCount += serverIds.length;
+        state.progress.completedCount += Object.keys(payload).length;
       }
     },
     setUsedBytes(state, { payload }: PayloadAction<number>) {

@@ -8,7 +8,7 @@ import {
   type Measurements,
   measurementsSchema,
 } from '../../lib/servers/measurements';
-import { serverSchema, serversSchema } from '../../lib/servers/serverSchema';
+import { parseServers, serverSchema } from '../../lib/servers/serverSchema';
 import { subscriptionsSchema } from '../../lib/subscriptions/subscriptionSchema';
 import type { DocumentStore } from '../../services/storage/documentStore';
 import type { Server } from '../../types/server';
@@ -40,9 +40,7 @@ async function readGroups(
   const entries = names
     .filter(name => name.startsWith(GROUP_DOCUMENT_PREFIX))
     .map(async (name): Promise<[string, Server[]]> => {
-      const servers = await documents.readDocument(name, value =>
-        serversSchema.parse(value),
-      );
+      const servers = await documents.readDocument(name, parseServers);
       return [name.slice(GROUP_DOCUMENT_PREFIX.length), servers ?? []];
     });
   return Object.fromEntries(await Promise.all(entries));

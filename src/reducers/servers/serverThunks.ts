@@ -1,3 +1,4 @@
+import { mapInBatches, processInBatches } from '../../lib/batches';
 import { getConfigKey } from '../../lib/import/serverFields';
 import {
   appendManualServers,
@@ -30,6 +31,8 @@ import { commitCatalog, runCatalogTransaction } from './catalogThunks';
 import { setListOptions } from './serversSlice';
 
 export { loadSelectedServer, loadServers } from './catalogThunks';
+
+const SERVERS_PER_BATCH = 200;
 
 export interface ImportCounts {
   addedCount: number;
@@ -65,19 +68,32 @@ export function addServer(input: ServerInput): AppThunk<Promise<Server>> {
   });
 }
 
+/** Returns the distinct `configs` that are not among `storedServers`. */
+async function filterNewConfigs(
+  configs: ServerConfig[],
+  storedServers: Server[],
+): Promise<ServerConfig[]> {
+  const configsByKey = new Map<string, ServerConfig>();
+  await processInBatches(configs, SERVERS_PER_BATCH, config =>
+    configsByKey.set(getConfigKey(config), config),
+  );
+  await processInBatches(storedServers, SERVERS_PER_BATCH, server =>
+    configsByKey.delete(getConfigKey(server)),
+  );
+  return [...configsByKey.values()];
+}
+
 /** Adds to Manual each of `configs` that is not there yet. */
 export function importServers(
   configs: ServerConfig[],
 ): AppThunk<Promise<ImportCounts>> {
   return runCatalogTransaction(async (dispatch, getState, { cipher }) => {
     const current = selectCatalog(getState());
-    const newConfigs = new Map(
-      configs.map(config => [getConfigKey(config), config]),
+    const newConfigs = await filterNewConfigs(
+      configs,
+      current.groups[MANUAL_GROUP_ID] ?? [],
     );
-    current.groups[MANUAL_GROUP_ID]?.forEach(server =>
-      newConfigs.delete(getConfigKey(server)),
-    );
-    const servers = [...newConfigs.values()].map(config =>
+    const servers = await mapInBatches(newConfigs, SERVERS_PER_BATCH, config =>
       createManualServer(config, cipher),
     );
     if (servers.length > 0) {

@@ -68,14 +68,14 @@ function commitContent(
   source: SubscriptionSource,
   content: ParsedSubscription,
 ): AppThunk {
-  return (dispatch, getState, { cipher }) => {
-    const state = getState();
-    const refreshed = applyRefresh(selectCatalog(state), {
+  return async (dispatch, getState, { cipher }) => {
+    const refreshed = await applyRefresh(selectCatalog(getState()), {
       source,
       content,
       refreshedAt: new Date().toISOString(),
       generateId: cipher.generateUuid,
     });
+    const state = getState();
     const servers = refreshed.groups[source.id] ?? [];
     const catalog = selectSubscriptionById(state, source.id)
       ? refreshed

@@ -1,20 +1,15 @@
 import { z } from 'zod';
 
+import { mapInBatches } from '../../lib/batches';
 import { createSerialQueue } from '../../lib/serialQueue';
-import { splitText } from '../../lib/splitText';
 import type { Platform } from '../../types/platform';
+import { generateJsonChunks } from './jsonChunks';
 import { classifyErrors, StorageError } from './storageError';
 
 const FORMAT_VERSION = 1;
 const ENCRYPTION_KEY_NAME = 'homeport.encryptionKey';
 const INDEX_KEY = 'homeport.index';
 const CHUNK_KEY_PREFIX = 'homeport.chunk.';
-
-/**
- * async-storage cannot read back a value above about 2 MB. A UTF-16 code unit
- * takes at most 4 bytes as base64 of UTF-8, so a chunk stays under 1 MB.
- */
-const MAX_CHUNK_LENGTH = 240_000;
 
 /** Maps each document name to the keys of its chunks, in order. */
 const indexSchema = z.record(z.string(), z.array(z.string()));
@@ -31,7 +26,7 @@ export interface DocumentStore {
    */
   readDocument: <T>(
     name: string,
-    parseDocument: (value: unknown) => T,
+    parseDocument: (value: unknown) => T | Promise<T>,
   ) => Promise<T | undefined>;
   /** Writes all of `documents` or none. An undefined value deletes its document. */
   writeDocuments: (documents: Record<string, unknown>) => Promise<void>;
@@ -88,7 +83,7 @@ export function createDocumentStore({
 
   async function readDocument<T>(
     name: string,
-    parseDocument: (value: unknown) => T,
+    parseDocument: (value: unknown) => T | Promise<T>,
   ): Promise<T | undefined> {
     const index = await readIndex();
     if (!index[name]) {
@@ -100,8 +95,10 @@ export function createDocumentStore({
     );
     try {
       corruptNames.delete(name);
-      const parts = chunks.map(chunk => cipher.decryptText(key, chunk ?? ''));
-      return parseDocument(JSON.parse(parts.join('')));
+      const parts = await mapInBatches(chunks, 1, chunk =>
+        cipher.decryptText(key, chunk ?? ''),
+      );
+      return await parseDocument(JSON.parse(parts.join('')));
     } catch {
       corruptNames.add(name);
       throw new StorageError('corrupt_data');
@@ -113,7 +110,7 @@ export function createDocumentStore({
     document: unknown,
   ): Promise<string[]> {
     const chunkKeys: string[] = [];
-    for (const part of splitText(JSON.stringify(document), MAX_CHUNK_LENGTH)) {
+    for (const part of generateJsonChunks(document)) {
       const chunkKey = CHUNK_KEY_PREFIX + cipher.generateUuid();
       await keyValueStore.setItem(chunkKey, cipher.encryptText(key, part));
       chunkKeys.push(chunkKey);

@@ -1,7 +1,7 @@
 import { MAX_SERVER_COUNT } from '../limits';
 import { findServerLinks } from '../links/findLinks';
 import { readLink } from '../links/readLink';
-import { processInBatches } from '../scheduler';
+import { processInBatches } from '../../batches';
 import type { BodyContent, EntryReader } from '../types';
 
 const LINES_PER_BATCH = 500;

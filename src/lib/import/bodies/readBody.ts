@@ -1,7 +1,7 @@
 import { decodeLongBase64 } from '../encoding';
 import { exceedsByteLimit, MAX_BODY_BYTES, MAX_SERVER_COUNT } from '../limits';
 import type { HeaderList } from '../metadata';
-import type { ProgressOptions } from '../scheduler';
+import type { ProgressOptions } from '../../batches';
 import { trimBlanks } from '../text';
 import type { BodyContent } from '../types';
 import { readClashBody } from './clashBody';

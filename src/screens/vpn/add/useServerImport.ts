@@ -7,7 +7,7 @@ import {
   parseUserInput,
   type UserInput,
 } from '../../../lib/import/parseUserInput';
-import { yieldToEventLoop } from '../../../lib/import/scheduler';
+import { yieldToEventLoop } from '../../../lib/batches';
 import type { SkippedEntry } from '../../../lib/import/types';
 import { useAppNavigation } from '../../../navigation/routes';
 import {
