@@ -30,7 +30,7 @@ export function createCipher(crypto: CryptoLibrary): Cipher {
     const encryptor = crypto.createCipheriv(ALGORITHM, decodeBase64(key), iv);
     return crypto.Buffer.concat([
       iv,
-      encryptor.update(crypto.Buffer.from(plaintext, 'utf8')),
+      encryptor.update(plaintext, 'utf8'),
       encryptor.final(),
       encryptor.getAuthTag(),
     ]).toString('base64');
