@@ -6,7 +6,7 @@ export interface Resolver {
   id: string;
   /**
    * IP addresses, each with an optional port (`192.0.2.1:5353`). With `dohUrl`
-   * they are dialed in place of its hostname, and serve as the port 53 fallback.
+   * they are dialed in place of its hostname, and are Control's port 53 fallback.
    */
   addresses: string[];
   /** Without `addresses`, the hostname is resolved and nothing downgrades. */
