@@ -13,28 +13,25 @@ import (
 	"homeport/core/internal/underlay"
 )
 
-// isSessionReusedAfterSuspend advances only the wall clock, as a suspend does.
-func isSessionReusedAfterSuspend(t *testing.T, obfs string, duration time.Duration) bool {
-	server := testserver.Start(t, contract.Server{Protocol: "hysteria2", Obfs: obfs})
-	created, err := New(server, transport.NewConnector(underlay.New(&testplatform.Platform{})))
+// isClosedAfterSuspend uses up the wall-clock timeout and leaves QUIC's timer unchanged.
+func isClosedAfterSuspend(t *testing.T, obfs string, duration time.Duration) bool {
+	connector := transport.NewConnector(underlay.New(&testplatform.Platform{}))
+	defer connector.Close()
+	dialer, err := newQUICDialer(testserver.Start(t, contract.Server{Protocol: "hysteria2", Obfs: obfs}), connector)
 	require.NoError(t, err)
-	defer created.Close()
-	shared := created.(*hysteriaProxy).client.shared
-	first, err := shared.GetConnection(t.Context())
+	conn, err := dialer.dialHTTP3(t.Context())
 	require.NoError(t, err)
 
-	first.idle.lastReceiveTimeMs.Add(-duration.Milliseconds())
+	conn.idle.timeout -= duration
 
-	second, err := shared.GetConnection(t.Context())
-	require.NoError(t, err)
-	return first == second
+	return conn.IsClosed()
 }
 
-func TestHysteriaSessionSurvivesAShortSuspend(t *testing.T) {
-	require.True(t, isSessionReusedAfterSuspend(t, "", time.Second))
-	require.True(t, isSessionReusedAfterSuspend(t, "salamander", time.Second))
+func TestQUICConnectionSurvivesAShortSuspend(t *testing.T) {
+	require.False(t, isClosedAfterSuspend(t, "", time.Second))
+	require.False(t, isClosedAfterSuspend(t, "salamander", time.Second))
 }
 
-func TestHysteriaSessionIsReplacedAfterASuspendBeyondTheIdleTimeout(t *testing.T) {
-	require.False(t, isSessionReusedAfterSuspend(t, "", time.Minute))
+func TestQUICConnectionClosesAfterASuspendBeyondItsIdleTimeout(t *testing.T) {
+	require.True(t, isClosedAfterSuspend(t, "", time.Minute))
 }
