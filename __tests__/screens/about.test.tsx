@@ -1,5 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
+import { createFakeBackend } from '../../dev/fakes/fakeBackend';
+import { createSimulation } from '../../dev/fakes/simulation';
 import { renderApp } from '../support/renderApp';
 
 jest.useFakeTimers();
@@ -13,7 +15,8 @@ async function chooseLanguage(name) {
 }
 
 async function saveBackendAddress(address, options) {
-  const app = await renderApp({ options });
+  const backend = createFakeBackend(createSimulation(options));
+  const app = await renderApp({ services: { backend } });
   await app.press(/About/, 'tab');
   await app.press(/App server/);
   await app.enterText('Address of your own app server', address);
