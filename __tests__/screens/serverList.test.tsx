@@ -1,4 +1,10 @@
-import { act, screen, waitFor, within } from '@testing-library/react-native';
+import {
+  act,
+  fireEvent,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
 
 import { UNREACHABLE_HOST } from '../../dev/fakes/probeScripts';
 import * as appTextModule from '../../src/components/AppText';
@@ -44,7 +50,7 @@ test('tapping a row selects its server', async () => {
 test('swipe to delete asks first, and the last deletion shows the empty prompt', async () => {
   const app = await renderServerList([createConfig('Riga')]);
 
-  await app.user.press(
+  fireEvent.press(
     screen.getByTestId('swipe-delete', { includeHiddenElements: true }),
   );
   await app.pressInDialog('Delete');
@@ -168,4 +174,13 @@ test('Share explains a link that exceeds the capacity of a QR code', async () =>
   expect(
     await screen.findByText('This link is too long for a QR code.'),
   ).toBeOnTheScreen();
+});
+
+test('a speed that the data cap cut short is marked as approximate', async () => {
+  const app = await renderServerList([createConfig('Riga')]);
+  act(() => app.simulation.setOptions({ isMetered: true }));
+
+  await app.press('Test all');
+
+  expect(await screen.findByText(/^≈ .* Mbps$/)).toBeOnTheScreen();
 });

@@ -176,7 +176,7 @@ function scriptSpeedTest({
       download: {
         mbps: downloadMbps,
         loadedLatencyMs: 46,
-        isApproximate: false,
+        isApproximate: maxDownloadBytes < Infinity,
       },
       upload: server
         ? null

@@ -7,6 +7,7 @@ import { sortByKey } from '../sortByKey';
 const measurementSchema = z.object({
   latencyMs: z.number().optional(),
   speedMbps: z.number().optional(),
+  isSpeedApproximate: z.literal(true).optional(),
   failureCode: z.enum(FAILURE_CODES).optional(),
 });
 

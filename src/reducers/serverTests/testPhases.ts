@@ -1,4 +1,4 @@
-import type { Measurements } from '../../lib/servers/measurements';
+import type { Measurement, Measurements } from '../../lib/servers/measurements';
 import { getTunnelResolvers } from '../../lib/session/buildProfile';
 import { selectServerById } from '../../selectors/serverSelectors';
 import { selectMeasurement } from '../../selectors/serverTestSelectors';
@@ -81,11 +81,15 @@ export function runLatencyPhase(
   };
 }
 
-/** Resolves to the speed in Mbps, or to undefined when the download failed. */
+type Speed = Pick<Measurement, 'speedMbps' | 'isSpeedApproximate'>;
+
+const NO_SPEED: Speed = { speedMbps: undefined, isSpeedApproximate: undefined };
+
+/** Resolves to NO_SPEED when the download failed. */
 function measureSpeed(
   server: Server,
   signal?: AbortSignal,
-): AppThunk<Promise<number | undefined>> {
+): AppThunk<Promise<Speed>> {
   return async (dispatch, getState, { probes, defaultBackendUrl }) => {
     const state = getState();
     const earlierBytes = state.serverTests.progress?.usedBytes ?? 0;
@@ -108,13 +112,16 @@ function measureSpeed(
       if (result.download.error) {
         throw new ProbeError(result.download.error);
       }
-      return result.download.mbps ?? undefined;
+      return {
+        speedMbps: result.download.mbps ?? undefined,
+        isSpeedApproximate: result.download.isApproximate || undefined,
+      };
     } catch (error) {
       if (
         error instanceof ProbeError &&
         !INTERRUPTION_CODES.includes(error.code)
       ) {
-        return undefined;
+        return NO_SPEED;
       }
       throw error;
     }
@@ -148,11 +155,11 @@ export function runSpeedPhase(
         continue;
       }
       dispatch(setActiveServers([server.id]));
-      const speedMbps = await dispatch(measureSpeed(server, signal));
+      const speed = await dispatch(measureSpeed(server, signal));
       const measurement = selectMeasurement(getState(), server.id);
-      batch[server.id] = { ...measurement, speedMbps };
+      batch[server.id] = { ...measurement, ...speed };
       // A failure replaces an earlier speed only once the backend is known to work.
-      hasSucceeded ||= speedMbps !== undefined;
+      hasSucceeded ||= speed.speedMbps !== undefined;
       if (hasSucceeded) {
         dispatch(addTestResults(batch));
         batch = {};

@@ -59,6 +59,7 @@ export function ServerSummary({ server }: { server: Server }): ReactNode {
   );
   const problem = getProblem(server, measurement, t);
   const latencyMs = measurement?.latencyMs && Math.ceil(measurement.latencyMs);
+  const speed = formatMbps(measurement?.speedMbps);
   return (
     <View style={[styles.summary, !isLargeText && styles.inlineSummary]}>
       <View style={!isLargeText && styles.inlineTexts}>
@@ -93,7 +94,7 @@ export function ServerSummary({ server }: { server: Server }): ReactNode {
           </AppText>
           {measurement && (
             <AppText variant="note" color="textSecondary" isTabular>
-              {formatMbps(measurement.speedMbps)}
+              {measurement.isSpeedApproximate ? `≈ ${speed}` : speed}
             </AppText>
           )}
         </View>
