@@ -8,6 +8,8 @@ import { TYPOGRAPHY } from '../theme/tokens';
 
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
+const RIGHT_TO_LEFT_MARK = '\u200f';
+const LATIN_THEN_ARABIC = /^[a-z].*[\u0621-\u064a]/i;
 
 interface AppTextProps extends TextProps {
   variant?: keyof typeof TYPOGRAPHY;
@@ -17,6 +19,19 @@ interface AppTextProps extends TextProps {
   isTabular?: boolean;
   /** Keeps an address or a link in order inside a right-to-left layout. */
   isLeftToRight?: boolean;
+}
+
+/** Android takes a paragraph's direction from its first letter, not the layout. */
+function addDirectionMarks(
+  content: ReactNode,
+  isLeftToRight = false,
+): ReactNode {
+  if (isLeftToRight) {
+    return [LEFT_TO_RIGHT_ISOLATE, content, POP_DIRECTIONAL_ISOLATE];
+  }
+  return typeof content === 'string' && LATIN_THEN_ARABIC.test(content)
+    ? RIGHT_TO_LEFT_MARK + content
+    : content;
 }
 
 export function AppText({
@@ -31,7 +46,6 @@ export function AppText({
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
   const { system } = useServices();
-  const isIsolated = isLeftToRight && system.isRightToLeft();
   return (
     <Text
       {...textProps}
@@ -43,8 +57,8 @@ export function AppText({
         style,
       ]}
     >
-      {isIsolated
-        ? [LEFT_TO_RIGHT_ISOLATE, children, POP_DIRECTIONAL_ISOLATE]
+      {system.isRightToLeft()
+        ? addDirectionMarks(children, isLeftToRight)
         : children}
     </Text>
   );

@@ -46,7 +46,7 @@ const styles = StyleSheet.create({
     gap: 6,
     paddingHorizontal: SPACING.md,
     paddingVertical: 6,
-    borderRadius: RADII.capsule,
+    borderRadius: RADII.textArea,
   },
   centered: { alignSelf: 'center' },
   label: { flexShrink: 1 },

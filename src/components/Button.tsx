@@ -101,6 +101,7 @@ export function Button({
 
 const styles = StyleSheet.create({
   button: {
+    maxWidth: '100%',
     minHeight: MIN_TARGET_SIZE,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.sm,

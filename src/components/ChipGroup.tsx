@@ -112,7 +112,7 @@ const styles = StyleSheet.create({
     gap: SPACING.xs,
     paddingHorizontal: 14,
     borderWidth: 0.5,
-    borderRadius: RADII.capsule,
+    borderRadius: RADII.textArea,
   },
   label: { flexShrink: 1 },
 });

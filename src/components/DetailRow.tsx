@@ -33,6 +33,7 @@ export function DetailRow({
   return (
     <View style={styles.container}>
       <Pressable
+        tabIndex={-1}
         accessibilityLabel={`${label}, ${value}`}
         accessibilityActions={[{ name: 'longpress', label: t('common.copy') }]}
         onAccessibilityAction={() => copyText(value)}

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SPACING } from '../theme/tokens';
+import { MAX_TITLE_FONT_SCALE, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 
@@ -37,7 +37,9 @@ export function Header({
         <AppText
           role="heading"
           variant={isTabRoot ? 'title' : 'heading'}
-          numberOfLines={2}
+          numberOfLines={isTabRoot ? 1 : 2}
+          adjustsFontSizeToFit={isTabRoot}
+          maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
         >
           {title}
         </AppText>

@@ -17,7 +17,9 @@ export interface ListRowProps extends AccessibilityProps {
   title: string;
   note?: string;
   isNoteLeftToRight?: boolean;
+  /** Moves below `title` when both do not fit on one line. */
   value?: string;
+  /** Omitted with large text, which needs the width. */
   icon?: IconName;
   /** Replaces the icon tile. */
   leading?: ReactNode;
@@ -44,19 +46,11 @@ export function ListRow({
 }: ListRowProps): ReactNode {
   const { colors } = useTheme();
   const isLargeText = useIsLargeText();
-  const valueText = value !== undefined && (
-    <AppText
-      variant="bodySmall"
-      color="textSecondary"
-      isTabular
-      style={!isLargeText && styles.value}
-    >
-      {value}
-    </AppText>
-  );
   return (
     <Pressable
       role={onPress ? 'button' : undefined}
+      // TalkBack offers "double-tap to activate" on a focusable Pressable.
+      tabIndex={onPress ? 0 : -1}
       {...accessibilityProps}
       disabled={isDisabled}
       onPress={onPress}
@@ -66,9 +60,23 @@ export function ListRow({
         isDisabled && styles.disabled,
       ]}
     >
-      {icon ? <IconTile icon={icon} /> : leading}
+      {icon && !isLargeText ? <IconTile icon={icon} /> : leading}
       <View style={styles.texts}>
-        <AppText variant="rowTitle">{title}</AppText>
+        <View style={styles.titleLine}>
+          <AppText variant="rowTitle" style={styles.titleText}>
+            {title}
+          </AppText>
+          {value !== undefined && (
+            <AppText
+              variant="bodySmall"
+              color="textSecondary"
+              isTabular
+              style={styles.titleText}
+            >
+              {value}
+            </AppText>
+          )}
+        </View>
         {note !== undefined && (
           <AppText
             variant="note"
@@ -78,10 +86,8 @@ export function ListRow({
             {note}
           </AppText>
         )}
-        {isLargeText && valueText}
         {children}
       </View>
-      {!isLargeText && valueText}
       {trailing === undefined && onPress ? (
         <Icon name="chevron-right" color="textTertiary" />
       ) : (
@@ -101,6 +107,13 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   texts: { flex: 1, gap: 2 },
-  value: { maxWidth: '40%' },
+  titleLine: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    columnGap: SPACING.md,
+  },
+  titleText: { maxWidth: '100%' },
   disabled: { opacity: DISABLED_OPACITY },
 });

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useTheme } from '../hooks/useTheme';
 import { SPACING } from '../theme/tokens';
+import { ToastHost } from './Toast';
 
 interface OverlayProps {
   alignment: 'center' | 'flex-end';
@@ -50,6 +51,8 @@ export function Overlay({
           {children}
         </View>
       </KeyboardAvoidingView>
+      {/* A Modal is a separate window, which covers the app's ToastHost. */}
+      <ToastHost />
     </Modal>
   );
 }

@@ -13,6 +13,7 @@ import type { ColorName } from '../theme/colors';
 
 const AnimatedCircle = Animated.createAnimatedComponent(Circle);
 
+const DIAMETERS = { small: 120, medium: 164, large: 220 };
 const STROKE_WIDTH = 12;
 const FILL_DURATION_MS = 500;
 const ROTATION_DURATION_MS = 1200;
@@ -21,7 +22,7 @@ interface RingGaugeProps {
   /** The filled part of the ring, from 0 to 1. */
   fraction: number;
   color?: ColorName;
-  isLarge?: boolean;
+  size?: keyof typeof DIAMETERS;
   isRotating?: boolean;
   /** The sentence that TalkBack reads in place of `children`. */
   accessibilityLabel?: string;
@@ -31,14 +32,14 @@ interface RingGaugeProps {
 export function RingGauge({
   fraction,
   color = 'primary',
-  isLarge,
+  size = 'small',
   isRotating = false,
   accessibilityLabel,
   children,
 }: RingGaugeProps): ReactNode {
   const { colors } = useTheme();
-  const size = isLarge ? 220 : 120;
-  const radius = (size - STROKE_WIDTH) / 2;
+  const diameter = DIAMETERS[size];
+  const radius = (diameter - STROKE_WIDTH) / 2;
   const circumference = 2 * Math.PI * radius;
   const dashOffset = circumference * (1 - Math.min(1, Math.max(0, fraction)));
   const arcProps = useAnimatedProps(() => ({
@@ -49,8 +50,8 @@ export function RingGauge({
     transform: [{ rotate: `${rotation.get() * 360 - 90}deg` }],
   }));
   const circleProps = {
-    cx: size / 2,
-    cy: size / 2,
+    cx: diameter / 2,
+    cy: diameter / 2,
     r: radius,
     fill: 'none',
     strokeWidth: STROKE_WIDTH,
@@ -59,10 +60,10 @@ export function RingGauge({
     <View
       accessible={accessibilityLabel !== undefined}
       accessibilityLabel={accessibilityLabel}
-      style={[styles.gauge, { width: size, height: size }]}
+      style={[styles.gauge, { width: diameter, height: diameter }]}
     >
       <Animated.View style={[StyleSheet.absoluteFill, rotationStyle]}>
-        <Svg width={size} height={size}>
+        <Svg width={diameter} height={diameter}>
           <Circle {...circleProps} stroke={colors.track} />
           <AnimatedCircle
             {...circleProps}

@@ -55,7 +55,13 @@ export function Screen({
           <View style={styles.fill}>{children}</View>
         )}
         {footer && (
-          <View style={[styles.footer, { paddingBottom }]}>{footer}</View>
+          <ScrollView
+            keyboardShouldPersistTaps="handled"
+            style={styles.footerViewport}
+            contentContainerStyle={[styles.footer, { paddingBottom }]}
+          >
+            {footer}
+          </ScrollView>
         )}
       </KeyboardAvoidingView>
     </View>
@@ -76,6 +82,8 @@ const styles = StyleSheet.create({
     padding: SPACING.lg,
     paddingTop: SPACING.sm,
   },
+  // With large text, a Banner in the footer can be taller than the screen.
+  footerViewport: { flexGrow: 0, flexShrink: 0, maxHeight: '55%' },
   footer: {
     gap: SPACING.sm,
     paddingHorizontal: SPACING.lg,

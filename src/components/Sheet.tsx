@@ -8,7 +8,13 @@ import Animated, {
 } from 'react-native-reanimated';
 
 import { useTheme } from '../hooks/useTheme';
-import { MAX_CONTENT_WIDTH, RADII, SPACING, SPRINGS } from '../theme/tokens';
+import {
+  MAX_CONTENT_WIDTH,
+  MAX_TITLE_FONT_SCALE,
+  RADII,
+  SPACING,
+  SPRINGS,
+} from '../theme/tokens';
 import { AppText } from './AppText';
 import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
@@ -54,6 +60,7 @@ export function Sheet({
             role="heading"
             variant="heading"
             numberOfLines={2}
+            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
             style={styles.title}
           >
             {title}
@@ -71,7 +78,7 @@ export function Sheet({
         >
           {children}
         </ScrollView>
-        {footer && <View style={styles.content}>{footer}</View>}
+        {footer && <View style={styles.footer}>{footer}</View>}
       </Animated.View>
     </Overlay>
   );
@@ -100,4 +107,5 @@ const styles = StyleSheet.create({
   },
   title: { flex: 1 },
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
+  footer: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
 });

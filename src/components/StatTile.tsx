@@ -8,8 +8,8 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
 const MIN_TILE_WIDTH = 100;
-/** With a separate unit, three tiles fit in a card on a 360 dp screen. */
-const MIN_UNIT_TILE_WIDTH = 90;
+/** With a separate unit, three tiles fit in a card on a 320 dp screen. */
+const MIN_UNIT_TILE_WIDTH = 78;
 
 interface StatTileProps {
   label: string;
@@ -40,6 +40,7 @@ export function StatTile({
       accessibilityLabel={[label, value, unit, note].filter(Boolean).join(', ')}
       style={[
         styles.tile,
+        unit !== undefined && styles.unitTile,
         {
           flexBasis: minWidth * fontScale,
           backgroundColor: colors.field,
@@ -78,4 +79,5 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADII.innerTile,
   },
+  unitTile: { alignItems: 'center', paddingHorizontal: 2 },
 });

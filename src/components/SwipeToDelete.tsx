@@ -1,10 +1,12 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { RectButton } from 'react-native-gesture-handler';
 import Swipeable, {
   type SwipeableMethods,
 } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
+import { useServices } from '../contexts/ServicesContext';
 import { useTheme } from '../hooks/useTheme';
 import { SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
@@ -25,29 +27,37 @@ export function SwipeToDelete({
 }: SwipeToDeleteProps): ReactNode {
   const { t } = useTranslation();
   const { colors } = useTheme();
+  const isRightToLeft = useServices().system.isRightToLeft();
   const swipeableRef = useRef<SwipeableMethods>(null);
   useEffect(() => swipeableRef.current?.reset(), [itemId]);
+
+  // Swipeable's transparent right-hand layer covers its left-hand actions. A
+  // RectButton receives touches through that layer; a Pressable does not.
+  const renderAction = (): ReactNode => (
+    <RectButton
+      importantForAccessibility="no-hide-descendants"
+      testID="swipe-delete"
+      onPress={() => {
+        swipeableRef.current?.close();
+        onDelete();
+      }}
+      style={[styles.action, { backgroundColor: colors.error }]}
+    >
+      <Icon name="delete" color="onAccent" />
+      <AppText variant="label" color="onAccent">
+        {t('common.delete')}
+      </AppText>
+    </RectButton>
+  );
+
   return (
     <Swipeable
       ref={swipeableRef}
+      overshootLeft={false}
       overshootRight={false}
       childrenContainerStyle={{ backgroundColor: colors.card }}
-      renderRightActions={(_progress, _translation, swipeable) => (
-        <Pressable
-          aria-hidden
-          testID="swipe-delete"
-          onPress={() => {
-            swipeable.close();
-            onDelete();
-          }}
-          style={[styles.action, { backgroundColor: colors.error }]}
-        >
-          <Icon name="delete" color="onAccent" />
-          <AppText variant="label" color="onAccent">
-            {t('common.delete')}
-          </AppText>
-        </Pressable>
-      )}
+      renderLeftActions={isRightToLeft ? renderAction : undefined}
+      renderRightActions={isRightToLeft ? undefined : renderAction}
     >
       {children}
     </Swipeable>

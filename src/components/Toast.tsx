@@ -1,7 +1,10 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useEffect, useRef } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import ToastMessage, { type ToastConfig } from 'react-native-toast-message';
+import ToastMessage, {
+  type ToastConfig,
+  type ToastShowParams,
+} from 'react-native-toast-message';
 
 import { useTheme } from '../hooks/useTheme';
 import { getTint } from '../theme/colors';
@@ -11,8 +14,11 @@ import { Icon, TONE_ICONS } from './Icon';
 
 type ToastTone = 'success' | 'error';
 
+let latestToast: ToastShowParams = {};
+
 export function showToast(tone: ToastTone, message: string): void {
-  ToastMessage.show({ type: tone, text1: message });
+  latestToast = { type: tone, text1: message };
+  ToastMessage.show(latestToast);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -47,10 +53,28 @@ const TOAST_CONFIG: ToastConfig = {
   error: ({ text1 }) => <ToastCapsule tone="error" message={text1} />,
 };
 
+/**
+ * The most recently mounted host shows each toast. A host that unmounts with
+ * its Modal passes a visible toast to the host below.
+ */
 export function ToastHost(): ReactNode {
   const insets = useSafeAreaInsets();
+  const isToastVisible = useRef(false);
+  useEffect(
+    () => () => {
+      if (isToastVisible.current) {
+        ToastMessage.show(latestToast);
+      }
+    },
+    [],
+  );
   return (
-    <ToastMessage config={TOAST_CONFIG} topOffset={insets.top + SPACING.sm} />
+    <ToastMessage
+      config={TOAST_CONFIG}
+      topOffset={insets.top + SPACING.sm}
+      onShow={() => (isToastVisible.current = true)}
+      onHide={() => (isToastVisible.current = false)}
+    />
   );
 }
 

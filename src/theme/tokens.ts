@@ -20,6 +20,8 @@ export const TAB_BAR_CLEARANCE = 88;
 export const DISABLED_OPACITY = 0.45;
 /** The font scale from which side-by-side content stacks. */
 export const LARGE_FONT_SCALE = 1.3;
+/** Pinned titles do not scroll, so their size is taken from the content. */
+export const MAX_TITLE_FONT_SCALE = 1.4;
 
 export const SPRINGS = {
   press: { mass: 1, stiffness: 940, damping: 42 },

@@ -9,6 +9,7 @@ import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
 import { ProgressBar } from '../../components/ProgressBar';
 import { RingGauge } from '../../components/RingGauge';
+import { useIsShortScreen } from '../../hooks/useIsShortScreen';
 import { useTheme } from '../../hooks/useTheme';
 import { MAX_SCORE } from '../../lib/diagnostics/qualityScore';
 import { LARGE_FONT_SCALE } from '../../theme/tokens';
@@ -44,9 +45,10 @@ function formatSummary(payload: DiagnosePayload, { t }: TextContext): string {
 
 function ScoreGauge({ verdict }: Pick<DiagnosePayload, 'verdict'>): ReactNode {
   const { t, formatNumber } = useTextContext();
+  const isShortScreen = useIsShortScreen();
   return (
     <RingGauge
-      isLarge
+      size={isShortScreen ? 'medium' : 'large'}
       fraction={(verdict?.score ?? 0) / MAX_SCORE}
       color={verdict && BAND_TONES[verdict.band]}
       accessibilityLabel={

@@ -6,6 +6,7 @@ import { Badge } from '../../../components/Badge';
 import { FieldError } from '../../../components/FieldError';
 import { Icon } from '../../../components/Icon';
 import { ListGroup } from '../../../components/ListGroup';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useTheme } from '../../../hooks/useTheme';
 import {
   compareDnsAnswers,
@@ -112,21 +113,24 @@ function ColumnHeader({
 
 function RecordCell({
   record,
+  sideLabel,
   isDifferent,
 }: {
   record?: DnsRecord;
+  /** Set for a full-width cell, which has no column header. */
+  sideLabel?: string;
   isDifferent: boolean;
 }): ReactNode {
   const text = useTextContext();
   const { t } = text;
   return (
-    <View style={styles.cell}>
+    <View style={sideLabel === undefined && styles.cell}>
       <AppText variant="label" isLeftToRight selectable>
         {record?.value ?? MISSING_VALUE}
       </AppText>
       {record && (
         <AppText variant="caption" color="textSecondary">
-          {describeRecord(record, text)}
+          {joinParts(sideLabel, describeRecord(record, text))}
         </AppText>
       )}
       {record && isDifferent && (
@@ -141,9 +145,17 @@ function RecordCell({
   );
 }
 
+/** A longer record uses the full width, with one side above the other. */
+const MAX_COLUMN_VALUE_LENGTH = 20;
+
 function RecordRow({ row }: { row: DnsRow }): ReactNode {
   const { t } = useTextContext();
   const { colors } = useTheme();
+  const isStacked =
+    useIsLargeText() ||
+    SIDES.some(
+      side => (row[side]?.value.length ?? 0) > MAX_COLUMN_VALUE_LENGTH,
+    );
   const sideLabels = SIDES.map(
     side => row[side] && t(`dnsLookup.sides.${side}`),
   );
@@ -157,13 +169,15 @@ function RecordRow({ row }: { row: DnsRow }): ReactNode {
       )}
       style={[
         styles.row,
+        isStacked && styles.stackedRow,
         row.isDifferent && { backgroundColor: getTint(colors.warning) },
       ]}
     >
-      {SIDES.map(side => (
+      {SIDES.filter(side => row[side] || !isStacked).map(side => (
         <RecordCell
           key={side}
           record={row[side]}
+          sideLabel={isStacked ? t(`dnsLookup.sides.${side}`) : undefined}
           isDifferent={row.isDifferent}
         />
       ))}
@@ -217,6 +231,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
+  stackedRow: { flexDirection: 'column' },
   cell: { flex: 1, gap: 2 },
   differenceMark: {
     flexDirection: 'row',

@@ -51,7 +51,7 @@ function SpeedGauge({
   };
   return (
     <RingGauge
-      isLarge
+      size="large"
       isRotating={isPing}
       fraction={isPing ? 0.25 : getGaugeFraction(value ?? 0)}
       color={PHASE_STYLES[phase].color}

@@ -45,7 +45,9 @@ export function QrScanner({ onScan, onClose }: QrScannerProps): ReactNode {
       <View style={[StyleSheet.absoluteFill, styles.guide]}>
         <View style={styles.frame} />
         <Card style={[styles.hint, { marginBottom: insets.bottom }]}>
-          <AppText isCentered>{t('import.scanHint')}</AppText>
+          <AppText variant="bodySmall" isCentered>
+            {t('import.scanHint')}
+          </AppText>
         </Card>
       </View>
       <View style={[styles.toolbar, { marginTop: insets.top }]}>

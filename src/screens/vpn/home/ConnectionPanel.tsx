@@ -16,6 +16,7 @@ import { RingGauge } from '../../../components/RingGauge';
 import { ScalePressable } from '../../../components/ScalePressable';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormatter } from '../../../hooks/useFormatter';
+import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
 import { useStartSession } from '../../../hooks/useStartSession';
 import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { useTheme } from '../../../hooks/useTheme';
@@ -124,6 +125,7 @@ export function ConnectionPanel({
   const { t } = useTranslation();
   const { colors, cardEdge } = useTheme();
   const dispatch = useAppDispatch();
+  const isCompact = useIsShortScreen();
   const { requestStart } = useStartSession('tunnel');
   const state = useAppSelector(selectTunnelState);
   const hasFailure = useAppSelector(selectTunnelFailure) !== undefined;
@@ -141,9 +143,9 @@ export function ConnectionPanel({
   }
 
   return (
-    <View style={styles.panel}>
+    <View style={[styles.panel, isCompact && styles.compactPanel]}>
       <RingGauge
-        isLarge
+        size={isCompact ? 'medium' : 'large'}
         color={tone}
         fraction={ringFraction}
         isRotating={state === 'connecting' || state === 'reconnecting'}
@@ -154,6 +156,7 @@ export function ConnectionPanel({
           onPress={toggleConnection}
           style={[
             styles.button,
+            isCompact && styles.compactButton,
             cardEdge,
             { backgroundColor: isOff ? colors.primary : colors.control },
             shownState === 'connected' && {
@@ -169,9 +172,13 @@ export function ConnectionPanel({
               style={[StyleSheet.absoluteFill, styles.sheen]}
             />
           )}
-          <Icon name={buttonIcon} size={60} color={isOff ? 'onAccent' : tone} />
+          <Icon
+            name={buttonIcon}
+            size={isCompact ? 40 : 60}
+            color={isOff ? 'onAccent' : tone}
+          />
           <AppText
-            variant="button"
+            variant={isCompact ? 'label' : 'button'}
             color={isOff ? 'onAccent' : 'textPrimary'}
             isCentered
             maxFontSizeMultiplier={LARGE_FONT_SCALE}
@@ -204,6 +211,8 @@ const styles = StyleSheet.create({
     padding: SPACING.md,
     borderRadius: RADII.capsule,
   },
+  compactPanel: { gap: SPACING.sm, paddingVertical: 0 },
+  compactButton: { width: 124, height: 124, padding: SPACING.xs },
   sheen: { borderRadius: RADII.capsule },
   disabled: { opacity: DISABLED_OPACITY },
   status: {

@@ -38,8 +38,8 @@ export function VpnHomeScreen(): ReactNode {
       }
     >
       <ConnectionPanel isDisabled={!server && !isRunning} />
-      <SessionBanners />
       <FailureNotice />
+      <SessionBanners />
       {server?.expiresAt && (
         <ReminderBanner name={server.name} expiresAt={server.expiresAt} />
       )}

@@ -51,6 +51,7 @@ export function GroupHeader({
     <View style={styles.header}>
       <Pressable
         role={subscription ? 'button' : 'heading'}
+        tabIndex={subscription ? 0 : -1}
         onPress={subscription && openDetail}
         style={({ pressed }) => [
           styles.heading,
