@@ -1,6 +1,7 @@
 module homeport/core
 
-go 1.26.0
+// Earlier 1.26 runtimes call futex_time64, which raises SIGSYS on 32-bit Android 10.
+go 1.26.3
 
 require (
 	github.com/miekg/dns v1.1.73
