@@ -44,17 +44,13 @@ export function DetailRow({
           pressed && { backgroundColor: colors.pressed },
         ]}
       >
-        <AppText
-          variant="bodySmall"
-          color="textSecondary"
-          style={!isStacked && styles.inlineLabel}
-        >
+        <AppText variant="bodySmall" color="textSecondary" style={styles.text}>
           {label}
         </AppText>
         <AppText
           variant="chip"
           isLeftToRight={isLeftToRight}
-          style={styles.value}
+          style={styles.text}
         >
           {value}
         </AppText>
@@ -69,16 +65,17 @@ const styles = StyleSheet.create({
   row: {
     flex: 1,
     minHeight: MIN_TARGET_SIZE,
-    gap: 2,
+    rowGap: 2,
     paddingHorizontal: SPACING.lg,
     paddingVertical: SPACING.md,
   },
   inlineRow: {
     flexDirection: 'row',
     alignItems: 'center',
+    flexWrap: 'wrap',
+    alignContent: 'center',
     justifyContent: 'space-between',
-    gap: SPACING.md,
+    columnGap: SPACING.md,
   },
-  inlineLabel: { maxWidth: '45%' },
-  value: { flexShrink: 1 },
+  text: { maxWidth: '100%' },
 });

@@ -1,6 +1,6 @@
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { RectButton } from 'react-native-gesture-handler';
 import Swipeable, {
   type SwipeableMethods,
@@ -41,12 +41,14 @@ export function SwipeToDelete({
         swipeableRef.current?.close();
         onDelete();
       }}
-      style={[styles.action, { backgroundColor: colors.error }]}
+      style={{ backgroundColor: colors.error }}
     >
-      <Icon name="delete" color="onAccent" />
-      <AppText variant="label" color="onAccent">
-        {t('common.delete')}
-      </AppText>
+      <View style={styles.action}>
+        <Icon name="delete" color="onAccent" />
+        <AppText variant="label" color="onAccent">
+          {t('common.delete')}
+        </AppText>
+      </View>
     </RectButton>
   );
 
@@ -66,6 +68,7 @@ export function SwipeToDelete({
 
 const styles = StyleSheet.create({
   action: {
+    flexGrow: 1,
     minWidth: 88,
     alignItems: 'center',
     justifyContent: 'center',
