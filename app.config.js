@@ -96,6 +96,7 @@ const appConfig = {
       },
     ],
     './plugins/withGradleSettings',
+    './plugins/withoutLinkReplay',
     './plugins/withoutScannerMetrics',
     './plugins/withReleaseSigning',
   ],

@@ -1,6 +1,7 @@
 import { XML } from 'expo/config-plugins';
 
 import logo from '../../assets/logo.json';
+import { LANGUAGES } from '../../src/constants/languages';
 import {
   findMatches,
   listModuleFiles,
@@ -8,6 +9,15 @@ import {
   readModuleFiles,
   readText,
 } from './support/sourceFiles';
+
+/** The languages whose resource directory is not values-LANGUAGE. */
+const VALUES_DIRECTORIES = {
+  en: 'values',
+  id: 'values-in',
+  'pt-BR': 'values-pt',
+  'zh-Hans': 'values-b+zh+Hans',
+  'zh-Hant': 'values-b+zh+Hant',
+};
 
 /** Returns each resource as "type/name". */
 function listResources(moduleNames = MODULE_NAMES) {
@@ -78,6 +88,22 @@ test('every resource that XML refers to exists', () => {
 
   expect(references).toContain('xml/status_widget');
   expect(listResources()).toEqual(expect.arrayContaining(references));
+});
+
+test.each(LANGUAGES)('the start failure has text in %s', language => {
+  const directory = VALUES_DIRECTORIES[language] ?? `values-${language}`;
+  const strings = readModuleFiles(`/${directory}/strings.xml`, ['vpn']);
+
+  expect(findMatches(strings, /<string name="(\w+)">[^<]/g)).toEqual([
+    'start_failure_body',
+    'start_failure_title',
+  ]);
+});
+
+test('no string resource has a quote that aapt rejects or drops', () => {
+  expect(
+    findMatches(readModuleFiles('.xml'), /<string [^>]*>([^<]*(?<!\\)['"])/g),
+  ).toEqual([]);
 });
 
 test('the icon of the Notifee reminder exists', () => {

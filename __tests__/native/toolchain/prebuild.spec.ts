@@ -139,6 +139,12 @@ test.each([
   expect(readAppManifest()).toContain(`<data android:scheme="${scheme}"/>`);
 });
 
+test('MainActivity clears a replayed link before Expo reads it', () => {
+  expect(
+    readGeneratedFile('app/src/main/java/app/homeport/vpn/MainActivity.kt'),
+  ).toMatch(/fun onCreate\(.*intent\.setData\(null\).*super\.onCreate\(/s);
+});
+
 test('the components that upload scanner metrics are removed', () => {
   expect(
     findMatches(
