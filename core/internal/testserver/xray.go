@@ -41,6 +41,9 @@ func startXray(t testing.TB, server *contract.Server, settings options) {
 	if server.Flow != "" && isRaceDetectorEnabled {
 		t.Skip("Xray's Vision server has a data race and fails the pointer checks of -race")
 	}
+	if server.Protocol == "hysteria2" && isRaceDetectorEnabled {
+		t.Skip("Xray's Hysteria2 server has a data race in udpSessionManager.clean")
+	}
 	inbound := object{
 		"listen":   server.Host,
 		"protocol": strings.TrimSuffix(server.Protocol, "2"),
