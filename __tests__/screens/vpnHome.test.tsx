@@ -1,6 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 
+import * as appTextModule from '../../src/components/AppText';
 import { addServer } from '../../src/reducers/servers/serverThunks';
+import { setStatistics } from '../../src/reducers/session/sessionSlice';
 import { renderApp } from '../support/renderApp';
 import {
   renderConnected,
@@ -127,6 +129,34 @@ test('a failover while the app was closed is announced and adopted', async () =>
       backup.id,
     ),
   );
+});
+
+test('a statistics tick re-renders only the elapsed time and the traffic card', async () => {
+  const appText = jest.spyOn(appTextModule, 'AppText');
+  const { dispatch } = await renderConnected();
+  appText.mockClear();
+
+  await dispatch(
+    setStatistics({
+      elapsedMs: 61_000,
+      rateIn: 2000,
+      rateOut: 1000,
+      bytesIn: 4000,
+      bytesOut: 3000,
+    }),
+  );
+
+  const renderedTexts = appText.mock.calls.map(([props]) => props.children);
+  appText.mockRestore();
+  expect(renderedTexts).toEqual([
+    '00:01:01',
+    '2 kB/s',
+    'Download',
+    '4 kB total',
+    '1 kB/s',
+    'Upload',
+    '3 kB total',
+  ]);
 });
 
 test('statistics stop while another tab is in front', async () => {
