@@ -25,7 +25,13 @@ function findOverflowingTexts(elements: HTMLElement[]): string[] {
     .filter(element => {
       const { left, right } = element.getBoundingClientRect();
       const fontSize = parseFloat(getComputedStyle(element).fontSize);
+      const parent = element.parentElement ?? element;
+      const { paddingLeft, paddingRight } = getComputedStyle(parent);
+      const availableWidth =
+        parent.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
       return (
+        // CSS lets a long word exceed its parent; Android breaks the word.
+        element.offsetWidth > availableWidth + 1 ||
         element.scrollWidth > element.clientWidth + 1 ||
         element.scrollHeight > element.clientHeight + fontSize / 2 ||
         left < 0 ||

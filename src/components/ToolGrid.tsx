@@ -1,5 +1,5 @@
 import type { ComponentProps, PropsWithChildren, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useTheme } from '../hooks/useTheme';
@@ -9,6 +9,9 @@ import type { ButtonAction } from './Button';
 import { Icon } from './Icon';
 import { IconTile } from './IconTile';
 import { ScalePressable } from './ScalePressable';
+
+/** Holds the longest one-word label at font scale 1. */
+const MIN_TILE_WIDTH = 80;
 
 interface ToolTileProps
   extends
@@ -24,6 +27,7 @@ export function ToolTile({
   ...iconProps
 }: ToolTileProps): ReactNode {
   const { colors, cardEdge } = useTheme();
+  const minWidth = MIN_TILE_WIDTH * useWindowDimensions().fontScale;
   const flexBasis = useIsLargeText() ? '45%' : '30%';
   return (
     <ScalePressable
@@ -33,7 +37,9 @@ export function ToolTile({
         styles.tile,
         cardEdge,
         { backgroundColor: colors.card },
-        isFullWidth ? styles.fullWidthTile : [styles.gridTile, { flexBasis }],
+        isFullWidth
+          ? styles.fullWidthTile
+          : [styles.gridTile, { flexBasis, minWidth }],
       ]}
     >
       <IconTile isLarge {...iconProps} />
@@ -53,7 +59,7 @@ export function ToolTile({
   );
 }
 
-/** Lays ToolTiles out in three columns, or in two with large text. */
+/** Lays ToolTiles out in three columns, or in fewer with large text. */
 export function ToolGrid({ children }: PropsWithChildren): ReactNode {
   return <View style={styles.grid}>{children}</View>;
 }

@@ -37,17 +37,18 @@ export const runScene: Scene = async driver => {
   await driver.enterText('dns.field', '192.0.2.53');
   await driver.press('common.save');
   await driver.capture('storage-write-failure');
+  await driver.enterText('dns.field', '');
+  await driver.press('common.close');
 
-  // A snapshot without `statistics` throws in the next render.
-  await driver.page.evaluate(() =>
-    homeport.dispatch({
-      type: 'session/setSnapshot',
-      payload: {
-        ...homeport.platform.nativeCore.session.getSnapshot(),
-        statistics: undefined,
+  await driver.page.evaluate(() => {
+    Object.defineProperty(homeport.services.system, 'appVersion', {
+      get() {
+        throw new Error('simulated render failure');
       },
-    }),
-  );
+    });
+  });
+  await driver.press('common.back');
+  await driver.press('tabs.About', 'tab');
   await driver.waitForText('crash.title');
   await driver.capture('crash');
 };
