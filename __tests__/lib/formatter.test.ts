@@ -37,6 +37,7 @@ test.each([
 test.each([
   ['en', 'in 3 days'],
   ['ru', 'через 3 дня'],
+  ['fa', '۳ روز دیگر'],
   ['zh-Hant', '3 天後'],
   ['pt-BR', 'em 3 dias'],
 ])('a relative time in %s reads as %s', async (language, expected) => {

@@ -1,4 +1,6 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- Metro evaluates a module on its first require, so only the active language is loaded. */
+import moment from 'moment';
+
 import type { Language } from '../constants/languages';
 import type english from './en.json';
 
@@ -39,6 +41,10 @@ export function loadLocale(language: Language): {
   momentLocale: string;
 } {
   const [messages] = LOADERS[language]();
+  if (language === 'fa') {
+    // moment's own future form means "within", not "from now".
+    moment.updateLocale('fa', { relativeTime: { future: '%s دیگر' } });
+  }
   return {
     messages: messages as Messages,
     momentLocale: MOMENT_LOCALES[language] ?? language,
