@@ -24,3 +24,9 @@ func TestLimitFollowsTheLiveHeap(t *testing.T) {
 
 	assert.Eventually(t, func() bool { return collectAndGetLimit() == minLimitBytes }, time.Minute, time.Millisecond)
 }
+
+func TestOnlyASmallBusyHeapGetsMoreRoom(t *testing.T) {
+	assert.Equal(t, 300, getGCPercent(busyGrowthBytes/3, time.Millisecond))
+	assert.Equal(t, defaultGCPercent, getGCPercent(busyGrowthBytes/3, time.Minute))
+	assert.Equal(t, defaultGCPercent, getGCPercent(2*busyGrowthBytes, time.Millisecond))
+}
