@@ -18,6 +18,9 @@ const (
 	// A TUN device accepts written packets above its MTU, and each packet costs
 	// one system call, so downloads use the largest segment that fits a packet.
 	downloadSegmentSize = maxPacketSize - header.IPv6MinimumSize - header.TCPMinimumSize
+	// headChunkSize leaves at most 8 KB, one of gVisor's chunk sizes, of a packet
+	// of 9,000 bytes.
+	headChunkSize = 1024
 )
 
 // linkEndpoint connects gVisor to a replaceable device.
@@ -67,9 +70,21 @@ func (link *linkEndpoint) deliverPacket(packet []byte) {
 	default:
 		return
 	}
-	packetBuffer := stack.NewPacketBuffer(stack.PacketBufferOptions{Payload: buffer.MakeWithData(packet)})
+	packetBuffer := stack.NewPacketBuffer(stack.PacketBufferOptions{Payload: copyPacket(packet)})
 	defer packetBuffer.DecRef()
 	link.dispatcher.DeliverNetworkPacket(networkProtocol, packetBuffer)
+}
+
+// copyPacket gives the headers a small chunk of their own, since gVisor copies a
+// shared chunk as a whole when it reads a header again.
+func copyPacket(packet []byte) buffer.Buffer {
+	if len(packet) <= 2*headChunkSize {
+		return buffer.MakeWithData(packet)
+	}
+	copied := buffer.MakeWithData(packet[:headChunkSize])
+	// Append fails only for a nil view.
+	_ = copied.Append(buffer.NewViewWithData(packet[headChunkSize:]))
+	return copied
 }
 
 // parsePacket returns zero protocols for a malformed packet, and no segment for a fragment.
