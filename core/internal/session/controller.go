@@ -201,7 +201,8 @@ func (c *Controller) applyProfile(profile contract.Profile) error {
 	}
 	if c.active != nil && c.active.profile.Mode != profile.Mode {
 		// The TUN stays open, so no packet bypasses it between the two modes.
-		c.active.close()
+		// The old flows close last: a reset written to a replaced device is lost.
+		defer c.active.close()
 		c.active = nil
 	}
 	if c.active == nil {
