@@ -207,6 +207,19 @@ test('on SIGTERM a replica finishes its download and exits with 0', async () => 
   expect(await Promise.all(exitCodes)).toEqual([0, 0]);
 });
 
+test('stalled uploads take no replica out of service', async () => {
+  const uploads = CLIENT_ADDRESSES.map(address => {
+    const upload = openRequest(address, '/speed/up', { method: 'POST' });
+    upload.setHeader('content-length', 2).write('a');
+    return upload;
+  });
+  // Each replica closes these connections at its idle timeout.
+  await Promise.all(uploads.map(readResponse));
+
+  const statuses = await getStatuses(CLIENT_ADDRESSES, '/ping');
+  expect(new Set(statuses)).toEqual(new Set([204]));
+});
+
 test('a download is not compressed', async () => {
   const { headers } = await sendRequest(
     CLIENT_ADDRESS,
