@@ -174,6 +174,15 @@ test.each([
   );
 });
 
+test('only the first 1,000 lines are parsed', () => {
+  const lines = Array.from(
+    { length: 1001 },
+    (_value, index) => `nserver: ns${index}.example.net`,
+  );
+
+  expect(parseRegistration(lines.join('\n')).nameservers).toHaveLength(1000);
+});
+
 test('shuffled lines that include a nameserver are always registered', () => {
   const allLines = Object.values(LAYOUTS).join('\nNo match\n').split('\n');
   const lineArbitrary = fc.oneof(fc.constantFrom(...allLines), fc.string());

@@ -1,5 +1,7 @@
 /** Longer lines are legal notices. Skipping them also bounds regex backtracking. */
 const MAX_LINE_LENGTH = 300;
+/** Bounds the time for which one response blocks the event loop. */
+const MAX_LINE_COUNT = 1000;
 
 const COMMENT_PATTERN = /^([%#*]|>>>|[-=]{2})/;
 const COMMENTED_HEADING_PATTERN = /^% (?=[a-z ]{1,30}:$)/i;
@@ -23,7 +25,7 @@ export interface Field {
 
 export function splitLines(text: string): string[] {
   return text
-    .split('\n')
+    .split('\n', MAX_LINE_COUNT)
     .filter(line => line.length <= MAX_LINE_LENGTH)
     .map(line => line.trim());
 }
