@@ -1,5 +1,10 @@
 package contract
 
+import (
+	"fmt"
+	"strings"
+)
+
 // Stage is the step of a connection attempt at which a Failure occurred.
 type Stage string
 
@@ -57,6 +62,11 @@ type Fingerprint struct {
 	Pin      string `json:"pin"`
 	Observed string `json:"observed"`
 	Expected string `json:"expected,omitempty"`
+}
+
+// FormatCertificateDigest returns digest as `openssl x509 -fingerprint` prints it.
+func FormatCertificateDigest(digest []byte) string {
+	return strings.ReplaceAll(fmt.Sprintf("% X", digest), " ", ":")
 }
 
 // Failure is a classified connection error. It holds no address or credential.

@@ -10,6 +10,8 @@ import (
 	"slices"
 	"strings"
 	"time"
+
+	"homeport/core/internal/contract"
 )
 
 // attributeNames covers the common attributes that pkix prints as an OID and hex.
@@ -37,13 +39,14 @@ func describeCertificate(certificate *x509.Certificate) certificateDetails {
 	for _, address := range certificate.IPAddresses {
 		alternativeNames = append(alternativeNames, address.String())
 	}
+	digest := sha256.Sum256(certificate.Raw)
 	return certificateDetails{
 		Subject:          formatDistinguishedName(certificate.Subject),
 		Issuer:           formatDistinguishedName(certificate.Issuer),
 		NotBeforeMs:      certificate.NotBefore.UnixMilli(),
 		NotAfterMs:       certificate.NotAfter.UnixMilli(),
 		AlternativeNames: alternativeNames,
-		SHA256:           strings.ReplaceAll(fmt.Sprintf("% X", sha256.Sum256(certificate.Raw)), " ", ":"),
+		SHA256:           contract.FormatCertificateDigest(digest[:]),
 	}
 }
 

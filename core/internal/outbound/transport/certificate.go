@@ -123,10 +123,9 @@ func getPin(certificate *x509.Certificate) string {
 	return fmt.Sprintf("%x", sha256.Sum256(certificate.Raw))
 }
 
-// formatPin returns pin as `openssl x509 -fingerprint` prints it.
 func formatPin(pin string) string {
 	digest, _ := hex.DecodeString(pin)
-	return strings.ReplaceAll(fmt.Sprintf("% X", digest), " ", ":")
+	return contract.FormatCertificateDigest(digest)
 }
 
 func newTLSFailure(code contract.FailureCode) *contract.Failure {
