@@ -3,7 +3,7 @@ import { setMaxListeners } from 'node:events';
 import { ApiError } from './errors';
 
 /** Leaves 1 s of the app's 5 s timeout for the network. */
-export const UPSTREAM_DEADLINE_MS = 4000;
+const UPSTREAM_DEADLINE_MS = 4000;
 
 /**
  * Runs upstream work and converts its failure to an ApiError. `signal` aborts

@@ -43,7 +43,7 @@ beforeEach(async () => {
 });
 afterEach(stopServer);
 
-test("a response with only the specification's fields is accepted", async () => {
+test('a response without the optional fields is accepted', async () => {
   const records = [{ type: 'A', value: '192.0.2.1', ttl: 60 }];
   respondWith(200, { records });
 

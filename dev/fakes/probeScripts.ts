@@ -40,7 +40,7 @@ export interface ProbeScript<K extends ProbeKind> {
   outcome: ProbeResult<K> | ProbeErrorCode;
 }
 
-function scriptPing({
+function createPingScript({
   host,
   count,
 }: ProbeRequest<'ping'>): ProbeScript<'ping'> {
@@ -74,7 +74,7 @@ function scriptPing({
   };
 }
 
-function scriptDnsBenchmark({
+function createDnsBenchmarkScript({
   resolvers,
   includesSystemResolver,
 }: ProbeRequest<'dnsBenchmark'>): ProbeScript<'dnsBenchmark'> {
@@ -108,7 +108,7 @@ function createCertificate(
   };
 }
 
-function scriptSslCheck({
+function createSslCheckScript({
   host,
 }: ProbeRequest<'sslCheck'>): ProbeScript<'sslCheck'> {
   if (host === UNREACHABLE_HOST) {
@@ -152,7 +152,7 @@ function hashText(text: string): number {
   );
 }
 
-function scriptSpeedTest({
+function createSpeedTestScript({
   server,
   maxDownloadBytes = Infinity,
 }: ProbeRequest<'speedTest'>): ProbeScript<'speedTest'> {
@@ -186,7 +186,7 @@ function scriptSpeedTest({
   };
 }
 
-function scriptServerLatency({
+function createServerLatencyScript({
   servers,
 }: ProbeRequest<'serverLatency'>): ProbeScript<'serverLatency'> {
   return {
@@ -207,7 +207,7 @@ function scriptServerLatency({
 export const PROBE_SCRIPTS: {
   [K in ProbeKind]: (request: ProbeRequest<K>) => ProbeScript<K>;
 } = {
-  ping: scriptPing,
+  ping: createPingScript,
   traceroute: ({ maxHops }) => {
     const hops = HOPS.slice(0, maxHops);
     const isReached = maxHops >= HOPS.length;
@@ -221,15 +221,15 @@ export const PROBE_SCRIPTS: {
     intervalMs: 200,
     outcome: createSampleDnsAnswer(name, recordType, '198.51.100.11'),
   }),
-  dnsBenchmark: scriptDnsBenchmark,
-  sslCheck: scriptSslCheck,
-  speedTest: scriptSpeedTest,
+  dnsBenchmark: createDnsBenchmarkScript,
+  sslCheck: createSslCheckScript,
+  speedTest: createSpeedTestScript,
   dnsCheck: () => ({ intervalMs: 400, outcome: { dnsMs: 21 } }),
   latencyCheck: ({ backendUrl, route }) => {
     const backendMethod = route === 'tunnel' ? 'http' : 'icmp';
     const method = backendUrl ? backendMethod : 'doh';
     return { intervalMs: 2000, outcome: { method, latencyMs: 24, lossPct: 0 } };
   },
-  serverLatency: scriptServerLatency,
+  serverLatency: createServerLatencyScript,
   directRequest: () => ({ intervalMs: 400, outcome: 'unreachable' }),
 };

@@ -36,7 +36,7 @@ export function readProcessFile(pid: number | undefined, name: string): string {
 }
 
 /** Lists each parent before its children. */
-export function getDescendantPids(pid: number | undefined): number[] {
+function getDescendantPids(pid: number | undefined): number[] {
   return readProcessFile(pid, `task/${pid}/children`)
     .split(' ')
     .filter(Boolean)

@@ -74,7 +74,7 @@ describe.each([
     startLoad: app => startBackgroundTraffic(app, [TCP_ECHO_TARGET], 4000),
   },
   {
-    scenario: 'only one destination is dead',
+    scenario: 'only one destination is unreachable',
     conditions: {},
     startLoad: app => {
       openEchoSocket(app, 'TCP', destination.ipv4);

@@ -4,7 +4,7 @@ export type SplitMode = (typeof SPLIT_MODES)[number];
 export const APP_MODES = ['off', 'block', 'allow'] as const;
 export type AppMode = (typeof APP_MODES)[number];
 
-export const DNS_PROVIDER_IDS = [
+const DNS_PROVIDER_IDS = [
   'cloudflare',
   'google',
   'quad9',

@@ -107,7 +107,7 @@ func (provider *provider) scheduleCheck() {
 	go provider.checkEncryption()
 }
 
-// checkEncryption leaves a warm connection behind.
+// checkEncryption leaves its connection open for later queries.
 func (provider *provider) checkEncryption() {
 	if provider.encrypted == nil {
 		return

@@ -113,7 +113,7 @@ func (selector *selector) selectFastest() {
 	selector.onStatusChange()
 }
 
-// measureProviders does not wait for dead providers: one that is still pending
+// measureProviders does not wait for unresponsive providers: one that is still pending
 // benchmarkGracePeriod after the first working one has completed counts as failed.
 func (selector *selector) measureProviders() []Timing {
 	ctx, cancel := context.WithCancel(selector.lifetime)

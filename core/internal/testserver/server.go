@@ -22,7 +22,6 @@ type options struct {
 	ctx         context.Context
 	redirect    netip.AddrPort
 	certificate *Certificate
-	tlsSettings map[string]any
 	ssh         SSHOptions
 }
 
@@ -39,11 +38,6 @@ func StopWith(ctx context.Context) Option {
 // WithCertificate replaces the generated certificate, and omits the pin for it.
 func WithCertificate(certificate Certificate) Option {
 	return func(options *options) { options.certificate = &certificate }
-}
-
-// WithTLSSettings adds fields to the tlsSettings object of an Xray server.
-func WithTLSSettings(settings map[string]any) Option {
-	return func(options *options) { options.tlsSettings = settings }
 }
 
 // WithSSH configures an SSH server.

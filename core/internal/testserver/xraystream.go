@@ -4,7 +4,6 @@ import (
 	"cmp"
 	"encoding/base64"
 	"encoding/json"
-	"maps"
 	"net"
 	"testing"
 
@@ -62,7 +61,6 @@ func buildTLSSettings(server *contract.Server, settings options) object {
 	} else if server.ALPN != "" {
 		tlsSettings["alpn"] = server.ALPN
 	}
-	maps.Copy(tlsSettings, settings.tlsSettings)
 	return tlsSettings
 }
 

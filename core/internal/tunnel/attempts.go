@@ -23,7 +23,7 @@ func (t *Tunnel) startAttempt() *connection {
 	t.lastAttemptTime = t.config.Clock.Now()
 	attempt := t.openConnection(t.status.ActiveServer, t.handleAttemptResult)
 	t.attempts = append(t.attempts, attempt)
-	t.updateCarrier()
+	t.updateActiveConnection()
 	return attempt
 }
 

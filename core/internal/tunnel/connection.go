@@ -16,7 +16,7 @@ import (
 const attemptTimeout = 9 * time.Second
 
 // connection is one outbound to one server. Each attempt has its own, because
-// a multiplexed transport can stay stuck on a dead socket.
+// a multiplexed transport can stay blocked on an unresponsive socket.
 type connection struct {
 	server    contract.Server
 	resolvers []contract.Resolver

@@ -37,15 +37,15 @@ func (t *Tunnel) GetUpstream(ctx context.Context) (*relay.Upstream, error) {
 		return verified.upstream, nil
 	}
 	for ctx.Err() == nil {
-		carrier, carrierChanged := t.requestCarrier()
-		if carrier != nil {
-			return carrier.upstream, nil
+		active, connectionChanged := t.requestActiveConnection()
+		if active != nil {
+			return active.upstream, nil
 		}
-		if carrierChanged == nil {
+		if connectionChanged == nil {
 			return nil, errBlocked
 		}
 		select {
-		case <-carrierChanged:
+		case <-connectionChanged:
 		case <-ctx.Done():
 		}
 	}
@@ -82,13 +82,13 @@ func (t *Tunnel) ExchangeDNS(ctx context.Context, query []byte) ([]byte, error) 
 	return t.forwarder.Exchange(ctx, query)
 }
 
-// requestCarrier returns neither value when no attempt will start by itself.
-func (t *Tunnel) requestCarrier() (carrier *connection, carrierChanged <-chan struct{}) {
+// requestActiveConnection returns neither value when no attempt will start by itself.
+func (t *Tunnel) requestActiveConnection() (active *connection, connectionChanged <-chan struct{}) {
 	t.config.Synchronize(func() {
 		t.requestAttempt()
-		if carrier = t.carrier; carrier == nil && t.isReconnectAllowed() {
-			carrierChanged = t.carrierChanged
+		if active = t.activeConnection; active == nil && t.isReconnectAllowed() {
+			connectionChanged = t.connectionChanged
 		}
 	})
-	return carrier, carrierChanged
+	return active, connectionChanged
 }

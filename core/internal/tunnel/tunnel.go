@@ -52,9 +52,9 @@ type Tunnel struct {
 	attempts []*connection
 	// draining connections take no new flows, and stay open while theirs make progress.
 	draining []*connection
-	// carrier takes the new flows. carrierChanged is closed when it or the state changes.
-	carrier        *connection
-	carrierChanged chan struct{}
+	// activeConnection takes the new flows. connectionChanged is closed when it or the state changes.
+	activeConnection  *connection
+	connectionChanged chan struct{}
 
 	hasConnected        bool
 	isFailureTerminal   bool
@@ -71,10 +71,10 @@ type Tunnel struct {
 // New returns a Tunnel that waits for ApplyProfile.
 func New(config Config, network contract.Network) *Tunnel {
 	return &Tunnel{
-		config:         config,
-		network:        network,
-		status:         Status{State: contract.StateDisconnected},
-		carrierChanged: make(chan struct{}),
+		config:            config,
+		network:           network,
+		status:            Status{State: contract.StateDisconnected},
+		connectionChanged: make(chan struct{}),
 	}
 }
 
@@ -181,7 +181,7 @@ func (t *Tunnel) closeConnections() {
 	if verified := t.verified.Swap(nil); verified != nil {
 		connections = append(connections, verified)
 	}
-	t.attempts, t.draining, t.carrier = nil, nil, nil
+	t.attempts, t.draining, t.activeConnection = nil, nil, nil
 	t.resetForwarder()
 	for _, open := range connections {
 		open.close()
@@ -190,7 +190,7 @@ func (t *Tunnel) closeConnections() {
 
 func (t *Tunnel) setState(state contract.State) {
 	t.status.State = state
-	t.updateCarrier()
+	t.updateActiveConnection()
 }
 
 func (t *Tunnel) hasFailed() bool {
@@ -209,21 +209,21 @@ func isSameServer(first, second contract.Server) bool {
 	return first == second
 }
 
-// updateCarrier gives new flows to the verified connection or the newest attempt.
-func (t *Tunnel) updateCarrier() {
-	carrier := t.verified.Load()
-	if last := len(t.attempts) - 1; carrier == nil && last >= 0 && t.attempts[last].upstream != nil {
-		carrier = t.attempts[last]
+// updateActiveConnection gives new flows to the verified connection or the newest attempt.
+func (t *Tunnel) updateActiveConnection() {
+	active := t.verified.Load()
+	if last := len(t.attempts) - 1; active == nil && last >= 0 && t.attempts[last].upstream != nil {
+		active = t.attempts[last]
 	}
-	if carrier != t.carrier {
-		t.carrier = carrier
+	if active != t.activeConnection {
+		t.activeConnection = active
 		t.resetForwarder()
 	}
-	close(t.carrierChanged)
-	t.carrierChanged = make(chan struct{})
+	close(t.connectionChanged)
+	t.connectionChanged = make(chan struct{})
 }
 
-// resetForwarder moves the pending lookups to the next carrier.
+// resetForwarder moves the pending lookups to the next activeConnection.
 func (t *Tunnel) resetForwarder() {
 	t.forwarder.UseTunnel(t, t.profile.Resolvers)
 }

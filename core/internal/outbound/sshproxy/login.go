@@ -50,7 +50,7 @@ func (login *login) openSession(ctx context.Context) (*session, error) {
 	conn := &observedConn{Conn: dialed}
 	var client *ssh.Client
 	err = login.connector.RunStep(ctx, transport.StepHandshake, conn, func() (err error) {
-		client, err = login.handshake(conn, authMethods)
+		client, err = login.runHandshake(conn, authMethods)
 		return err
 	})
 	if err != nil {
@@ -61,7 +61,7 @@ func (login *login) openSession(ctx context.Context) (*session, error) {
 	return startSession(login.connector, client, conn), nil
 }
 
-func (login *login) handshake(conn *observedConn, authMethods []ssh.AuthMethod) (*ssh.Client, error) {
+func (login *login) runHandshake(conn *observedConn, authMethods []ssh.AuthMethod) (*ssh.Client, error) {
 	if login.server.Password != "" {
 		authMethods = append(slices.Clip(authMethods), newKeyboardInteractive(login.server.Password))
 	}
