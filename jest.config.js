@@ -6,6 +6,10 @@ module.exports = {
     {
       ...appProject,
       displayName: 'app',
+      setupFilesAfterEnv: [
+        '<rootDir>/__tests__/support/disableAnimations.ts',
+        ...appProject.setupFilesAfterEnv,
+      ],
       testMatch: ['<rootDir>/__tests__/**/*.test.tsx'],
     },
     {

@@ -1,6 +1,7 @@
+const appProject = require('../__tests__/support/appProject');
 const { projects } = require('../jest.config');
 
-const [appProject, nodeProject] = projects;
+const nodeProject = projects.find(({ displayName }) => displayName === 'node');
 const { rootDir } = appProject;
 
 module.exports = {
@@ -12,6 +13,7 @@ module.exports = {
   projects: [
     {
       ...appProject,
+      displayName: 'app',
       testMatch: ['<rootDir>/e2e/**/*.test.tsx'],
       testEnvironment: '<rootDir>/e2e/jest/appEnvironment.js',
     },
