@@ -22,7 +22,7 @@ const (
 	maxPendingHandshakes = 8192
 	// The buffer sizes are limits: a connection holds memory only for queued data.
 	receiveBufferSize = 512 << 10
-	sendBufferSize    = 256 << 10
+	sendBufferSize    = 512 << 10
 	// The link to the kernel neither delays nor reorders segments.
 	timeWaitTimeout = time.Second
 )

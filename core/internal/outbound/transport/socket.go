@@ -14,7 +14,7 @@ import (
 )
 
 // readBufferSize is the most that a Socket reads with one system call.
-const readBufferSize = 64 << 10
+const readBufferSize = 128 << 10
 
 // handshakeReceiveCount covers the longest handshake, which is an SSH key login.
 const handshakeReceiveCount = 16
