@@ -17,7 +17,11 @@ import (
 	"golang.org/x/sync/errgroup"
 )
 
-const maxOpeningFlowCount = 50
+const (
+	maxOpeningFlowCount = 50
+	// A flow begins with a short exchange, as TLS and HTTP do.
+	firstExchangeSize = 512
+)
 
 // runFlows opens TCP connections to the echo service at the positional argument and
 // exchanges a payload on each. It then prints "ready" and holds them until stdin ends.
@@ -38,7 +42,11 @@ func runFlows(arguments []string) error {
 			if connections[index], err = net.DialTimeout("tcp", flags.Arg(0), exchangeTimeout); err != nil {
 				return err
 			}
-			return verifyEcho(connections[index], payload)
+			firstSize := min(firstExchangeSize, len(payload))
+			if err := verifyEcho(connections[index], payload[:firstSize]); err != nil {
+				return err
+			}
+			return verifyEcho(connections[index], payload[firstSize:])
 		})
 	}
 	if err := flows.Wait(); err != nil {
