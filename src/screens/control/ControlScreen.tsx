@@ -13,7 +13,7 @@ import { updateSettings } from '../../reducers/settings/settingsThunks';
 import { selectIsControlOn } from '../../selectors/sessionSelectors';
 import { selectControlSettings } from '../../selectors/settingsSelectors';
 import { APP_MODES, type AppMode } from '../../types/settings';
-import { OfflineBanner } from '../tools/shared/Notices';
+import { OfflineBanner } from '../tools/common/Notices';
 import { AppPickerRow } from '../vpn/apps/AppPickerRow';
 import { ControlStatus } from './ControlStatus';
 import { GamingDnsSettings } from './GamingDnsSettings';

@@ -14,14 +14,14 @@ import { useTheme } from '../../hooks/useTheme';
 import { MAX_SCORE } from '../../lib/diagnostics/qualityScore';
 import { LARGE_FONT_SCALE } from '../../theme/tokens';
 import type { DiagnosePayload } from '../../types/toolResult';
-import { BAND_TONES } from '../tools/shared/bandTones';
+import { BAND_TONES } from '../tools/common/bandTones';
 import {
   joinParts,
   type Presenter,
   type ResultViewProps,
   type TextContext,
   useTextContext,
-} from '../tools/shared/presenter';
+} from '../tools/common/presenter';
 import { type Check, listChecks } from './checks';
 
 const STATUS_ICON_SIZE = 24;

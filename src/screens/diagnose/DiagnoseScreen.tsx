@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 
 import { Screen } from '../../components/Screen';
 import { runDiagnose } from '../../services/tools/diagnose';
-import { InterruptionBanner } from '../tools/shared/Notices';
-import { ResultActions, RouteBadge } from '../tools/shared/ResultParts';
-import { RunButton } from '../tools/shared/RunButton';
-import { HistoryButton } from '../tools/shared/ToolScreen';
-import { useToolRun } from '../tools/shared/useToolRun';
+import { InterruptionBanner } from '../tools/common/Notices';
+import { ResultActions, RouteBadge } from '../tools/common/ResultParts';
+import { RunButton } from '../tools/common/RunButton';
+import { HistoryButton } from '../tools/common/ToolScreen';
+import { useToolRun } from '../tools/common/useToolRun';
 import { DiagnoseResult } from './DiagnoseResult';
 
 export function DiagnoseScreen(): ReactNode {

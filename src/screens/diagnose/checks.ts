@@ -7,7 +7,7 @@ import {
 import { MISSING_VALUE } from '../../lib/format/formatter';
 import type { Tone } from '../../theme/colors';
 import type { DiagnosePayload } from '../../types/toolResult';
-import type { TextContext } from '../tools/shared/presenter';
+import type { TextContext } from '../tools/common/presenter';
 
 interface CheckOutcome {
   /** Absent while the check has not ended. */

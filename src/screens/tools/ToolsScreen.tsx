@@ -7,8 +7,8 @@ import { Screen } from '../../components/Screen';
 import { ToolGrid, ToolTile } from '../../components/ToolGrid';
 import { useAppNavigation } from '../../navigation/routes';
 import { SPACING } from '../../theme/tokens';
-import { OfflineBanner } from './shared/Notices';
-import { TOOL_ICONS } from './shared/toolIcons';
+import { OfflineBanner } from './common/Notices';
+import { TOOL_ICONS } from './common/toolIcons';
 
 const GROUPS = [
   {

@@ -24,7 +24,7 @@ import {
   type ResultViewProps,
   type TextContext,
   useTextContext,
-} from '../shared/presenter';
+} from '../common/presenter';
 
 const SIDES = ['device', 'backend'] as const;
 

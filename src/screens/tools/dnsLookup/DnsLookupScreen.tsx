@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { ChipGroup } from '../../../components/ChipGroup';
 import { runDnsLookup } from '../../../services/tools/dnsTools';
 import { DNS_RECORD_TYPES, type DnsRecordType } from '../../../types/probes';
-import { HostForm } from '../shared/HostForm';
-import { RunOutput, ToolScreen } from '../shared/ToolScreen';
-import { useToolRun } from '../shared/useToolRun';
+import { HostForm } from '../common/HostForm';
+import { RunOutput, ToolScreen } from '../common/ToolScreen';
+import { useToolRun } from '../common/useToolRun';
 
 const RECORD_TYPE_OPTIONS = DNS_RECORD_TYPES.map(type => ({
   value: type,

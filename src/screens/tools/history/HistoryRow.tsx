@@ -10,9 +10,9 @@ import { useNow } from '../../../hooks/useNow';
 import { useTheme } from '../../../hooks/useTheme';
 import { RADII, SPACING } from '../../../theme/tokens';
 import type { ToolResult } from '../../../types/toolResult';
-import { joinParts, useTextContext } from '../shared/presenter';
-import { formatResultSummary } from '../shared/presenters';
-import { TOOL_ICONS } from '../shared/toolIcons';
+import { joinParts, useTextContext } from '../common/presenter';
+import { formatResultSummary } from '../common/presenters';
+import { TOOL_ICONS } from '../common/toolIcons';
 
 function DayTitle({ time }: { time: string }): ReactNode {
   const { t, formatDate } = useTextContext();

@@ -5,8 +5,8 @@ import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import type { ToolResult } from '../../../types/toolResult';
-import { useTextContext } from '../shared/presenter';
-import { ResultPanel } from '../shared/ResultParts';
+import { useTextContext } from '../common/presenter';
+import { ResultPanel } from '../common/ResultParts';
 
 interface ResultSheetProps {
   result: ToolResult;

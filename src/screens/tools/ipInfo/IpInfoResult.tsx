@@ -9,7 +9,7 @@ import { getCountryName } from '../../../lib/diagnostics/countryName';
 import { MISSING_VALUE } from '../../../lib/format/formatter';
 import { MIN_TARGET_SIZE, SPACING } from '../../../theme/tokens';
 import type { IpInfo } from '../../../types/backend';
-import { FieldGroup } from '../shared/FieldGroup';
+import { FieldGroup } from '../common/FieldGroup';
 import {
   type Field,
   joinParts,
@@ -17,7 +17,7 @@ import {
   type ResultViewProps,
   type TextContext,
   useTextContext,
-} from '../shared/presenter';
+} from '../common/presenter';
 
 function listFields(
   { isp, asn, city, country }: IpInfo,

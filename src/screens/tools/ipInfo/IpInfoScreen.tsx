@@ -4,10 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectHasNetwork } from '../../../selectors/sessionSelectors';
-import { RunButton } from '../shared/RunButton';
-import { selectPathKey, selectVpnUsage } from '../shared/toolRoute';
-import { RunOutput, ToolScreen } from '../shared/ToolScreen';
-import { useToolRun } from '../shared/useToolRun';
+import { RunButton } from '../common/RunButton';
+import { selectPathKey, selectVpnUsage } from '../common/toolRoute';
+import { RunOutput, ToolScreen } from '../common/ToolScreen';
+import { useToolRun } from '../common/useToolRun';
 
 function IpInfoLookup(): ReactNode {
   const { t } = useTranslation();

@@ -10,7 +10,7 @@ import {
   convertToField,
   type NumberedEntry,
   NumberedRow,
-} from '../shared/NumberedRow';
+} from '../common/NumberedRow';
 import {
   type Field,
   joinParts,
@@ -18,7 +18,7 @@ import {
   type ResultViewProps,
   type TextContext,
   useTextContext,
-} from '../shared/presenter';
+} from '../common/presenter';
 
 function listStatistics(
   { summary }: PingPayload,

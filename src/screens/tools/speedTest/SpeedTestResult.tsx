@@ -13,14 +13,14 @@ import {
 import { LARGE_FONT_SCALE } from '../../../theme/tokens';
 import type { SpeedPhase } from '../../../types/probes';
 import type { SpeedTestPayload } from '../../../types/toolResult';
-import { FieldGroup } from '../shared/FieldGroup';
+import { FieldGroup } from '../common/FieldGroup';
 import {
   formatField,
   joinParts,
   type Presenter,
   type ResultViewProps,
   useTextContext,
-} from '../shared/presenter';
+} from '../common/presenter';
 import {
   describePhase,
   describeReadout,

@@ -8,12 +8,12 @@ import {
   EMPTY_SPEED_TEST,
   runSpeedTest,
 } from '../../../services/tools/speedTest';
-import { InterruptionBanner } from '../shared/Notices';
-import { useTextContext } from '../shared/presenter';
-import { ResultPanel } from '../shared/ResultParts';
-import { RunButton } from '../shared/RunButton';
-import { ToolScreen } from '../shared/ToolScreen';
-import { useToolRun } from '../shared/useToolRun';
+import { InterruptionBanner } from '../common/Notices';
+import { useTextContext } from '../common/presenter';
+import { ResultPanel } from '../common/ResultParts';
+import { RunButton } from '../common/RunButton';
+import { ToolScreen } from '../common/ToolScreen';
+import { useToolRun } from '../common/useToolRun';
 import { SpeedTestResult } from './SpeedTestResult';
 
 function DataUsageNote(): ReactNode {

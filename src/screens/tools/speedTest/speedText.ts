@@ -4,7 +4,7 @@ import {
 } from '../../../lib/diagnostics/speedMetrics';
 import type { SpeedPhase } from '../../../types/probes';
 import type { SpeedTestPayload } from '../../../types/toolResult';
-import type { Field, TextContext } from '../shared/presenter';
+import type { Field, TextContext } from '../common/presenter';
 
 export const DIRECTIONS = ['download', 'upload'] as const;
 export const PHASES = ['ping', ...DIRECTIONS] as const;

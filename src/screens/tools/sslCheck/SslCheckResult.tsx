@@ -9,12 +9,12 @@ import { MISSING_VALUE } from '../../../lib/format/formatter';
 import type { Tone } from '../../../theme/colors';
 import { SPACING } from '../../../theme/tokens';
 import type { SslCheckPayload } from '../../../types/toolResult';
-import { FieldGroup } from '../shared/FieldGroup';
+import { FieldGroup } from '../common/FieldGroup';
 import {
   convertToField,
   type NumberedEntry,
   NumberedRow,
-} from '../shared/NumberedRow';
+} from '../common/NumberedRow';
 import {
   type Field,
   formatField,
@@ -23,7 +23,7 @@ import {
   type ResultViewProps,
   type TextContext,
   useTextContext,
-} from '../shared/presenter';
+} from '../common/presenter';
 
 const EXPIRY_WARNING_DAYS = 14;
 

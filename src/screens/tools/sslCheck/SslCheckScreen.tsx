@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 
 import { formatHostPort } from '../../../lib/settings/urlInput';
 import { runSslCheck } from '../../../services/tools/domainTools';
-import { HostForm } from '../shared/HostForm';
-import { RunOutput, ToolScreen } from '../shared/ToolScreen';
-import { useToolRun } from '../shared/useToolRun';
+import { HostForm } from '../common/HostForm';
+import { RunOutput, ToolScreen } from '../common/ToolScreen';
+import { useToolRun } from '../common/useToolRun';
 
 export function SslCheckScreen(): ReactNode {
   const run = useToolRun('sslCheck');

@@ -10,13 +10,13 @@ import {
   convertToField,
   type NumberedEntry,
   NumberedRow,
-} from '../shared/NumberedRow';
+} from '../common/NumberedRow';
 import {
   type Presenter,
   type ResultViewProps,
   type TextContext,
   useTextContext,
-} from '../shared/presenter';
+} from '../common/presenter';
 
 const NO_REPLY_MARK = '*';
 

@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { runTraceroute } from '../../../services/tools/icmpTools';
-import { HostForm } from '../shared/HostForm';
-import { RunOutput, ToolScreen } from '../shared/ToolScreen';
-import { useToolRun } from '../shared/useToolRun';
+import { HostForm } from '../common/HostForm';
+import { RunOutput, ToolScreen } from '../common/ToolScreen';
+import { useToolRun } from '../common/useToolRun';
 
 export function TracerouteScreen(): ReactNode {
   const { t } = useTranslation();

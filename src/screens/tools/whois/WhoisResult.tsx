@@ -5,7 +5,7 @@ import { EmptyState } from '../../../components/EmptyState';
 import { ExpiryBadge } from '../../../components/ExpiryBadge';
 import { MISSING_VALUE } from '../../../lib/format/formatter';
 import type { WhoisRecord } from '../../../types/backend';
-import { FieldGroup } from '../shared/FieldGroup';
+import { FieldGroup } from '../common/FieldGroup';
 import {
   type Field,
   formatField,
@@ -13,7 +13,7 @@ import {
   type ResultViewProps,
   type TextContext,
   useTextContext,
-} from '../shared/presenter';
+} from '../common/presenter';
 
 /** A bare date parses as midnight UTC, which is the previous day west of Greenwich. */
 function completeDate(date: string): string {

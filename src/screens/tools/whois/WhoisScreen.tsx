@@ -1,9 +1,9 @@
 import type { ReactNode } from 'react';
 
 import { runWhois } from '../../../services/tools/domainTools';
-import { HostForm } from '../shared/HostForm';
-import { RunOutput, ToolScreen } from '../shared/ToolScreen';
-import { useToolRun } from '../shared/useToolRun';
+import { HostForm } from '../common/HostForm';
+import { RunOutput, ToolScreen } from '../common/ToolScreen';
+import { useToolRun } from '../common/useToolRun';
 
 export function WhoisScreen(): ReactNode {
   const run = useToolRun('whois');

@@ -12,8 +12,8 @@ import {
 import { MISSING_VALUE } from '../../../lib/format/formatter';
 import { LARGE_FONT_SCALE } from '../../../theme/tokens';
 import type { WifiPayload } from '../../../types/toolResult';
-import { BAND_TONES } from '../shared/bandTones';
-import { FieldGroup } from '../shared/FieldGroup';
+import { BAND_TONES } from '../common/bandTones';
+import { FieldGroup } from '../common/FieldGroup';
 import {
   type Field,
   joinParts,
@@ -21,7 +21,7 @@ import {
   type ResultViewProps,
   type TextContext,
   useTextContext,
-} from '../shared/presenter';
+} from '../common/presenter';
 
 function formatUnit(
   unit: 'dbm' | 'megahertz' | 'gigahertz',

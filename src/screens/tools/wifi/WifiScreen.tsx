@@ -6,8 +6,8 @@ import { EmptyState } from '../../../components/EmptyState';
 import { Skeleton } from '../../../components/Skeleton';
 import { useServices } from '../../../contexts/ServicesContext';
 import type { LocationAccess } from '../../../types/platform';
-import { ResultPanel } from '../shared/ResultParts';
-import { ToolScreen } from '../shared/ToolScreen';
+import { ResultPanel } from '../common/ResultParts';
+import { ToolScreen } from '../common/ToolScreen';
 import { useWifiReading } from './useWifiReading';
 
 interface LocationBannerProps {
