@@ -28,7 +28,11 @@ func newHTTP2Transport(dialer *secureDialer, keepAlivePeriod time.Duration) *htt
 		IdleConnTimeout: httpIdleTimeout,
 		ReadIdleTimeout: keepAlivePeriod,
 		DialTLSContext: func(ctx context.Context, _, _ string, _ *tls.Config) (net.Conn, error) {
-			return dialer.dialConn(ctx)
+			conn, err := dialer.dialConn(ctx)
+			if err != nil {
+				return nil, err
+			}
+			return &headerBatchConn{Conn: conn}, nil
 		},
 	}
 }
