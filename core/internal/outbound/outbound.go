@@ -25,8 +25,12 @@ type Stream interface {
 }
 
 // PacketConn carries the datagrams of one source socket, to any destination,
-// from one external port. Close unblocks ReadFromUDPAddrPort.
+// from one external port. One goroutine at a time may call WaitReadable or
+// ReadFromUDPAddrPort, and Close unblocks both.
 type PacketConn interface {
+	// WaitReadable blocks until a datagram has arrived or the PacketConn has
+	// ended, so that the reader of an idle flow needs no buffer.
+	WaitReadable()
 	ReadFromUDPAddrPort(payload []byte) (int, netip.AddrPort, error)
 	WriteToUDPAddrPort(payload []byte, destination netip.AddrPort) (int, error)
 	Close() error

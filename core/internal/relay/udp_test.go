@@ -3,6 +3,7 @@ package relay
 import (
 	"net"
 	"net/netip"
+	"runtime"
 	"testing"
 	"time"
 
@@ -10,6 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"homeport/core/internal/contract"
+	"homeport/core/internal/netstack"
 	"homeport/core/internal/testapp"
 )
 
@@ -110,4 +112,26 @@ func TestReusedPortLosesThePermissionOfItsPreviousOwner(t *testing.T) {
 	f.clock.Advance(2 * ownerCacheTimeout)
 
 	testapp.RequireUDPRefusal(t, socket)
+}
+
+func TestIdleUDPFlowsHoldNoReplyBuffer(t *testing.T) {
+	f := newFixture(t)
+	initialHeapBytes := getLiveHeapBytes()
+
+	for range testFlowLimit {
+		newPeer(t, f.ListenUDP(t))()
+	}
+
+	assert.Eventually(t, func() bool {
+		return (getLiveHeapBytes()-initialHeapBytes)/testFlowLimit < netstack.MaxDatagramSize/2
+	}, testapp.Timeout, 10*time.Millisecond)
+}
+
+func getLiveHeapBytes() int {
+	// The second collection empties each sync.Pool.
+	runtime.GC()
+	runtime.GC()
+	var statistics runtime.MemStats
+	runtime.ReadMemStats(&statistics)
+	return int(statistics.HeapAlloc)
 }

@@ -1,8 +1,10 @@
 package relay
 
 import (
+	"cmp"
 	"context"
 	"errors"
+	"sync"
 	"syscall"
 	"time"
 
@@ -14,6 +16,8 @@ import (
 
 // reopenInterval keeps a socket from dialing a failing server for each datagram.
 const reopenInterval = 500 * time.Millisecond
+
+var replyBuffers = sync.Pool{New: func() any { return new([netstack.MaxDatagramSize]byte) }}
 
 // udpFlow is the traffic of one association through one upstream.
 type udpFlow struct {
@@ -73,22 +77,32 @@ func (current *udpFlow) sendDatagram(datagram *netstack.Datagram) error {
 }
 
 func (current *udpFlow) copyReplies(first *netstack.Datagram) {
-	relay := current.association.relay
-	defer relay.closeFlow(current.flow)
-	payload := make([]byte, netstack.MaxDatagramSize)
+	defer current.association.relay.closeFlow(current.flow)
 	for {
-		size, sender, err := current.conn.ReadFromUDPAddrPort(payload)
-		if err != nil || current.ctx.Err() != nil {
+		current.conn.WaitReadable()
+		if current.copyReply(first) != nil {
 			return
 		}
-		if current.action == policy.ActionDirect && !relay.getPolicy().IsDirectSenderAllowed(sender.Addr()) {
-			continue
-		}
-		current.association.hasTraffic.Store(true)
-		current.upstream.recordResponse(sender.Addr())
-		relay.bytesIn.Add(int64(size))
-		_ = first.Reply(sender, payload[:size])
 	}
+}
+
+// copyReply returns an error only when the flow has ended.
+func (current *udpFlow) copyReply(first *netstack.Datagram) error {
+	relay := current.association.relay
+	payload := replyBuffers.Get().(*[netstack.MaxDatagramSize]byte)
+	defer replyBuffers.Put(payload)
+	size, sender, err := current.conn.ReadFromUDPAddrPort(payload[:])
+	if err := cmp.Or(err, current.ctx.Err()); err != nil {
+		return err
+	}
+	if current.action == policy.ActionDirect && !relay.getPolicy().IsDirectSenderAllowed(sender.Addr()) {
+		return nil
+	}
+	current.association.hasTraffic.Store(true)
+	current.upstream.recordResponse(sender.Addr())
+	relay.bytesIn.Add(int64(size))
+	_ = first.Reply(sender, payload[:size])
+	return nil
 }
 
 // isRefusal reports whether err is permanent. Other errors are packet loss.

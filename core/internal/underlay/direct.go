@@ -2,8 +2,11 @@ package underlay
 
 import (
 	"context"
+	"errors"
 	"net"
 	"net/netip"
+
+	"golang.org/x/sys/unix"
 
 	"homeport/core/internal/outbound"
 )
@@ -59,6 +62,16 @@ func (stream *directStream) Close() error {
 type directPacketConn struct {
 	*net.UDPConn
 	scope *outbound.Scope
+}
+
+func (conn *directPacketConn) WaitReadable() {
+	// After an error, the next read reports that the socket is closed.
+	if rawConn, err := conn.SyscallConn(); err == nil {
+		_ = rawConn.Read(func(fileDescriptor uintptr) bool {
+			_, _, err := unix.Recvfrom(int(fileDescriptor), nil, unix.MSG_PEEK)
+			return !errors.Is(err, unix.EAGAIN)
+		})
+	}
 }
 
 func (conn *directPacketConn) ReadFromUDPAddrPort(payload []byte) (int, netip.AddrPort, error) {

@@ -19,6 +19,9 @@ type PacketQueue struct {
 	ctx       context.Context
 	cancel    context.CancelCauseFunc
 	datagrams chan datagram
+	// next has left datagrams and is unread, if hasNext is true.
+	next    datagram
+	hasNext bool
 }
 
 // NewPacketQueue returns a queue that the end of ctx closes.
@@ -48,19 +51,29 @@ func (queue *PacketQueue) OfferDatagram(payload []byte, source netip.AddrPort) {
 	}
 }
 
+// WaitReadable implements outbound.PacketConn.
+func (queue *PacketQueue) WaitReadable() {
+	if queue.hasNext {
+		return
+	}
+	select {
+	case queue.next, queue.hasNext = <-queue.datagrams:
+	case <-queue.ctx.Done():
+		select {
+		case queue.next, queue.hasNext = <-queue.datagrams:
+		default:
+		}
+	}
+}
+
 // ReadFromUDPAddrPort returns the next datagram, truncated to len(payload). A
 // closed queue first returns the datagrams that it still holds.
 func (queue *PacketQueue) ReadFromUDPAddrPort(payload []byte) (int, netip.AddrPort, error) {
-	var next datagram
-	select {
-	case next = <-queue.datagrams:
-	case <-queue.ctx.Done():
-		select {
-		case next = <-queue.datagrams:
-		default:
-			return 0, netip.AddrPort{}, queue.GetError()
-		}
+	if queue.WaitReadable(); !queue.hasNext {
+		return 0, netip.AddrPort{}, queue.GetError()
 	}
+	next := queue.next
+	queue.next, queue.hasNext = datagram{}, false
 	return copy(payload, next.payload), netip.AddrPortFrom(next.source.Addr().Unmap(), next.source.Port()), nil
 }
 
