@@ -7,6 +7,8 @@ import (
 	"net/netip"
 	"os"
 	"runtime"
+	"runtime/pprof"
+	"strings"
 	"testing"
 	"time"
 
@@ -58,7 +60,9 @@ func waitForResourceLevel(t *testing.T, initial resourceUsage, heapTolerance uin
 			return
 		}
 	}
-	assert.Failf(t, "resources were not released", "initial usage %+v, final usage %+v", initial, usage)
+	var stacks strings.Builder
+	require.NoError(t, pprof.Lookup("goroutine").WriteTo(&stacks, 1))
+	assert.Failf(t, "resources were not released", "initial usage %+v, final usage %+v\n%s", initial, usage, &stacks)
 }
 
 // releaseConn also stops the deadline timers, which would stay on the heap.
@@ -85,7 +89,7 @@ func newSoakHost(t *testing.T) *host {
 func TestResourcesReturnAfterConnectSwitchAndDropCycles(t *testing.T) {
 	var servers []contract.Server
 	for _, protocol := range protocols {
-		servers = append(servers, startServer(t, protocol))
+		servers = append(servers, startServer(t, protocol, testserver.CloseOnEOF()))
 	}
 	h, destination := newSoakHost(t), startTCPEcho(t)
 	initial := measureResources(t)

@@ -23,6 +23,7 @@ type options struct {
 	redirect    netip.AddrPort
 	certificate *Certificate
 	ssh         SSHOptions
+	closesOnEOF bool
 }
 
 // RedirectTo sends every flow to destination. Port 0 keeps the requested port.
@@ -33,6 +34,12 @@ func RedirectTo(destination netip.AddrPort) Option {
 // StopWith stops the server when ctx ends.
 func StopWith(ctx context.Context) Option {
 	return func(options *options) { options.ctx = ctx }
+}
+
+// CloseOnEOF makes Xray end a flow with its first direction. Otherwise Xray starts
+// a 1 s timer, which deadlocks if the second direction ends just as it fires.
+func CloseOnEOF() Option {
+	return func(options *options) { options.closesOnEOF = true }
 }
 
 // WithCertificate replaces the generated certificate, and omits the pin for it.

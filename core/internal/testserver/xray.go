@@ -61,6 +61,9 @@ func startXray(t testing.TB, server *contract.Server, settings options) {
 		"inbounds":  []object{inbound},
 		"outbounds": []object{{"protocol": "freedom", "settings": freedom}},
 	}
+	if settings.closesOnEOF {
+		config["policy"] = object{"levels": object{"0": object{"uplinkOnly": 0, "downlinkOnly": 0}}}
+	}
 	var instance *core.Instance
 	var err error
 	for attempt := 0; instance == nil && attempt < maxListenAttempts; attempt++ {
