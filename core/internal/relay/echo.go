@@ -11,6 +11,7 @@ import (
 	"homeport/core/internal/netstack"
 	"homeport/core/internal/panics"
 	"homeport/core/internal/policy"
+	"homeport/core/internal/underlay"
 )
 
 const (
@@ -36,19 +37,11 @@ func (relay *Relay) HandleEcho(request *netstack.EchoRequest) {
 	})
 }
 
-// exchangeEcho uses an unprivileged ICMP socket, which receives only its own replies.
 func exchangeEcho(platform contract.Platform, request *netstack.EchoRequest) ([]byte, error) {
-	domain, protocol := unix.AF_INET6, unix.IPPROTO_ICMPV6
-	var destination unix.Sockaddr = &unix.SockaddrInet6{Addr: request.Destination.As16()}
-	if request.Destination.Is4() {
-		domain, protocol, destination = unix.AF_INET, unix.IPPROTO_ICMP, &unix.SockaddrInet4{Addr: request.Destination.As4()}
-	}
-	fileDescriptor, err := unix.Socket(domain, unix.SOCK_DGRAM, protocol)
+	fileDescriptor, destination, err := underlay.CreateICMPSocket(request.Destination)
 	if err != nil {
 		return nil, err
 	}
-	// A blocking descriptor makes SetReadDeadline fail below.
-	_ = unix.SetNonblock(fileDescriptor, true)
 	socket := os.NewFile(uintptr(fileDescriptor), "icmp")
 	defer socket.Close()
 	if err := socket.SetReadDeadline(time.Now().Add(echoTimeout)); err != nil {

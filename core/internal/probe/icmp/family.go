@@ -21,8 +21,6 @@ const (
 
 // family holds the constants in which ICMP and ICMPv6 differ.
 type family struct {
-	domain             int
-	protocol           int
 	optionLevel        int
 	ttlOption          int
 	receiveTTLOption   int
@@ -43,8 +41,6 @@ type family struct {
 // because only a firewall answers an echo request with them.
 var (
 	ipv4 = family{
-		domain:             unix.AF_INET,
-		protocol:           unix.IPPROTO_ICMP,
 		optionLevel:        unix.IPPROTO_IP,
 		ttlOption:          unix.IP_TTL,
 		receiveTTLOption:   unix.IP_RECVTTL,
@@ -62,8 +58,6 @@ var (
 		addressSize:   4,
 	}
 	ipv6 = family{
-		domain:             unix.AF_INET6,
-		protocol:           unix.IPPROTO_ICMPV6,
 		optionLevel:        unix.IPPROTO_IPV6,
 		ttlOption:          unix.IPV6_UNICAST_HOPS,
 		receiveTTLOption:   unix.IPV6_RECVHOPLIMIT,

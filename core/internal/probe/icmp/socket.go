@@ -60,17 +60,15 @@ type pendingRequest struct {
 
 // Open returns a protected socket for destination.
 func Open(network *underlay.Network, destination netip.Addr) (*Socket, error) {
-	socket := &Socket{pending: map[uint16]pendingRequest{}}
-	if destination.Is4() {
-		socket.family, socket.destination = &ipv4, &unix.SockaddrInet4{Addr: destination.As4()}
-	} else {
-		socket.family, socket.destination = &ipv6, &unix.SockaddrInet6{Addr: destination.As16()}
-	}
-	family := socket.family
-	fileDescriptor, err := unix.Socket(family.domain, unix.SOCK_DGRAM|unix.SOCK_NONBLOCK|unix.SOCK_CLOEXEC, family.protocol)
+	fileDescriptor, address, err := underlay.CreateICMPSocket(destination)
 	if err != nil {
 		return nil, err
 	}
+	family := &ipv6
+	if destination.Is4() {
+		family = &ipv4
+	}
+	socket := &Socket{family: family, destination: address, pending: map[uint16]pendingRequest{}}
 	socket.file = os.NewFile(uintptr(fileDescriptor), "icmp")
 	if socket.conn, err = socket.file.SyscallConn(); err == nil {
 		err = errors.Join(
