@@ -104,6 +104,14 @@ describe('RDAP', () => {
     expect((await lookupWithRdap(response)).registered).toBe(true);
   });
 
+  test('a date without a time is returned without one', async () => {
+    const events = [{ eventAction: 'registration', eventDate: '2011-03-04' }];
+
+    const { created } = await lookupWithRdap(createRdapResponse({ events }));
+
+    expect(created).toBe('2011-03-04');
+  });
+
   test('a redirect is followed', async () => {
     const redirect = { status: 302, headers: { location: REGISTRAR_URL } };
 
@@ -161,7 +169,80 @@ describe('RDAP', () => {
   });
 });
 
+describe('RDAP and port 43 together', () => {
+  test('port 43 is not queried when RDAP responds in time', async () => {
+    const { lookupDomain, queries } = await startWhoisApp({
+      whois: PORT_43_REGISTRY,
+      http: { [REGISTRY_URL]: createRdapResponse() },
+    });
+
+    await lookupDomain('example.org');
+
+    expect(queries).toEqual([]);
+  });
+
+  test.each([
+    ['does not exist', NO_PORT_43_REGISTRY],
+    ['is silent', { 'whois.registry.example': NO_RESPONSE }],
+  ])('a slow RDAP response is used when port 43 %s', async (_title, whois) => {
+    const { lookupDomain, queries } = await startWhoisApp({
+      whois,
+      http: { [REGISTRY_URL]: { ...createRdapResponse(), delayMs: 2200 } },
+    });
+
+    const { body } = await lookupDomain('example.org');
+
+    expect(body).toMatchObject({ ...REGISTRY_DATA, source: 'rdap' });
+    expect(queries).toContain('org\r\n');
+  });
+});
+
 describe('bootstrap', () => {
+  const UNLISTED_URL = 'https://rdap.nic.ch/domain/example.ch';
+
+  test.each([
+    [
+      'example.io',
+      'https://rdap.identitydigital.services/rdap/domain/example.io',
+    ],
+    [
+      'example.me',
+      'https://rdap.identitydigital.services/rdap/domain/example.me',
+    ],
+    ['example.ch', UNLISTED_URL],
+  ])('%s uses RDAP although the file omits it', async (domain, url) => {
+    const { lookupDomain } = await startWhoisApp({
+      http: { [url]: createRdapResponse() },
+    });
+
+    expect((await lookupDomain(domain)).body.source).toBe('rdap');
+  });
+
+  test('an unlisted server is used when the download fails', async () => {
+    const { lookupDomain } = await startWhoisApp({
+      http: {
+        [BOOTSTRAP_URL]: { status: 503 },
+        [UNLISTED_URL]: createRdapResponse(),
+      },
+    });
+
+    expect((await lookupDomain('example.ch')).body.source).toBe('rdap');
+  });
+
+  test('an entry in the file replaces an unlisted server', async () => {
+    const services = [[['ch'], ['https://rdap.registry.example/v1']]];
+    const { lookupDomain, requestedUrls } = await startWhoisApp({
+      http: { [BOOTSTRAP_URL]: { body: { services } } },
+    });
+
+    await lookupDomain('example.ch');
+
+    expect(requestedUrls).toEqual([
+      BOOTSTRAP_URL,
+      'https://rdap.registry.example/v1/domain/example.ch',
+    ]);
+  });
+
   test('the file and the port 43 server are requested from IANA once', async () => {
     const { lookupDomain, requestedUrls, queries } = await startWhoisApp({
       whois: PORT_43_REGISTRY,

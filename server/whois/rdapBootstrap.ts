@@ -17,6 +17,18 @@ const bootstrapSchema = z.object({
 /** HTTPS base URL by top-level domain. */
 type BaseUrls = Map<string, string>;
 
+const IDENTITY_DIGITAL_URL = 'https://rdap.identitydigital.services/rdap/';
+
+/** Registries that offer RDAP but are missing from the bootstrap file. */
+export const UNLISTED_BASE_URLS: BaseUrls = new Map([
+  ['ac', IDENTITY_DIGITAL_URL],
+  ['ch', 'https://rdap.nic.ch/'],
+  ['io', IDENTITY_DIGITAL_URL],
+  ['li', 'https://rdap.nic.li/'],
+  ['me', IDENTITY_DIGITAL_URL],
+  ['sh', IDENTITY_DIGITAL_URL],
+]);
+
 async function downloadBaseUrls(network: Network): Promise<BaseUrls> {
   const { body } = await runWithDeadline(signal =>
     fetchPublicUrl(network, BOOTSTRAP_URL, signal),

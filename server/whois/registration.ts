@@ -5,8 +5,12 @@ import { domainNameSchema } from '../query';
 export const MAX_REFERRAL_COUNT = 2;
 
 /** Placeholders that registries use and rdapper does not know. */
-const PLACEHOLDER_PATTERN =
-  /not (shown|displayed)|^(private person|individual|hidden!?|ano nymous)$/i;
+const PLACEHOLDER_PATTERNS = [
+  /not (shown|displayed|be publicly disclosed)|^no registrar\b/i,
+  /^(private person|individual|hidden!?|ano nymous)$/i,
+  /^\W*(not.(defined|set|specified|available)|n\/a|none|null|unknown)\W*$/i,
+  /^[^\p{L}\d]*$/u,
+];
 
 export interface Registration {
   registered: boolean;
@@ -32,13 +36,23 @@ export const UNREGISTERED: Registration = {
   partial: false,
 };
 
+function isPlaceholder(name: string): boolean {
+  return (
+    isPlaceholderValue(name) ||
+    PLACEHOLDER_PATTERNS.some(pattern => pattern.test(name))
+  );
+}
+
+/** Selects the first name that is not a placeholder. */
+export function selectName(names: string[]): string | null {
+  return names.find(name => !isPlaceholder(name)) ?? null;
+}
+
 /** Selects the first disclosed name. `names` is in order of preference. */
 export function selectRegistrant(
   names: string[],
 ): Pick<Registration, 'registrant' | 'redacted'> {
-  const registrant = names.find(
-    name => !isPlaceholderValue(name) && !PLACEHOLDER_PATTERN.test(name),
-  );
+  const registrant = selectName(names);
   return registrant && !isPrivacyName(registrant)
     ? { registrant, redacted: false }
     : { registrant: null, redacted: names.length > 0 };

@@ -1,6 +1,7 @@
 import { once } from 'node:events';
 import { createServer as createHttpServer } from 'node:http';
 import { connect, createServer } from 'node:net';
+import { setTimeout as delay } from 'node:timers/promises';
 
 import { listenOnLoopback, startApp } from './testApp';
 
@@ -35,11 +36,17 @@ function createWhoisServer(response, queries) {
 }
 
 function createRdapServer(responses, requestedUrls) {
-  return createHttpServer((request, response) => {
+  return createHttpServer(async (request, response) => {
     const url = `https://${request.headers.host}${request.url}`;
     requestedUrls.push(url);
     if (responses[url] === NO_RESPONSE) return;
-    const { status = 200, headers, body } = responses[url] ?? { status: 500 };
+    const {
+      status = 200,
+      headers,
+      body,
+      delayMs,
+    } = responses[url] ?? { status: 500 };
+    if (delayMs) await delay(delayMs);
     response.writeHead(status, headers).end(JSON.stringify(body));
   });
 }

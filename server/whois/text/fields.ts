@@ -4,18 +4,19 @@ const MAX_LINE_LENGTH = 300;
 const MAX_LINE_COUNT = 1000;
 
 const COMMENT_PATTERN = /^([%#*]|>>>|[-=]{2})/;
-const COMMENTED_HEADING_PATTERN = /^% (?=[a-z ]{1,30}:$)/i;
+/** The marker before "% heading:", "** Heading:" or "- list item". */
+const LINE_MARKER_PATTERN = /^(% (?=[a-z ]{1,30}:$)|\*+ (?=[a-z ]{1,30}:)|- )/i;
 const BARE_HEADING_PATTERN =
-  /^(registrant|registrar|holder|name ?servers|organization using domain name|\w+ contacts?)$/i;
+  /^(\S+ \/ )?(registrant|registrar|holder|(name|dns|domain) ?servers|organization using domain name|\w+ contacts?)$/i;
 const FIELD_PATTERNS = [
-  /^(?:[a-z]\. )?\[(\w[^\]]*)\](.*)$/, // a. [Key]  value
-  /^(record (?:created|expires) on|registered on) (.*)$/i, // Key value
-  /^([^:.\t]+)[.\s]*:(?!\/\/)(.*)$/, // Key....: value
-  /^([a-z ]+)\t(.*)$/i, // Key<tab>value
+  /^(?:[a-z]\.? )?\[(\p{L}[^\]]*)\](.*)$/u, // a. [Key]  value
+  /^((?:record |domain )?(?:created|expires|registered) on) +(\w.*)$/i, // Key value
+  /^([^:.\t]+)(?:[.\t][.\s]*)?:(?!\/\/|\d\d:\d\d)(?:\.{2,})?(.*)$/, // Key....: value, Key:....value
+  /^([a-z ]+)\t([^@]*)$/i, // Key<tab>value, but not Name<tab>email
 ];
 
 export interface Field {
-  /** Lower case, without a parenthesized remark, with spaces for `-` and `_`. */
+  /** As returned by normalizeKey. */
   key: string;
   value: string;
   /** The key of the enclosing heading, or an empty string. */
@@ -27,15 +28,23 @@ export function splitLines(text: string): string[] {
   return text
     .split('\n', MAX_LINE_COUNT)
     .filter(line => line.length <= MAX_LINE_LENGTH)
-    .map(line => line.trim());
+    .map(line => line.trimEnd());
 }
 
-function normalizeKey(key: string): string {
-  return key
+/** Returns the words of `text` in lower case, without accents or punctuation. */
+export function normalizeWords(text: string): string {
+  return text
     .toLowerCase()
-    .replace(/\(.*/, '')
-    .replace(/[\s_-]+/g, ' ')
+    .normalize('NFD')
+    .replace(/\p{M}/gu, '')
+    .replace(/[^\p{L}\d]+/gu, ' ')
     .trim();
+}
+
+/** Reduces "Servidor / Name_Server 2 (remark)" to "name server". */
+function normalizeKey(key: string): string {
+  const lastName = key.replace(/\([^)]*\)?/g, '').replace(/^.* \/ /, '');
+  return normalizeWords(lastName).replace(/(?<=\p{L}) ?\d+$/u, '');
 }
 
 /** A heading has no value, and a continuation line has no key. */
@@ -61,7 +70,7 @@ export function parseFields(text: string): Field[] {
   let paragraphIndex = 0;
   let isAfterHeading = false;
   for (const rawLine of splitLines(text)) {
-    const line = rawLine.replace(COMMENTED_HEADING_PATTERN, '');
+    const line = rawLine.trimStart().replace(LINE_MARKER_PATTERN, '');
     if (line === '' && !isAfterHeading) {
       section = '';
       key = '';
@@ -71,22 +80,26 @@ export function parseFields(text: string): Field[] {
 
     const { key: lineKey, value } = parseLine(line);
     key = lineKey || key;
-    isAfterHeading = value === '';
-    if (isAfterHeading) section = key;
+    // An unindented key without a value that ends a paragraph is an empty field.
+    const isIndented = /^\s/.test(rawLine);
+    const isParagraphStart = fields.at(-1)?.paragraphIndex !== paragraphIndex;
+    isAfterHeading = value === '' && (isIndented || isParagraphStart);
+    if (value === '') section = key;
     else if (key) fields.push({ key, value, section, paragraphIndex });
   }
   return fields;
 }
 
-/** Tests the field's key, alone and prefixed with its section. */
-export function hasKey({ section, key }: Field, keys: string[]): boolean {
-  return keys.includes(key) || keys.includes(`${section} ${key}`);
+/** Returns the field's key, alone and prefixed with its section. */
+export function getKeyVariants({ section, key }: Field): string[] {
+  return [key, `${section} ${key}`];
 }
 
 /** Returns the first value of each key that is present, in the order of `keys`. */
 export function findValues(fields: Field[], keys: string[]): string[] {
   return keys.flatMap(
-    key => fields.find(field => hasKey(field, [key]))?.value ?? [],
+    key =>
+      fields.find(field => getKeyVariants(field).includes(key))?.value ?? [],
   );
 }
 

@@ -1,79 +1,62 @@
 // The keys that registries use for each field, as normalized by parseFields.
-// A key can start with its section: "registrar name" also matches "Name:"
-// under the heading "Registrar:". Name keys are in order of preference.
+// The key of a name or nameserver can start with its section: "registrar name"
+// also matches "Name:" under the heading "Registrar:". Arrays are in order of
+// preference.
 
-export const CREATED_KEYS = [
-  'created',
-  'created date',
-  'created on',
-  'creation date',
-  'domain created',
-  'domain dateregistered',
-  'domain name commencement date',
-  'domain record activated',
-  'domain registered',
-  'domain registration date',
-  'first registration date',
-  'record created',
-  'record created on',
-  'registered',
-  'registered date',
-  'registered on',
-  'registration date',
-  'registration time',
-];
+const DATE_QUALIFIERS =
+  'domain|name|record|entry|registry|first|original|date|time|on|at|of|will|fecha|data|de|d';
 
-export const EXPIRES_KEYS = [
-  'domain datebilleduntil',
-  'domain expiration date',
-  'domain expires',
-  'expiration date',
-  'expiration time',
-  'expire',
-  'expire date',
-  'expires',
-  'expires on',
-  'expiry date',
-  'paid till',
-  'record expires on',
-  'record will expire on',
-  'registrar registration expiration date',
-  'registry expiry date',
-  'renewal date',
-  'valid until',
-  'validity',
-];
+/**
+ * Matches a key that consists of one of `events` and any DATE_QUALIFIERS. Any
+ * other word, as in "trademark registration date", denotes another event.
+ */
+function createDateKeyPattern(events: string): RegExp {
+  return new RegExp(
+    `^((${DATE_QUALIFIERS}) )*(date)?(${events})(date)?( (${DATE_QUALIFIERS}))*$`,
+  );
+}
 
-export const NAMESERVER_KEYS = [
-  'dns',
-  'domain name servers',
-  'domain nameservers',
-  'domain servers',
-  'domain servers in listed order',
-  'host name',
-  'hostname',
-  'name server',
-  'name servers',
-  'name servers information',
-  'nameserver',
-  'nameservers',
-  'ns name 01',
-  'ns name 02',
-  'ns name 03',
-  'ns name 04',
-  'nserver',
-  'primary server',
-  'secondary server',
-];
+export const CREATED_KEY_PATTERNS = [
+  'created?|creation|registered|registration|commencement|creacion|registr?o|登録年月日',
+  'activated|activation|assigned|valid from|activacion',
+].map(createDateKeyPattern);
+
+export const EXPIRES_KEY_PATTERNS = [
+  '(registrar )?(registration )?exp(ire[sd]?|iry|iration)?|(paid|billed|valid) ?(till|until|to)|valid(ity)?|vencimiento|expiracion|corte|有効期限',
+  'renewal',
+].map(createDateKeyPattern);
+
+export const CHANGED_KEY_PATTERNS = [createDateKeyPattern('changed')];
+
+const NAMESERVER_NOUNS = [
+  '(name ?|n|dns |domain )servers?',
+  '(primary|secondary|third|fourth) (name ?)?server',
+  'servers|dns|ns|host ?name',
+  'serveurs?( de noms)?',
+  'servidor(es)? de nombres?( de dominio)?',
+].join('|');
+
+export const NAMESERVER_KEY_PATTERN = new RegExp(
+  `^((domain|primary|secondary) )?(${NAMESERVER_NOUNS})( (name|host ?name|information|list|in (the )?listed order))?$`,
+);
+
+export const STATUS_KEY_PATTERN =
+  /^((domain|registration|query|epp) ?)?(status|state)$/;
+
+export const DOMAIN_KEYS = ['domain', 'domain name', 'domainname'];
 
 export const REGISTRAR_KEYS = [
   'registrar organization',
+  'registrar organization name',
   'registrar name',
   'registrar',
   'sponsoring registrar',
   'sponsoring registrar organization',
   'registration service provider',
+  'registered by',
   'authorized agency',
+  'agente registrador',
+  'current registrar',
   'current registar', // Spelled this way by the .kz registry.
 ];
 
@@ -88,31 +71,47 @@ export const REGISTRANT_KEYS = [
   'registrant contact name',
   'registrant person',
   'domain registrant',
+  'nom registrant',
+  'domain holder organization',
+  'domain holder',
   'holder',
   'holder name',
   'holder c',
   'holder english name',
   'company english name',
   'network service name',
+  'domain owner',
+  'owner organization',
+  'owner orgname',
   'owner',
+  'owner name',
   'owner contact organization',
   'owner contact name',
   'organization using domain name organization name',
   'organization using domain name name',
+  'titular organizacion',
+  'titular',
 ];
 
 /** These name the registrant when they are outside any contact's paragraph. */
-export const OWNER_KEYS = ['organization', 'organisation', 'org', 'person'];
+export const OWNER_KEYS = [
+  'organization',
+  'organisation',
+  'org',
+  'org name',
+  'person',
+];
 
 export const CONTACT_NAME_KEYS = [
   ...OWNER_KEYS,
   'personname',
+  'role',
   'name',
   'contact',
 ];
 
 export const HANDLE_KEYS = ['nic hdl', 'nic hdl br', 'contact'];
 
-export const STATUS_KEYS = ['status', 'domain status', 'query status'];
+export const HOST_OBJECT_KEYS = ['server name'];
 
 export const REFERRAL_KEYS = ['registrar whois server', 'whois server'];
