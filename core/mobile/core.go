@@ -10,6 +10,7 @@ import (
 	"homeport/core/internal/outbound"
 	"homeport/core/internal/panics"
 	"homeport/core/internal/probe"
+	"homeport/core/internal/recovery"
 	"homeport/core/internal/session"
 	"homeport/core/internal/underlay"
 	"homeport/core/internal/widget"
@@ -25,12 +26,15 @@ type core struct {
 	network    *underlay.Network
 	controller *session.Controller
 	probes     *probe.Runner
+	recovery   *recovery.Tracker
 }
 
 func newCore(platform contract.Platform) *core {
 	network := underlay.New(platform)
 	created := &core{network: network, controller: session.NewController(platform, network, clockwork.NewRealClock())}
-	created.probes = probe.NewRunner(platform, network, created.controller.EmitEvent, created.getVerifiedTunnel)
+	created.probes = probe.NewRunner(platform, network, created.controller.GetSearcher(), created.controller.EmitEvent, created.getVerifiedTunnel)
+	created.probes.GetRoutes = created.controller.GetRoutes
+	created.recovery = recovery.NewTracker(platform)
 	return created
 }
 
@@ -52,7 +56,7 @@ func notifyCore(call func(*core)) {
 }
 
 func (c *core) getVerifiedTunnel() *probe.Tunnel {
-	tunnel := c.controller.GetTunnel()
+	tunnel, exchangeDNS := c.controller.GetTunnel()
 	if tunnel == nil {
 		return nil
 	}
@@ -60,13 +64,17 @@ func (c *core) getVerifiedTunnel() *probe.Tunnel {
 	if upstream == nil {
 		return nil
 	}
-	return &probe.Tunnel{Server: server, Dialer: upstream, ExchangeDNS: tunnel.ExchangeDNS, Done: upstream.GetContext().Done()}
+	return &probe.Tunnel{Server: server, Dialer: upstream, IPTunnel: upstream.IPTunnel, ExchangeDNS: exchangeDNS, Done: upstream.GetContext().Done()}
 }
 
 func (c *core) getWidgetStatus() contract.WidgetStatus {
 	var dialer outbound.Dialer
-	if verified := c.getVerifiedTunnel(); verified != nil {
+	tunnel, _ := c.controller.GetTunnel()
+	if verified := c.getVerifiedTunnel(); verified != nil && verified.Server.GetHomeRanges() != nil {
+		// The internet is reached as if no tunnel ran.
+		tunnel = nil
+	} else if verified != nil {
 		dialer = verified.Dialer
 	}
-	return widget.GetStatus(c.controller.GetStartProfile(), c.network, dialer, c.controller.GetTunnel() != nil)
+	return widget.GetStatus(c.controller.GetStartProfile(), c.network, dialer, tunnel != nil)
 }

@@ -22,6 +22,7 @@ import (
 const installedPackage = "com.example.browser"
 
 func TestMain(m *testing.M) {
+	dnstest.TrustCertificate()
 	testserver.VerifyNoLeaks(m)
 }
 
@@ -66,11 +67,14 @@ type host struct {
 }
 
 func newHost(t *testing.T) *host {
-	resolvers := []contract.Resolver{dnstest.Start(t, "test", dnstest.AnswerAddress).Plain}
+	dnsServer := dnstest.Start(t, "test", dnstest.AnswerAddress)
+	resolvers := []contract.Resolver{dnsServer.Plain}
+	// The server redirects both families to loopback.
+	dnsServer.ProbeHosts[0].Addresses = []netip.Addr{testapp.PublicIPv4Address, testapp.PublicIPv6Address}
 	h := &host{App: testapp.New(t), t: t, profile: contract.Profile{
 		FormatVersion: contract.ProfileFormatVersion,
 		Mode:          contract.ModeTunnel,
-		Tunnel:        &contract.TunnelProfile{AutoReconnect: true, SplitMode: contract.SplitModeOff, Resolvers: resolvers},
+		Tunnel:        &contract.TunnelProfile{AutoReconnect: true, SplitMode: contract.SplitModeOff, Resolvers: resolvers, ProbeHosts: dnsServer.ProbeHosts},
 		Control:       contract.ControlProfile{AppMode: contract.AppModeOff, Resolvers: resolvers},
 	}}
 	h.platform = testplatform.Platform{

@@ -48,14 +48,23 @@ func StartSession(profileJSON string) error {
 		if err != nil {
 			return err
 		}
-		return c.controller.Start(profile)
+		if err = c.controller.Start(profile); err == nil {
+			c.recovery.RecordStart()
+		}
+		return err
 	})
 }
 
 // StartStoredSession starts the tunnel for the trigger "tile", and the last mode
 // for "system". It fails when there is nothing to start.
 func StartStoredSession(trigger string) error {
-	return callCore(func(c *core) error { return c.controller.StartStored(trigger) })
+	return callCore(func(c *core) error {
+		err := c.controller.StartStored(trigger)
+		if err == nil {
+			c.recovery.RecordStart()
+		}
+		return err
+	})
 }
 
 // RetrySession tries again after a failure.
@@ -65,12 +74,18 @@ func RetrySession() {
 
 // StopSession disconnects. The TUN is closed when it returns.
 func StopSession() {
-	notifyCore(func(c *core) { c.controller.Stop() })
+	notifyCore(func(c *core) {
+		c.recovery.RecordStop()
+		c.controller.Stop()
+	})
 }
 
 // RevokeSession disconnects because Android gave the VPN to another app.
 func RevokeSession() {
-	notifyCore(func(c *core) { c.controller.Revoke() })
+	notifyCore(func(c *core) {
+		c.recovery.RecordStop()
+		c.controller.Revoke()
+	})
 }
 
 // GetSessionJSON returns a snapshot of the session.

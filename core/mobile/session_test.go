@@ -227,3 +227,13 @@ func TestPanicDuringAnUpdateBlocksTrafficWithTheTunOpen(t *testing.T) {
 	assert.Equal(t, contract.FailureInternalError, h.waitForState(contract.StateError).Failure.Code)
 	h.requireFlowRefusal()
 }
+
+func TestSnapshotAfterAPanicHasItsFrames(t *testing.T) {
+	h := newConnectedHost(t)
+	h.platform.OpenTunFunc = func(string) (int32, error) { panic("host fault") }
+
+	h.profile.Tunnel.LANBypass = true
+	h.startSession()
+
+	assert.Contains(t, h.waitForState(contract.StateError).PanicFrames[0], t.Name())
+}

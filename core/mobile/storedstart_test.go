@@ -1,6 +1,8 @@
 package mobile
 
 import (
+	"strconv"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
@@ -39,6 +41,21 @@ func TestTileStartsTheTunnelAndStoresItAsTheLastMode(t *testing.T) {
 	h.savedProfiles.waitFor(t, func(saved contract.Profile) bool { return saved.Mode == contract.ModeTunnel })
 }
 
+func TestStoredProfileOfSeveralMegabytesConnects(t *testing.T) {
+	h := newTunnelHost(t, "vless")
+	h.profile.Tunnel.IsAutomatic = true
+	for index := range 10_000 {
+		server := h.profile.Tunnel.Server
+		server.ID, server.Name = strconv.Itoa(index), strings.Repeat("x", 300)
+		h.profile.Tunnel.FailoverServers = append(h.profile.Tunnel.FailoverServers, server)
+	}
+	h.storeProfile()
+
+	require.NoError(t, StartStoredSession("system"))
+
+	assert.Nil(t, h.waitForState(contract.StateConnected).Failure)
+}
+
 func TestStoredStartFailsWithoutAProfileOrAServer(t *testing.T) {
 	h := newHost(t)
 	assert.ErrorContains(t, StartStoredSession("system"), "no start profile")
@@ -49,14 +66,14 @@ func TestStoredStartFailsWithoutAProfileOrAServer(t *testing.T) {
 	assert.ErrorContains(t, StartStoredSession("tile"), "no server")
 }
 
-func TestHostSchedulesTheReminderUntilTheAppTakesOver(t *testing.T) {
+func TestHostSchedulesTheReminderFromConnectUntilDisconnect(t *testing.T) {
 	h := newTunnelHost(t, "vless")
 	h.profile.Tunnel.Reminder = &contract.Reminder{TimeMs: 1}
 	h.storeProfile()
-	require.NoError(t, StartStoredSession("system"))
+	h.startSession()
 	h.statuses.waitFor(t, func(status contract.SystemStatus) bool { return status.Reminder != nil })
 
-	h.startSession()
+	StopSession()
 
 	h.statuses.waitFor(t, func(status contract.SystemStatus) bool { return status.Reminder == nil })
 }

@@ -7,10 +7,8 @@ package main
 
 import (
 	"encoding/json"
-	"errors"
 	"flag"
 	"fmt"
-	"io/fs"
 	"log"
 	"os"
 	"runtime"
@@ -26,8 +24,9 @@ func main() {
 
 func runHost() error {
 	packagesJSON := flag.String("packages", "", "JSON object that maps each installed package name to its UID")
-	profilePath := flag.String("start-profile", "", "file that stores the start profile")
+	blobDirectory := flag.String("blob-directory", "", "directory that stores the start profile and the other blobs")
 	certificatesPath := flag.String("root-certificates", "", "PEM file of the trusted CAs")
+	deviceStateJSON := flag.String("device-state", "{}", "JSON of a contract.DeviceState")
 	isHeapProfiled := flag.Bool("profile-heap", false, "sample allocations for writeProfile")
 	flag.Parse()
 	if !*isHeapProfiled {
@@ -36,25 +35,26 @@ func runHost() error {
 
 	platform := &linuxPlatform{
 		output:           newMessageWriter(os.Stdout),
-		profilePath:      *profilePath,
+		blobStore:        blobStore{directory: *blobDirectory},
 		certificatesPath: *certificatesPath,
+		deviceStateJSON:  *deviceStateJSON,
 	}
 	if err := json.Unmarshal([]byte(*packagesJSON), &platform.packageUIDs); err != nil {
 		return fmt.Errorf("parse -packages: %w", err)
 	}
+	if err := os.MkdirAll(*blobDirectory, 0o700); err != nil {
+		return err
+	}
 	mobile.InitializeCore(platform)
-	if err := loadStartProfile(*profilePath); err != nil {
+	if err := loadStartProfile(platform); err != nil {
 		return err
 	}
 	return serveRequests(os.Stdin, platform)
 }
 
-func loadStartProfile(path string) error {
-	profileJSON, err := os.ReadFile(path)
-	if errors.Is(err, fs.ErrNotExist) {
-		return nil
-	}
-	if err != nil {
+func loadStartProfile(platform *linuxPlatform) error {
+	profileJSON, err := platform.ReadBlob(startProfileName)
+	if err != nil || len(profileJSON) == 0 {
 		return err
 	}
 	return mobile.SetStartProfile(string(profileJSON))

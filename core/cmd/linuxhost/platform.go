@@ -20,11 +20,16 @@ import (
 
 const systemDNSTimeout = 5 * time.Second
 
+const startProfileName = "start-profile"
+
 type linuxPlatform struct {
+	blobStore
+	powerState
+
 	output           *messageWriter
 	packageUIDs      map[string]int
-	profilePath      string
 	certificatesPath string
+	deviceStateJSON  string
 
 	network atomic.Pointer[contract.Network]
 	// vpnMutex serializes changes to the interface and its routing rules.
@@ -91,18 +96,8 @@ func (platform *linuxPlatform) GetRootCertificates() (string, error) {
 	return string(certificates), err
 }
 
-func (platform *linuxPlatform) GetElapsedRealtimeMs() (int64, error) {
-	var now unix.Timespec
-	err := unix.ClockGettime(unix.CLOCK_BOOTTIME, &now)
-	return time.Duration(now.Nano()).Milliseconds(), err
-}
-
 func (platform *linuxPlatform) SaveStartProfile(profileJSON string) error {
-	temporaryPath := platform.profilePath + ".tmp"
-	if err := os.WriteFile(temporaryPath, []byte(profileJSON), 0o600); err != nil {
-		return err
-	}
-	return os.Rename(temporaryPath, platform.profilePath)
+	return platform.WriteBlob(startProfileName, []byte(profileJSON))
 }
 
 func (platform *linuxPlatform) UpdateSystemStatus(statusJSON string) error {

@@ -8,6 +8,7 @@ import (
 	"fmt"
 	"io"
 	"runtime/pprof"
+	"strconv"
 	"sync"
 
 	"homeport/core/mobile"
@@ -71,10 +72,20 @@ func callMethod(platform *linuxPlatform, call request) (result string, err error
 		err = errors.Join(platform.setNetwork(argument), mobile.SetNetwork(argument))
 	case "saveStartProfile":
 		err = errors.Join(platform.SaveStartProfile(argument), mobile.SetStartProfile(argument))
+	case "writeBlob":
+		err = platform.WriteBlob(argument, []byte(call.Arguments[1]))
+	case "setScreenOn":
+		platform.isScreenOff.Store(argument != "true")
+	case "simulateSuspend":
+		err = platform.simulateSuspend(argument)
 	case "startSession":
 		err = mobile.StartSession(argument)
 	case "startStoredSession":
 		err = mobile.StartStoredSession(argument)
+	case "recoverSession":
+		result = string(recoverSession())
+	case "takeKillReport":
+		result = strconv.FormatBool(mobile.TakeKillReport())
 	case "retrySession":
 		mobile.RetrySession()
 	case "stopSession":

@@ -18,7 +18,6 @@ var subcommands = map[string]func(arguments []string) error{
 	"udp-client":  runUDPClient,
 	"fetch":       runFetch,
 	"flows":       runFlows,
-	"udp-rate":    runUDPRate,
 }
 
 func main() {

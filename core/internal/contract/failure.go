@@ -1,6 +1,7 @@
 package contract
 
 import (
+	"errors"
 	"fmt"
 	"strings"
 )
@@ -25,6 +26,7 @@ type FailureCode string
 const (
 	FailureNoNetwork                FailureCode = "no_network"
 	FailureCaptivePortal            FailureCode = "captive_portal"
+	FailureNetworkRestored          FailureCode = "network_restored"
 	FailureNameNotFound             FailureCode = "name_not_found"
 	FailurePortRefused              FailureCode = "port_refused"
 	FailureTimeout                  FailureCode = "timeout"
@@ -39,12 +41,17 @@ const (
 	FailureFingerprintChanged       FailureCode = "fingerprint_changed"
 	FailureHTTPStatus               FailureCode = "http_status"
 	FailureProtocolMismatch         FailureCode = "protocol_mismatch"
+	FailureAlgorithmUnsupported     FailureCode = "algorithm_unsupported"
+	FailureServerThrottled          FailureCode = "server_throttled"
 	FailureLoginRejected            FailureCode = "login_rejected"
 	FailurePrivateKeyInvalid        FailureCode = "private_key_invalid"
 	FailurePassphraseIncorrect      FailureCode = "passphrase_incorrect"
 	FailureForwardingDisabled       FailureCode = "forwarding_disabled"
 	FailureNoResponse               FailureCode = "no_response"
 	FailureServerOffline            FailureCode = "server_offline"
+	FailureTunnelDNSFailed          FailureCode = "tunnel_dns_failed"
+	FailureClockIncorrect           FailureCode = "clock_incorrect"
+	FailureResolverFailed           FailureCode = "resolver_failed"
 	FailureConnectionLost           FailureCode = "connection_lost"
 	FailureConnectionFrozen         FailureCode = "connection_frozen"
 	FailurePlanExpired              FailureCode = "plan_expired"
@@ -71,11 +78,19 @@ func FormatCertificateDigest(digest []byte) string {
 
 // Failure is a classified connection error. It holds no address or credential.
 type Failure struct {
-	Code        FailureCode  `json:"code"`
-	Stage       Stage        `json:"stage,omitempty"`
-	HTTPStatus  int          `json:"httpStatus,omitempty"`
-	Feature     string       `json:"feature,omitempty"`
-	Fingerprint *Fingerprint `json:"fingerprint,omitempty"`
+	Code         FailureCode  `json:"code"`
+	Stage        Stage        `json:"stage,omitempty"`
+	HTTPStatus   int          `json:"httpStatus,omitempty"`
+	Feature      string       `json:"feature,omitempty"`
+	Fingerprint  *Fingerprint `json:"fingerprint,omitempty"`
+	Interference Interference `json:"interference,omitempty"`
+}
+
+// IsServerFailure reports whether err concerns the user's server, so that a
+// flow to another destination would fail in the same way.
+func IsServerFailure(err error) bool {
+	failure, isFailure := errors.AsType[*Failure](err)
+	return isFailure && failure.Stage != StageTraffic && failure.Code != FailureNoResponse
 }
 
 func (failure *Failure) Error() string {

@@ -5,6 +5,7 @@ package contract
 // Platform is what the core needs from its host. Methods are called from any
 // goroutine and never call back into the core.
 type Platform interface {
+	BlobStore
 	// OpenTun establishes an interface for a TunConfig and returns its file
 	// descriptor, which the core then owns. It replaces any open interface.
 	OpenTun(configJSON string) (int32, error)
@@ -23,6 +24,10 @@ type Platform interface {
 	GetRootCertificates() (string, error)
 	// GetElapsedRealtimeMs returns monotonic time that advances during suspend.
 	GetElapsedRealtimeMs() (int64, error)
+	// IsScreenOn reports whether the device is interactive.
+	IsScreenOn() (bool, error)
+	// GetDeviceState returns a DeviceState.
+	GetDeviceState() (string, error)
 	// UpdateSystemStatus applies a SystemStatus.
 	UpdateSystemStatus(statusJSON string) error
 	// SaveStartProfile stores a Profile that the core changed, as the app's own
@@ -30,6 +35,16 @@ type Platform interface {
 	SaveStartProfile(profileJSON string) error
 	// OnEvent forwards one event to the app, if the app is running.
 	OnEvent(eventJSON string) error
+}
+
+// BlobStore holds named blobs, encrypted, across restarts of the process. A name
+// is a constant of lowercase letters, digits and hyphens, because each takes a
+// Keystore key. Both methods wait for the Keystore and the disk.
+type BlobStore interface {
+	// ReadBlob returns no bytes when no blob has name.
+	ReadBlob(name string) ([]byte, error)
+	// WriteBlob replaces the blob atomically. Empty data deletes it.
+	WriteBlob(name string, data []byte) error
 }
 
 // UnknownUID is reported for a socket that is gone, and for every socket of an
@@ -69,4 +84,8 @@ type Network struct {
 	DNSServers      []string `json:"dnsServers"`
 	SearchDomains   []string `json:"searchDomains"`
 	PrivateDNSName  string   `json:"privateDnsName"`
+	// Gateways and OperatorCode tell networks apart without the location permission.
+	Gateways []string `json:"gateways,omitempty"`
+	// OperatorCode is the MCC and MNC of a mobile network, and otherwise empty.
+	OperatorCode string `json:"operatorCode,omitempty"`
 }

@@ -36,13 +36,15 @@ const (
 // Profile holds everything that a session needs. src/types/profile.ts documents
 // each field.
 type Profile struct {
-	FormatVersion  int            `json:"formatVersion"`
-	Mode           Mode           `json:"mode"`
-	Tunnel         *TunnelProfile `json:"tunnel"`
-	Control        ControlProfile `json:"control"`
-	AppPackageName string         `json:"appPackageName"`
-	BackendURL     string         `json:"backendUrl"`
-	Text           SystemText     `json:"text"`
+	FormatVersion       int            `json:"formatVersion"`
+	Mode                Mode           `json:"mode"`
+	Tunnel              *TunnelProfile `json:"tunnel"`
+	Control             ControlProfile `json:"control"`
+	ConnectAfterRestart bool           `json:"connectAfterRestart,omitempty"`
+	AppPackageName      string         `json:"appPackageName"`
+	RoutingRevision     string         `json:"routingRevision,omitempty"`
+	BackendURL          string         `json:"backendUrl"`
+	Text                SystemText     `json:"text"`
 }
 
 // ParseProfile decodes a Profile. Its errors quote no credential.
@@ -65,14 +67,17 @@ func ParseProfile(profileJSON string) (Profile, error) {
 
 // TunnelProfile configures ModeTunnel.
 type TunnelProfile struct {
-	Server          Server     `json:"server"`
-	FailoverServers []Server   `json:"failoverServers"`
-	AutoReconnect   bool       `json:"autoReconnect"`
-	LANBypass       bool       `json:"lanBypass"`
-	SplitMode       string     `json:"splitMode"`
-	SplitApps       []string   `json:"splitApps"`
-	Resolvers       []Resolver `json:"resolvers"`
-	Reminder        *Reminder  `json:"reminder"`
+	Server          Server          `json:"server"`
+	FailoverServers []Server        `json:"failoverServers"`
+	IsAutomatic     bool            `json:"isAutomatic,omitempty"`
+	AutoReconnect   bool            `json:"autoReconnect"`
+	LANBypass       bool            `json:"lanBypass"`
+	SplitMode       string          `json:"splitMode"`
+	SplitApps       []string        `json:"splitApps"`
+	ProbeHosts      []ProbeHost     `json:"probeHosts,omitempty"`
+	Resolvers       []Resolver      `json:"resolvers"`
+	Reminder        *Reminder       `json:"reminder"`
+	Strategy        StrategySetting `json:"strategy,omitzero"`
 }
 
 // ControlProfile configures ModeControl.
@@ -99,22 +104,26 @@ type Reminder struct {
 
 // SystemText is translated text for the notification, the tile and the widget.
 type SystemText struct {
-	AppName            string `json:"appName"`
-	ChannelName        string `json:"channelName"`
-	Disconnected       string `json:"disconnected"`
-	Connecting         string `json:"connecting"`
-	Connected          string `json:"connected"`
-	Reconnecting       string `json:"reconnecting"`
-	Error              string `json:"error"`
-	TrafficBlocked     string `json:"trafficBlocked"`
-	ConnectionFrozen   string `json:"connectionFrozen"`
-	ConfirmFingerprint string `json:"confirmFingerprint"`
-	FailedOver         string `json:"failedOver"`
-	ControlOn          string `json:"controlOn"`
-	ControlSummary     string `json:"controlSummary"`
-	Disconnect         string `json:"disconnect"`
-	Retry              string `json:"retry"`
-	TurnOff            string `json:"turnOff"`
-	Online             string `json:"online"`
-	Offline            string `json:"offline"`
+	AppName            string                 `json:"appName"`
+	ChannelName        string                 `json:"channelName"`
+	Disconnected       string                 `json:"disconnected"`
+	Connecting         string                 `json:"connecting"`
+	Connected          string                 `json:"connected"`
+	Reconnecting       string                 `json:"reconnecting"`
+	Error              string                 `json:"error"`
+	TrafficBlocked     string                 `json:"trafficBlocked"`
+	ConnectionFrozen   string                 `json:"connectionFrozen"`
+	Limited            string                 `json:"limited,omitempty"`
+	ControlLimited     string                 `json:"controlLimited,omitempty"`
+	LimitedCauses      map[FailureCode]string `json:"limitedCauses,omitempty"`
+	TrafficHeld        string                 `json:"trafficHeld,omitempty"`
+	ConfirmFingerprint string                 `json:"confirmFingerprint"`
+	FailedOver         string                 `json:"failedOver"`
+	ControlOn          string                 `json:"controlOn"`
+	ControlSummary     string                 `json:"controlSummary"`
+	Disconnect         string                 `json:"disconnect"`
+	Retry              string                 `json:"retry"`
+	TurnOff            string                 `json:"turnOff"`
+	Online             string                 `json:"online"`
+	Offline            string                 `json:"offline"`
 }

@@ -17,6 +17,11 @@ type Server struct {
 	Network                    string `json:"network,omitempty"`
 	Path                       string `json:"path,omitempty"`
 	HostHeader                 string `json:"hostHeader,omitempty"`
+	Headers                    string `json:"headers,omitempty"`
+	HTTPProxyHost              string `json:"httpProxyHost,omitempty"`
+	HTTPProxyPort              int    `json:"httpProxyPort,omitempty"`
+	HTTPProxyUser              string `json:"httpProxyUser,omitempty"`
+	HTTPProxyPassword          string `json:"httpProxyPassword,omitempty"`
 	ServiceName                string `json:"serviceName,omitempty"`
 	Mode                       string `json:"mode,omitempty"`
 	HeaderType                 string `json:"headerType,omitempty"`
@@ -32,6 +37,7 @@ type Server struct {
 	SNI                        string `json:"sni,omitempty"`
 	ALPN                       string `json:"alpn,omitempty"`
 	ClientHelloFingerprint     string `json:"clientHelloFingerprint,omitempty"`
+	CipherSuites               string `json:"cipherSuites,omitempty"`
 	AllowInsecure              bool   `json:"allowInsecure,omitempty"`
 	PinnedCertificateSHA256    string `json:"pinnedCertificateSha256,omitempty"`
 	CertificateVerifyName      string `json:"certificateVerifyName,omitempty"`
@@ -45,10 +51,20 @@ type Server struct {
 	HostKeys                   string `json:"hostKeys,omitempty"`
 	UDPGWPort                  int    `json:"udpgwPort,omitempty"`
 	ConnectionPool             string `json:"connectionPool,omitempty"`
+	PresharedKey               string `json:"presharedKey,omitempty"`
+	LocalAddresses             string `json:"localAddresses,omitempty"`
+	AllowedIPs                 string `json:"allowedIps,omitempty"`
+	MTU                        int    `json:"mtu,omitempty"`
+	KeepaliveSeconds           int    `json:"keepaliveSeconds,omitempty"`
+	Reserved                   string `json:"reserved,omitempty"`
+	TunnelDNS                  string `json:"tunnelDns,omitempty"`
 	ID                         string `json:"id"`
 	SubscriptionID             string `json:"subscriptionId,omitempty"`
 	ExpiresAt                  string `json:"expiresAt,omitempty"`
 	CreatedAt                  string `json:"createdAt"`
 	ConfirmedCertificateSHA256 string `json:"confirmedCertificateSha256,omitempty"`
 	ConfirmedHostKey           string `json:"confirmedHostKey,omitempty"`
+	ConfirmedAllowedIPs        string `json:"confirmedAllowedIps,omitempty"`
+	// UnsupportedFeature is set by the app on a server that the core must refuse.
+	UnsupportedFeature string `json:"unsupportedFeature,omitempty"`
 }

@@ -14,18 +14,23 @@ const (
 
 // Session is a snapshot of the session. src/types/session.ts documents each field.
 type Session struct {
-	State          State           `json:"state"`
-	Mode           Mode            `json:"mode,omitempty"`
-	LastMode       Mode            `json:"lastMode"`
-	ActiveServerID string          `json:"activeServerId,omitempty"`
-	FailedServerID string          `json:"failedServerId,omitempty"`
-	Failure        *Failure        `json:"failure,omitempty"`
-	IsTunOpen      bool            `json:"isTunOpen"`
-	IsRevoked      bool            `json:"isRevoked"`
-	SSHBanner      string          `json:"sshBanner,omitempty"`
-	Resolver       *ResolverStatus `json:"resolver,omitempty"`
-	Network        Network         `json:"network"`
-	Statistics     Statistics      `json:"statistics"`
+	State             State           `json:"state"`
+	Mode              Mode            `json:"mode,omitempty"`
+	LastMode          Mode            `json:"lastMode"`
+	ActiveServerID    string          `json:"activeServerId,omitempty"`
+	FailedServerID    string          `json:"failedServerId,omitempty"`
+	HasGroupFailed    bool            `json:"hasGroupFailed,omitempty"`
+	Failure           *Failure        `json:"failure,omitempty"`
+	PanicFrames       []string        `json:"panicFrames,omitempty"`
+	IsSearching       bool            `json:"isSearching,omitempty"`
+	Workaround        *Workaround     `json:"workaround,omitempty"`
+	IsTunOpen         bool            `json:"isTunOpen"`
+	HasRoutingFailure bool            `json:"hasRoutingFailure,omitempty"`
+	IsRevoked         bool            `json:"isRevoked"`
+	SSHBanner         string          `json:"sshBanner,omitempty"`
+	Resolver          *ResolverStatus `json:"resolver,omitempty"`
+	Network           Network         `json:"network"`
+	Statistics        Statistics      `json:"statistics"`
 }
 
 // ResolverStatus names the resolver that Control uses.

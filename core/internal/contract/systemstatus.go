@@ -18,8 +18,8 @@ type SystemStatus struct {
 	// Notification is absent exactly when the VPN service must stop.
 	Notification *Notification `json:"notification,omitempty"`
 	Tile         Tile          `json:"tile"`
-	// Reminder is present only while a session that started without the app is
-	// connected. The host schedules it, and cancels it when it is absent.
+	// Reminder is present only while the tunnel is connected. The host schedules
+	// it, and cancels it when it is absent.
 	Reminder *Reminder `json:"reminder,omitempty"`
 }
 

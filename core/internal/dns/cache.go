@@ -27,6 +27,7 @@ type cacheEntry struct {
 	ttlOffsets []int
 	ttlSeconds uint32
 	storedAt   time.Time
+	kind       answerKind
 }
 
 func newCache() cache {
@@ -42,22 +43,34 @@ func (cache cache) getResponse(key string, now time.Time) []byte {
 	if !isFound || ageSeconds < 0 || ageSeconds >= float64(entry.ttlSeconds) {
 		return nil
 	}
+	return entry.copyResponse(func(ttl uint32) uint32 { return ttl - uint32(ageSeconds) })
+}
+
+func (entry cacheEntry) copyResponse(mapTTL func(ttl uint32) uint32) []byte {
 	response := slices.Clone(entry.response)
 	for _, offset := range entry.ttlOffsets {
-		binary.BigEndian.PutUint32(response[offset:], binary.BigEndian.Uint32(response[offset:])-uint32(ageSeconds))
+		binary.BigEndian.PutUint32(response[offset:], mapTTL(binary.BigEndian.Uint32(response[offset:])))
 	}
 	return response
 }
 
 // storeResponse keeps an answer for its lowest TTL, and a negative answer for
-// the time that its SOA record allows (RFC 2308). It ignores anything else.
+// the time that its SOA record allows (RFC 2308). Anything else removes the previous entry.
 func (cache cache) storeResponse(key string, response []byte, now time.Time) {
+	if entry, isCacheable := newCacheEntry(response, now); isCacheable {
+		cache.entries.Add(key, entry)
+	} else {
+		cache.entries.Remove(key)
+	}
+}
+
+func newCacheEntry(response []byte, now time.Time) (entry cacheEntry, isCacheable bool) {
 	var message wire.Msg
 	if len(response) > maxCachedSize || message.Unpack(response) != nil {
-		return
+		return entry, false
 	}
 	// Round(0) selects the wall clock, since the monotonic one stops in suspend.
-	entry := cacheEntry{response: slices.Clone(response), ttlSeconds: getTTLLimit(&message), storedAt: now.Round(0)}
+	entry = cacheEntry{response: slices.Clone(response), ttlSeconds: getTTLLimit(&message), storedAt: now.Round(0), kind: classifyAnswer(&message)}
 	_, offset, err := parseQuestion(response)
 	for err == nil && offset < len(response) {
 		var record wire.RR
@@ -66,9 +79,7 @@ func (cache cache) storeResponse(key string, response []byte, now time.Time) {
 			entry.ttlSeconds = min(entry.ttlSeconds, record.Header().Ttl)
 		}
 	}
-	if err == nil && entry.ttlSeconds > 0 {
-		cache.entries.Add(key, entry)
-	}
+	return entry, err == nil && entry.ttlSeconds > 0
 }
 
 func getTTLLimit(message *wire.Msg) uint32 {

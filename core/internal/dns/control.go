@@ -4,43 +4,63 @@ import (
 	"context"
 
 	"homeport/core/internal/contract"
+	"homeport/core/internal/panics"
 	"homeport/core/internal/underlay"
 )
 
-// UseControl sends local names to the network's resolver and all others to one
-// of resolvers, on protected sockets. Several resolvers mean Auto-fastest, and
-// none means the network's resolver. Call it again after a network change: it
-// reconnects, and Auto-fastest measures again.
+// UseControl sends names to one of resolvers, on protected sockets. Local names go
+// to the network's resolver, unless a custom resolver knows them. Several resolvers
+// mean Auto-fastest, and none means the network's resolver. Call it again after
+// a network change: it reconnects, and Auto-fastest measures again.
 //
 // onStatusChange is called on a goroutine of its own whenever the value of
-// GetStatus changes after UseControl has returned.
+// GetStatus or IsResolverFailing changes after UseControl has returned.
 func (forwarder *Forwarder) UseControl(network *underlay.Network, resolvers []contract.Resolver, onStatusChange func()) {
 	next := newUpstream()
-	next.selector = newSelector(next.lifetime, network, resolvers, func() {
+	reportChange := func() {
 		if next.lifetime.Err() == nil {
 			go onStatusChange()
 		}
-	})
+	}
+	next.selector = newSelector(next.lifetime, network, resolvers, reportChange)
 	if status := forwarder.GetStatus(); status != nil {
 		next.selector.selectProvider(status.ID)
+	}
+	exchangeOnNetwork := validateResponses(network.ExchangeDNS)
+	exchangeLocal := exchangeOnNetwork
+	next.health = &resolverHealth{lifetime: next.lifetime, resolver: next.selector.exchange, onStatusChange: reportChange}
+	if len(resolvers) == 0 {
+		next.health.resolver = exchangeOnNetwork
+	} else if resolvers[0].ID == contract.CustomResolverID {
+		exchangeLocal = newPrivateNameExchange(next.selector.exchange, exchangeOnNetwork)
 	}
 	next.exchange = func(ctx context.Context, query []byte) ([]byte, error) {
 		question, _, err := parseQuestion(query)
 		if err != nil {
 			return nil, err
 		}
-		if len(resolvers) > 0 && !isLocalQuestion(question, network.GetState().SearchDomains) {
-			return next.selector.exchange(ctx, query)
+		if isLocalQuestion(question, network.GetState().SearchDomains) {
+			return exchangeLocal(ctx, query)
 		}
-		response, err := network.ExchangeDNS(ctx, query)
-		if err != nil {
-			return nil, err
-		}
-		return restoreID(query, response)
+		return next.health.exchange(ctx, query)
 	}
 	forwarder.replaceUpstream(next)
 	if network.GetState().ID != "" {
 		next.selector.start()
+		next.health.startCheck()
+	}
+}
+
+// IsResolverFailing reports whether the resolver of Control has stopped answering.
+func (forwarder *Forwarder) IsResolverFailing() bool {
+	current := forwarder.getUpstream()
+	return current != nil && current.health != nil && current.health.hasFailure()
+}
+
+// RecheckResolver tests the resolver of Control in the background.
+func (forwarder *Forwarder) RecheckResolver() {
+	if current := forwarder.getUpstream(); current != nil && current.health != nil {
+		go panics.Run(current.health.testResolver)
 	}
 }
 

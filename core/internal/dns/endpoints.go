@@ -8,71 +8,88 @@ import (
 	"homeport/core/internal/outbound"
 )
 
-const (
-	defaultPort = 53
-	// maxEndpointCount bounds the connections that one query opens to a failing
-	// server. It covers two providers over both address families.
-	maxEndpointCount = 4
-)
+// endpoint is one way to reach a resolver through a server.
+type endpoint struct {
+	transport string
+	// resolver has at most one address.
+	resolver contract.Resolver
+}
 
-// parseAddresses alternates IPv4 and IPv6, since either may be unavailable. It
-// omits entries that are not an IP address with an optional port.
-func parseAddresses(resolver contract.Resolver) []netip.AddrPort {
-	var ipv4, ipv6 []netip.AddrPort
-	for _, text := range resolver.Addresses {
-		switch address := parseAddress(text); {
-		case address.Addr().Is4():
-			ipv4 = append(ipv4, address)
-		case address.Addr().Is6():
-			ipv6 = append(ipv6, address)
+type endpointKind struct {
+	transport string
+	isIPv6    bool
+}
+
+// listEndpointKinds lists the cheapest first, and finds early what a server passes
+// when it blocks one transport or lacks one address family.
+func listEndpointKinds(isIPTunnel bool) []endpointKind {
+	cheapest, other := transportTCP, transportUDP
+	// An IP tunnel makes a resolver that uses Nagle's algorithm wait for the phone's ACKs.
+	if isIPTunnel {
+		cheapest, other = other, cheapest
+	}
+	return []endpointKind{
+		{cheapest, false}, {transportDoH, false}, {cheapest, true},
+		{other, false}, {transportDoH, true}, {other, true},
+	}
+}
+
+// listEndpoints returns each kind of endpoint that each of resolvers offers.
+// Consecutive endpoints belong to different resolvers where possible.
+func listEndpoints(resolvers []contract.Resolver, isIPTunnel bool) []endpoint {
+	var endpoints []endpoint
+	for round := range resolvers {
+		for index, kind := range listEndpointKinds(isIPTunnel) {
+			resolver := resolvers[(round+index)%len(resolvers)]
+			isDoH := kind.transport == transportDoH
+			addressIndex := slices.IndexFunc(resolver.Addresses, func(text string) bool {
+				address := contract.ParseResolverAddress(text).Addr()
+				return address.IsValid() && address.Is6() == kind.isIPv6
+			})
+			switch {
+			case isDoH && resolver.DoHURL == "":
+			case addressIndex >= 0:
+				resolver.Addresses = resolver.Addresses[addressIndex : addressIndex+1]
+				endpoints = append(endpoints, endpoint{kind.transport, resolver})
+			case isDoH && len(resolver.Addresses) == 0 && !kind.isIPv6:
+				endpoints = append(endpoints, endpoint{kind.transport, resolver})
+			}
 		}
-	}
-	return interleaveLists(ipv4, ipv6)
-}
-
-// parseAddress returns the zero value for invalid text.
-func parseAddress(text string) netip.AddrPort {
-	if address, err := netip.ParseAddr(text); err == nil {
-		return netip.AddrPortFrom(address, defaultPort)
-	}
-	addressWithPort, _ := netip.ParseAddrPort(text)
-	return addressWithPort
-}
-
-// listEndpoints returns the ways to reach resolvers through dialer, at least one
-// for each. The resolvers alternate, so that the second attempt goes to another provider.
-func listEndpoints(dialer outbound.Dialer, resolvers []contract.Resolver) []dialFunc {
-	var lists [][]dialFunc
-	for _, resolver := range resolvers {
-		lists = append(lists, listResolverEndpoints(dialer, resolver))
-	}
-	endpoints := interleaveLists(lists...)
-	return endpoints[:min(len(endpoints), max(len(resolvers), maxEndpointCount))]
-}
-
-// listResolverEndpoints never offers port 53 for a DoH resolver, because the
-// tunnel has no status in which to report a downgrade.
-func listResolverEndpoints(dialer outbound.Dialer, resolver contract.Resolver) []dialFunc {
-	if resolver.DoHURL != "" {
-		return []dialFunc{newDoHDialFunc(dialer, resolver)}
-	}
-	var endpoints []dialFunc
-	for _, address := range parseAddresses(resolver) {
-		endpoints = append(endpoints, newTCPDialFunc(dialer, address))
 	}
 	return endpoints
 }
 
-// interleaveLists returns the first element of each list, then the second, and so on.
-func interleaveLists[T any](lists ...[]T) []T {
-	var rounds [][]T
-	for _, list := range lists {
-		for index, element := range list {
-			if index == len(rounds) {
-				rounds = append(rounds, nil)
-			}
-			rounds[index] = append(rounds[index], element)
+func (endpoint endpoint) newDialFunc(proxy outbound.Outbound) dialFunc {
+	switch endpoint.transport {
+	case transportDoH:
+		return newDoHDialFunc(proxy, endpoint.resolver)
+	case transportUDP:
+		return newUDPDialFunc(proxy, contract.ParseResolverAddress(endpoint.resolver.Addresses[0]))
+	default:
+		return newTCPDialFunc(proxy, contract.ParseResolverAddress(endpoint.resolver.Addresses[0]))
+	}
+}
+
+// isOrderedList reports whether the addresses of resolver are separate servers
+// in the user's order. Those of a resolver with DoH belong to one provider.
+func isOrderedList(resolver contract.Resolver) bool {
+	return resolver.DoHURL == ""
+}
+
+// parseAddresses alternates IPv4 and IPv6, since either may be unavailable,
+// unless the order is the user's. It omits entries that are not an IP address
+// with an optional port.
+func parseAddresses(resolver contract.Resolver) []netip.AddrPort {
+	var addresses, ipv6 []netip.AddrPort
+	for _, text := range resolver.Addresses {
+		if address := contract.ParseResolverAddress(text); address.Addr().Is6() && !isOrderedList(resolver) {
+			ipv6 = append(ipv6, address)
+		} else if address.IsValid() {
+			addresses = append(addresses, address)
 		}
 	}
-	return slices.Concat(rounds...)
+	for index, address := range ipv6 {
+		addresses = slices.Insert(addresses, min(2*index+1, len(addresses)), address)
+	}
+	return addresses
 }

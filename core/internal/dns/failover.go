@@ -14,7 +14,8 @@ const (
 // failover sends each query to the member that answered last, and to the next
 // member as well when that answer is overdue.
 type failover struct {
-	members []ExchangeFunc
+	members         []ExchangeFunc
+	maxAttemptCount int
 
 	mutex          sync.Mutex
 	preferredIndex int
@@ -25,13 +26,13 @@ func newFailoverExchange(members []ExchangeFunc) ExchangeFunc {
 	if len(members) == 1 {
 		return members[0]
 	}
-	return (&failover{members: members}).exchange
+	return (&failover{members: members, maxAttemptCount: len(members)}).exchange
 }
 
 func (group *failover) exchange(ctx context.Context, query []byte) ([]byte, error) {
 	firstIndex, delay := group.getPreference()
 	return race[[]byte]{
-		attemptCount: len(group.members),
+		attemptCount: min(len(group.members), group.maxAttemptCount),
 		delay:        delay,
 		runAttempt: func(ctx context.Context, attemptIndex int) ([]byte, error) {
 			index := (firstIndex + attemptIndex) % len(group.members)
@@ -56,4 +57,10 @@ func (group *failover) setPreference(index int, duration time.Duration) {
 	group.mutex.Lock()
 	defer group.mutex.Unlock()
 	group.preferredIndex, group.lastDuration = index, duration
+}
+
+func (group *failover) getLastDuration() time.Duration {
+	group.mutex.Lock()
+	defer group.mutex.Unlock()
+	return group.lastDuration
 }

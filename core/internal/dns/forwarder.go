@@ -3,61 +3,56 @@ package dns
 import (
 	"context"
 	"errors"
+	"reflect"
 	"sync"
 	"time"
 
-	wire "github.com/miekg/dns"
-	"golang.org/x/sync/semaphore"
-	"golang.org/x/sync/singleflight"
-
 	"homeport/core/internal/contract"
-	"homeport/core/internal/outbound"
-	"homeport/core/internal/panics"
 )
 
-// maxPendingQueryCount bounds the sockets and memory that a flood of queries takes.
-const maxPendingQueryCount = 1024
-
-var (
-	errNoUpstream     = errors.New("forwarder has no upstream")
-	errTooManyQueries = errors.New("pending query count exceeds its limit")
-)
+var errNoUpstream = errors.New("forwarder has no upstream")
 
 // Forwarder answers the queries of the device. It is safe for concurrent use.
 // The zero value answers SERVFAIL until UseTunnel or UseControl is called.
 type Forwarder struct {
+	// OnLookup, if set, receives the outcome of each query that goes to the upstream.
+	OnLookup func(isAnswered bool)
+	// OnCacheMiss, if set, is called when a client has to wait for the upstream's
+	// answer to an A or AAAA question. It must not block.
+	OnCacheMiss func()
+
 	mutex    sync.Mutex
 	upstream *upstream
+	// tunnelCache holds the answers of tunnelOrigin, the last Origin given to UseTunnel.
+	tunnelCache  cache
+	tunnelOrigin *Origin
 }
 
-// upstream is one configuration of a Forwarder, with its connections and cache.
-type upstream struct {
-	lifetime context.Context
-	close    context.CancelFunc
-	exchange ExchangeFunc
-	cache    cache
-	lookups  singleflight.Group
-	slots    *semaphore.Weighted
-	// selector is nil in the tunnel.
-	selector *selector
+// Origin is what the answers of the tunnel DNS depend on.
+type Origin struct {
+	Server    contract.Server
+	Resolvers []contract.Resolver
 }
 
-func newUpstream() *upstream {
-	lifetime, cancel := context.WithCancel(context.Background())
-	return &upstream{lifetime: lifetime, close: cancel, cache: newCache(), slots: semaphore.NewWeighted(maxPendingQueryCount)}
-}
-
-// UseTunnel sends every query to resolvers through dialer, and nowhere else.
-// Like UseControl, it does not block, drops the earlier connections and cache,
-// and repeats pending queries on the new upstream.
-func (forwarder *Forwarder) UseTunnel(dialer outbound.Dialer, resolvers []contract.Resolver) {
+// UseTunnel sends every query to exchange, and nowhere else. Like UseControl, it does
+// not block, and repeats pending queries on the new upstream. The cache is kept until
+// another origin is given, but is not used while origin is nil.
+func (forwarder *Forwarder) UseTunnel(exchange ExchangeFunc, origin *Origin) {
 	next := newUpstream()
-	var members []ExchangeFunc
-	for _, dial := range listEndpoints(dialer, resolvers) {
-		members = append(members, newPersistentExchange(next.lifetime, dial))
+	next.exchange = exchange
+	if origin != nil {
+		next.cache, next.allowsStale = forwarder.getTunnelCache(origin), true
 	}
-	next.exchange = newFailoverExchange(members)
 	forwarder.replaceUpstream(next)
+}
+
+func (forwarder *Forwarder) getTunnelCache(origin *Origin) cache {
+	forwarder.mutex.Lock()
+	defer forwarder.mutex.Unlock()
+	if !reflect.DeepEqual(origin, forwarder.tunnelOrigin) {
+		forwarder.tunnelCache, forwarder.tunnelOrigin = newCache(), origin
+	}
+	return forwarder.tunnelCache
 }
 
 // Close releases the upstream. The Forwarder can be given another one.
@@ -73,10 +68,32 @@ func (forwarder *Forwarder) Exchange(ctx context.Context, query []byte) ([]byte,
 }
 
 // resolveQuery takes a query with the id 0. The response must not be modified.
+// In the tunnel it may have expired recently, and is then refreshed in the background.
 func (forwarder *Forwarder) resolveQuery(ctx context.Context, query []byte) ([]byte, error) {
 	return forwarder.runOnUpstream(func(current *upstream) ([]byte, error) {
-		return current.resolveQuery(ctx, query)
+		if response := current.getCachedResponse(query); response != nil {
+			return response, nil
+		}
+		if forwarder.OnCacheMiss != nil && isAddressQuery(query) {
+			forwarder.OnCacheMiss()
+		}
+		return current.waitForLookup(ctx, query)
 	})
+}
+
+// resolveWithinTTL is resolveQuery without expired answers.
+func (forwarder *Forwarder) resolveWithinTTL(ctx context.Context, query []byte) ([]byte, error) {
+	return forwarder.runOnUpstream(func(current *upstream) ([]byte, error) {
+		if response := current.cache.getResponse(string(query), time.Now()); response != nil {
+			return response, nil
+		}
+		return current.waitForLookup(ctx, query)
+	})
+}
+
+func isAddressQuery(query []byte) bool {
+	question, _, err := parseQuestion(query)
+	return err == nil && isAddressType(question.Qtype)
 }
 
 // runOnUpstream repeats lookup when its upstream was replaced meanwhile.
@@ -104,39 +121,8 @@ func (forwarder *Forwarder) replaceUpstream(next *upstream) {
 	if forwarder.upstream != nil {
 		forwarder.upstream.close()
 	}
+	if next != nil {
+		next.onLookup = forwarder.OnLookup
+	}
 	forwarder.upstream = next
-}
-
-func (upstream *upstream) resolveQuery(ctx context.Context, query []byte) ([]byte, error) {
-	key := string(query)
-	if response := upstream.cache.getResponse(key, time.Now()); response != nil {
-		return response, nil
-	}
-	results := upstream.lookups.DoChan(key, func() (any, error) {
-		var response []byte
-		err := panics.Catch(func() (err error) {
-			if response, err = upstream.fetchResponse(query); err == nil {
-				upstream.cache.storeResponse(key, response, time.Now())
-			}
-			return err
-		})
-		return response, err
-	})
-	select {
-	case result := <-results:
-		return result.Val.([]byte), result.Err
-	case <-ctx.Done():
-		return nil, ctx.Err()
-	}
-}
-
-// fetchResponse outlives the client that asked first, since others may be waiting.
-func (upstream *upstream) fetchResponse(query []byte) ([]byte, error) {
-	if !upstream.slots.TryAcquire(1) {
-		return nil, errTooManyQueries
-	}
-	defer upstream.slots.Release(1)
-	ctx, cancel := context.WithTimeout(upstream.lifetime, QueryTimeout)
-	defer cancel()
-	return upstream.exchange(ctx, copyWithID(query, wire.Id()))
 }

@@ -143,7 +143,7 @@ func TestForwarderPrefersTheResolverThatAnsweredLast(t *testing.T) {
 	working := dnstest.Start(t, "b", dnstest.AnswerAddress).Plain
 	dialer := &recordingDialer{}
 	forwarder := newTunnelForwarder(t)
-	forwarder.UseTunnel(dialer, []contract.Resolver{closing, working})
+	forwarder.UseTunnel(NewClient(t.Context(), dialer, []contract.Resolver{closing, working}).Exchange, &Origin{})
 
 	assert.Len(t, resolveName(t, forwarder, "first.test.").Answer, 1)
 	assert.Len(t, resolveName(t, forwarder, siteName).Answer, 1)
@@ -161,7 +161,7 @@ func TestTunnelLeavesTheDoHHostnameToTheServer(t *testing.T) {
 	resolver.DoHURL = strings.Replace(resolver.DoHURL, "127.0.0.1", "example.com", 1)
 	dialer := &recordingDialer{}
 	forwarder := newTunnelForwarder(t)
-	forwarder.UseTunnel(dialer, []contract.Resolver{resolver})
+	forwarder.UseTunnel(NewClient(t.Context(), dialer, []contract.Resolver{resolver}).Exchange, &Origin{})
 
 	assert.Len(t, resolveName(t, forwarder, siteName).Answer, 1)
 	assert.Contains(t, dialer.getAddresses()[0], "example.com:")
@@ -187,17 +187,17 @@ func TestUseTunnelRepeatsAPendingQueryOnTheNewOutbound(t *testing.T) {
 	forwarder := newTunnelForwarder(t)
 	working := dnstest.Start(t, "b", dnstest.AnswerAddress)
 	silent := dnstest.Start(t, "a", func(dnstest.Query) *wire.Msg {
-		forwarder.UseTunnel(&recordingDialer{}, []contract.Resolver{working.Plain})
+		forwarder.UseTunnel(NewClient(t.Context(), &recordingDialer{}, []contract.Resolver{working.Plain}).Exchange, &Origin{})
 		return nil
 	})
-	forwarder.UseTunnel(&recordingDialer{}, []contract.Resolver{silent.Plain})
+	forwarder.UseTunnel(NewClient(t.Context(), &recordingDialer{}, []contract.Resolver{silent.Plain}).Exchange, &Origin{})
 
 	assert.Len(t, resolveName(t, forwarder, siteName).Answer, 1)
 }
 
 func TestForwarderAnswersSERVFAILWhenTheOutboundFails(t *testing.T) {
 	forwarder := newTunnelForwarder(t)
-	forwarder.UseTunnel(&recordingDialer{err: io.EOF}, []contract.Resolver{{Addresses: []string{"192.0.2.1"}}})
+	forwarder.UseTunnel(NewClient(t.Context(), &recordingDialer{err: io.EOF}, []contract.Resolver{{Addresses: []string{"192.0.2.1"}}}).Exchange, &Origin{})
 
 	assert.Equal(t, wire.RcodeServerFailure, resolveName(t, forwarder, siteName).Rcode)
 }

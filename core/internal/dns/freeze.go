@@ -10,11 +10,13 @@ import (
 	wire "github.com/miekg/dns"
 	"golang.org/x/sync/errgroup"
 
-	"homeport/core/internal/contract"
 	"homeport/core/internal/outbound"
+	"homeport/core/internal/underlay"
 )
 
 const (
+	// freezeCheckDelay keeps the transfer out of the way of the first lookups, which share its connection.
+	freezeCheckDelay = time.Second
 	// freezeTransferBytes exceeds the 16 to 20 KB after which filters stall a connection.
 	freezeTransferBytes = 28 * 1024
 	freezeBatchSize     = 12
@@ -29,7 +31,8 @@ const (
 var longName = strings.Repeat(strings.Repeat("x", 59)+".", 4) + "example.com."
 
 // DetectConnectionFreeze reports whether the network stalls each connection of
-// dialer after about 16 KB. On a healthy network it transfers about 28 KB each way.
+// dialer after about 16 KB. On a healthy network it transfers about 28 KB each way,
+// on the open connection of path.
 //
 // It reports true only when a transfer stalls, as many small queries succeed on
 // a new flow, and a second transfer stalls too. That rules out an outage, and a
@@ -38,9 +41,10 @@ var longName = strings.Repeat(strings.Repeat("x", 59)+".", 4) + "example.com."
 // Protocols such as SSH carry all flows in one connection. Only when dialer opens
 // no working flow after the stall, the new flows come from reopen, which returns
 // another outbound to the same server.
-func DetectConnectionFreeze(ctx context.Context, dialer outbound.Dialer, resolvers []contract.Resolver, reopen func() (outbound.Outbound, error)) bool {
-	detector := freezeDetector{dialer: dialer, reopen: reopen, resolvers: resolvers, timeout: minFreezeTimeout}
-	return detector.detectFreeze(ctx)
+func DetectConnectionFreeze(ctx context.Context, dialer outbound.Outbound, path *Path, reopen func() (outbound.Outbound, error)) bool {
+	detector := freezeDetector{dialer: dialer, reopen: reopen, path: path}
+	// A lost datagram cannot be told from a stall.
+	return path.endpoint.transport != transportUDP && detector.detectFreeze(underlay.WithPacing(ctx))
 }
 
 type querySeries struct {
@@ -51,11 +55,9 @@ type querySeries struct {
 var largeSeries = querySeries{newLargeQuery, maxFreezeBatchCount}
 
 type freezeDetector struct {
-	dialer    outbound.Dialer
-	reopen    func() (outbound.Outbound, error)
-	resolvers []contract.Resolver
-	// endpointIndex selects the resolver that stalled, since another one proves nothing.
-	endpointIndex int
+	dialer outbound.Outbound
+	reopen func() (outbound.Outbound, error)
+	path   *Path
 	// timeout bounds one batch, and grows on a slow link.
 	timeout time.Duration
 }
@@ -66,16 +68,15 @@ var (
 )
 
 func (detector *freezeDetector) detectFreeze(ctx context.Context) bool {
-	startTime := time.Now()
-	openCtx, cancel := context.WithTimeout(ctx, dialTimeout)
-	defer cancel()
-	flow, err := OpenFlow(openCtx, detector.dialer, detector.resolvers, verifyAttemptDelay)
-	if err != nil {
+	select {
+	case <-time.After(freezeCheckDelay):
+	case <-ctx.Done():
 		return false
 	}
-	defer flow.Close()
-	detector.timeout = max(detector.timeout, 2*time.Since(startTime))
-	batchCount, err := detector.sendSeries(ctx, flow.conn, largeSeries)
+	shared := detector.path.client.acquireConnection(ctx, nil)
+	defer detector.path.client.releaseConnection(shared, false)
+	detector.timeout = max(minFreezeTimeout, 2*detector.path.group.getLastDuration())
+	batchCount, err := detector.sendSeries(ctx, shared.exchange, largeSeries)
 	if !errors.Is(err, errStalled) {
 		return false
 	}
@@ -83,11 +84,10 @@ func (detector *freezeDetector) detectFreeze(ctx context.Context) bool {
 	ctx, reportRecovery := context.WithCancel(ctx)
 	defer reportRecovery()
 	go func() {
-		if sendTestQuery(ctx, flow.conn.exchange) == nil {
+		if sendTestQuery(ctx, shared.exchange) == nil {
 			reportRecovery()
 		}
 	}()
-	detector.endpointIndex = flow.endpointIndex
 	smallSeries := querySeries{newTestQuery, batchCount}
 	repeat := detector.repeatOnNewFlow
 	if err = repeat(ctx, smallSeries); errors.Is(err, errFlowNotOpened) && ctx.Err() == nil {
@@ -110,24 +110,24 @@ func (detector *freezeDetector) repeatOnNewOutbound(ctx context.Context, series 
 	return detector.repeatSeries(ctx, series, reopened, detector.timeout+QueryTimeout)
 }
 
-func (detector *freezeDetector) repeatSeries(ctx context.Context, series querySeries, dialer outbound.Dialer, openTimeout time.Duration) error {
+func (detector *freezeDetector) repeatSeries(ctx context.Context, series querySeries, dialer outbound.Outbound, openTimeout time.Duration) error {
 	openCtx, cancel := context.WithTimeout(ctx, openTimeout)
 	defer cancel()
-	conn, err := openEndpoint(openCtx, listEndpoints(dialer, detector.resolvers)[detector.endpointIndex])
+	conn, err := openTestedConnection(openCtx, detector.path.endpoint.newDialFunc(dialer))
 	if err != nil {
 		return errFlowNotOpened
 	}
 	defer conn.close()
-	_, err = detector.sendSeries(ctx, conn, series)
+	_, err = detector.sendSeries(ctx, conn.exchange, series)
 	return err
 }
 
 // sendSeries stops after freezeTransferBytes were received. It returns the
 // number of batches sent, including a failed one.
-func (detector *freezeDetector) sendSeries(ctx context.Context, conn connection, series querySeries) (int, error) {
+func (detector *freezeDetector) sendSeries(ctx context.Context, exchangeOnFlow ExchangeFunc, series querySeries) (int, error) {
 	var receivedBytes atomic.Int64
 	exchange := func(ctx context.Context, query []byte) ([]byte, error) {
-		response, err := conn.exchange(ctx, query)
+		response, err := exchangeOnFlow(ctx, query)
 		receivedBytes.Add(int64(len(response)))
 		return response, err
 	}

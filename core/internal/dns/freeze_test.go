@@ -39,7 +39,8 @@ func newByteBudget(byteCount int64) *atomic.Int64 {
 func runFreezeDetection(t *testing.T, newDialer func() *recordingDialer, resolver contract.Resolver) bool {
 	t.Parallel()
 	reopen := func() (outbound.Outbound, error) { return newDialer(), nil }
-	return DetectConnectionFreeze(t.Context(), newDialer(), []contract.Resolver{resolver}, reopen)
+	dialer := newDialer()
+	return DetectConnectionFreeze(t.Context(), dialer, NewClient(t.Context(), dialer, []contract.Resolver{resolver}).Paths[0], reopen)
 }
 
 func newHealthyDialer() *recordingDialer {

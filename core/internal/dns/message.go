@@ -11,6 +11,8 @@ import (
 	"time"
 
 	wire "github.com/miekg/dns"
+
+	"homeport/core/internal/panics"
 )
 
 const (
@@ -24,6 +26,8 @@ const (
 	flagsOffset   = 2
 	responseFlag  = 0x80
 	truncatedFlag = 0x02
+	rcodeOffset   = 3
+	rcodeMask     = 0x0f
 )
 
 // ErrInvalidResponse means that the peer sent something other than the answer,
@@ -66,13 +70,25 @@ func newTestQuery() *wire.Msg {
 	return new(wire.Msg).SetQuestion("example.com.", wire.TypeA)
 }
 
-func sendQuery(ctx context.Context, exchange ExchangeFunc, query *wire.Msg) error {
+func sendQuery(ctx context.Context, exchange ExchangeFunc, query *wire.Msg) (err error) {
+	defer panics.Recover(&err)
 	packedQuery, err := query.Pack()
 	if err != nil {
 		return err
 	}
 	_, err = exchange(ctx, packedQuery)
 	return err
+}
+
+// validateResponses applies restoreID to an exchange that this package does not implement.
+func validateResponses(exchange ExchangeFunc) ExchangeFunc {
+	return func(ctx context.Context, query []byte) ([]byte, error) {
+		response, err := exchange(ctx, query)
+		if err != nil {
+			return nil, err
+		}
+		return restoreID(query, response)
+	}
 }
 
 func getID(message []byte) uint16 {
@@ -88,6 +104,12 @@ func copyWithID(message []byte, id uint16) []byte {
 
 func isResponseHeader(message []byte) bool {
 	return len(message) >= headerSize && message[flagsOffset]&responseFlag != 0
+}
+
+// isErrorResponse reports whether the resolver could not or would not resolve the name.
+func isErrorResponse(response []byte) bool {
+	rcode := response[rcodeOffset] & rcodeMask
+	return rcode == wire.RcodeServerFailure || rcode == wire.RcodeRefused
 }
 
 // parseQuestion returns the first question with its name in lower case, and the

@@ -7,13 +7,14 @@ import (
 	"time"
 
 	"homeport/core/internal/panics"
+	"homeport/core/internal/underlay"
 )
 
 const (
 	// stallTimeout is how long a connection may stay silent before a query is also
-	// sent on a spare one. A NAT drops idle connections without notice.
+	// sent on a standby one. A NAT drops idle connections without notice.
 	stallTimeout = time.Second
-	// handshakePeriod is the age below which silence does not call for a spare.
+	// handshakePeriod is the age below which silence does not call for a standby connection.
 	handshakePeriod = 3 * time.Second
 	// dialTimeout exceeds QueryTimeout, since a handshake on a saturated link can
 	// outlast the query that started it and still serve the next one.
@@ -28,9 +29,9 @@ type persistentClient struct {
 
 	mutex   sync.Mutex
 	current *sharedConnection
-	// spare replaces current only by answering first, so a slow link keeps its
+	// standbyConnection replaces current only by answering first, so a slow link keeps its
 	// established connection.
-	spare *sharedConnection
+	standbyConnection *sharedConnection
 }
 
 // sharedConnection closes once it is neither current nor in use.
@@ -52,7 +53,7 @@ func newPersistentExchange(lifetime context.Context, dial dialFunc) ExchangeFunc
 }
 
 func (client *persistentClient) exchange(ctx context.Context, query []byte) ([]byte, error) {
-	first := client.acquireConnection(nil)
+	first := client.acquireConnection(ctx, nil)
 	initialCount, age := first.responseCount.Load(), time.Since(first.dialTime)
 	if initialCount == 0 && age < handshakePeriod {
 		response, err := client.exchangeAndRelease(ctx, first, query)
@@ -62,15 +63,15 @@ func (client *persistentClient) exchange(ctx context.Context, query []byte) ([]b
 		}
 		return client.exchange(ctx, query)
 	}
-	response, err := client.exchangeWithSpare(ctx, first, query)
+	response, err := client.exchangeWithStandby(ctx, first, query)
 	if ctx.Err() == context.DeadlineExceeded && first.responseCount.Load() == initialCount && age >= dialTimeout {
 		client.retireConnection(first)
 	}
 	return response, err
 }
 
-// exchangeWithSpare repeats query on another connection when first fails or stalls.
-func (client *persistentClient) exchangeWithSpare(ctx context.Context, first *sharedConnection, query []byte) ([]byte, error) {
+// exchangeWithStandby repeats query on another connection when first fails or stalls.
+func (client *persistentClient) exchangeWithStandby(ctx context.Context, first *sharedConnection, query []byte) ([]byte, error) {
 	initialCount := first.responseCount.Load()
 	ctx, cancel := context.WithCancel(ctx)
 	defer cancel()
@@ -85,7 +86,7 @@ func (client *persistentClient) exchangeWithSpare(ctx context.Context, first *sh
 			if first.responseCount.Load() == initialCount {
 				silent = first
 			}
-			response, err := client.exchangeAndRelease(ctx, client.acquireConnection(silent), query)
+			response, err := client.exchangeAndRelease(ctx, client.acquireConnection(ctx, silent), query)
 			if err != nil {
 				// The caller needs the remaining time for its fallback.
 				cancel()
@@ -106,20 +107,20 @@ func (client *persistentClient) exchangeAndRelease(ctx context.Context, shared *
 	return response, err
 }
 
-// acquireConnection returns the spare when the current connection is silent,
+// acquireConnection returns the standby connection when the current connection is silent,
 // and otherwise the current one. It dials if there is none.
-func (client *persistentClient) acquireConnection(silent *sharedConnection) *sharedConnection {
+func (client *persistentClient) acquireConnection(ctx context.Context, silent *sharedConnection) *sharedConnection {
 	client.mutex.Lock()
 	defer client.mutex.Unlock()
 	if client.current == nil {
-		client.current = client.startDial()
+		client.current = client.startDial(ctx)
 	}
 	shared := client.current
 	if shared == silent {
-		if client.spare == nil {
-			client.spare = client.startDial()
+		if client.standbyConnection == nil {
+			client.standbyConnection = client.startDial(ctx)
 		}
-		shared = client.spare
+		shared = client.standbyConnection
 	}
 	shared.userCount++
 	return shared
@@ -129,9 +130,9 @@ func (client *persistentClient) releaseConnection(shared *sharedConnection, hasA
 	client.mutex.Lock()
 	defer client.mutex.Unlock()
 	shared.userCount--
-	if shared == client.spare && hasAnswered {
+	if shared == client.standbyConnection && hasAnswered {
 		replaced := client.current
-		client.current, client.spare = shared, nil
+		client.current, client.standbyConnection = shared, nil
 		client.closeIfUnused(replaced)
 	}
 	client.closeIfUnused(shared)
@@ -152,14 +153,15 @@ func (client *persistentClient) closeIfUnused(shared *sharedConnection) {
 	if shared == nil || shared == client.current || shared.userCount > 0 {
 		return
 	}
-	if shared == client.spare {
-		client.spare = nil
+	if shared == client.standbyConnection {
+		client.standbyConnection = nil
 	}
 	shared.close()
 }
 
-func (client *persistentClient) startDial() *sharedConnection {
-	lifetime, cancel := context.WithCancel(client.lifetime)
+// startDial outlives queryCtx, and is paced if that belongs to a probe.
+func (client *persistentClient) startDial(queryCtx context.Context) *sharedConnection {
+	lifetime, cancel := context.WithCancel(underlay.InheritPacing(client.lifetime, queryCtx))
 	shared := &sharedConnection{dialTime: time.Now(), dialDone: make(chan struct{}), close: cancel}
 	go func() {
 		defer close(shared.dialDone)

@@ -87,7 +87,7 @@ func TestASaturatedLinkKeepsTheConnectionThatOutlastedItsFirstQuery(t *testing.T
 	})
 }
 
-func TestADroppedConnectionIsReplacedWhenNoSpareAnswersInTime(t *testing.T) {
+func TestADroppedConnectionIsReplacedWhenNoStandbyAnswersInTime(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
 		link := newSimulatedLink(t, 1500*time.Millisecond)
 		require.NoError(t, link.sendQuery())
@@ -111,7 +111,7 @@ func TestAConnectionThatNeverAnsweredIsReplaced(t *testing.T) {
 	})
 }
 
-func TestAFailedSpareLeavesTimeForAFallback(t *testing.T) {
+func TestAFailedStandbyLeavesTimeForAFallback(t *testing.T) {
 	synctest.Test(t, func(t *testing.T) {
 		link := newSimulatedLink(t, 50*time.Millisecond)
 		require.NoError(t, link.sendQuery())

@@ -24,13 +24,14 @@ const (
 type transports struct {
 	encrypted ExchangeFunc
 	// plain has one entry per address.
-	plain []ExchangeFunc
+	plain     []ExchangeFunc
+	isOrdered bool
 }
 
 func newTransports(lifetime context.Context, network *underlay.Network, resolver contract.Resolver) transports {
 	dialer := network.NewDirect()
 	context.AfterFunc(lifetime, func() { dialer.Close() })
-	var result transports
+	result := transports{isOrdered: isOrderedList(resolver)}
 	for _, address := range parseAddresses(resolver) {
 		exchangeOverTCP := newPersistentExchange(lifetime, newTCPDialFunc(dialer, address))
 		result.plain = append(result.plain, newUDPExchange(network, address, exchangeOverTCP))
@@ -48,6 +49,17 @@ func newTransports(lifetime context.Context, network *underlay.Network, resolver
 		return dial(ctx)
 	})
 	return result
+}
+
+func (transports transports) newPlainExchange() ExchangeFunc {
+	if !transports.isOrdered {
+		return newFailoverExchange(slices.Repeat(transports.plain, udpSendCount))
+	}
+	var servers []ExchangeFunc
+	for _, exchange := range transports.plain {
+		servers = append(servers, newFailoverExchange(slices.Repeat([]ExchangeFunc{exchange}, udpSendCount)))
+	}
+	return newOrderedExchange(servers)
 }
 
 // provider is one resolver of Control. It uses DoH, and the resolver's own
@@ -73,7 +85,7 @@ func newProvider(lifetime context.Context, id string, transports transports, onS
 		isEncrypted:    transports.encrypted != nil,
 	}
 	if len(transports.plain) > 0 || transports.encrypted == nil {
-		result.plain = newFailoverExchange(slices.Repeat(transports.plain, udpSendCount))
+		result.plain = transports.newPlainExchange()
 	}
 	return result
 }

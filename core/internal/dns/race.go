@@ -44,7 +44,7 @@ func (race race[T]) run(ctx context.Context) (T, error) {
 		}
 		select {
 		case result := <-results:
-			if result.err == nil || isServerFailure(result.err) {
+			if result.err == nil || contract.IsServerFailure(result.err) {
 				return result.value, result.err
 			}
 			firstErr = cmp.Or(firstErr, result.err)
@@ -72,11 +72,4 @@ func (race race[T]) deliverAttempt(ctx context.Context, index int, results chan<
 			race.discard(value)
 		}
 	}
-}
-
-// isServerFailure reports whether err concerns the user's server, so that
-// another resolver would fail in the same way.
-func isServerFailure(err error) bool {
-	failure, isFailure := errors.AsType[*contract.Failure](err)
-	return isFailure && failure.Stage != contract.StageTraffic && failure.Code != contract.FailureNoResponse
 }

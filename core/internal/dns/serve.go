@@ -9,17 +9,26 @@ import (
 
 	wire "github.com/miekg/dns"
 	"golang.org/x/sync/errgroup"
+
+	"homeport/core/internal/panics"
 )
 
 const (
 	clientIdleTimeout      = 30 * time.Second
 	maxPipelinedQueryCount = 64
+	// answerTimeout bounds the repeats of a query on replaced upstreams. Each repeat
+	// counts as traffic, which makes a failing tunnel replace the upstream again.
+	answerTimeout = 2 * QueryTimeout
 )
 
 // AnswerUDP returns the response to one datagram, truncated to the size that
 // the client accepts, or nil when the datagram is not a query. An upstream
-// failure gives SERVFAIL. It blocks for about QueryTimeout at most.
+// failure gives SERVFAIL. It blocks for answerTimeout at most.
 func (forwarder *Forwarder) AnswerUDP(ctx context.Context, datagram []byte) []byte {
+	return answerUDP(ctx, datagram, forwarder.resolveQuery)
+}
+
+func answerUDP(ctx context.Context, datagram []byte, resolveQuery ExchangeFunc) []byte {
 	query := parseQuery(datagram)
 	if query == nil {
 		return nil
@@ -28,7 +37,7 @@ func (forwarder *Forwarder) AnswerUDP(ctx context.Context, datagram []byte) []by
 	if options := query.IsEdns0(); options != nil {
 		sizeLimit = max(sizeLimit, min(int(options.UDPSize()), ednsSize))
 	}
-	response := forwarder.answerQuery(ctx, query)
+	response := answerQuery(ctx, query, resolveQuery)
 	if len(response) <= sizeLimit {
 		return response
 	}
@@ -40,6 +49,10 @@ func (forwarder *Forwarder) AnswerUDP(ctx context.Context, datagram []byte) []by
 // ServeTCP answers the pipelined queries of client until it closes, stays idle
 // for 30 seconds or sends something else, or until ctx ends. It closes client.
 func (forwarder *Forwarder) ServeTCP(ctx context.Context, client net.Conn) {
+	serveTCP(ctx, client, forwarder.resolveQuery)
+}
+
+func serveTCP(ctx context.Context, client net.Conn, resolveQuery ExchangeFunc) {
 	defer client.Close()
 	defer context.AfterFunc(ctx, func() { client.Close() })()
 	var writeMutex sync.Mutex
@@ -53,7 +66,7 @@ func (forwarder *Forwarder) ServeTCP(ctx context.Context, client net.Conn) {
 			break
 		}
 		answers.Go(func() error {
-			response := forwarder.answerQuery(ctx, query)
+			response := answerQuery(ctx, query, resolveQuery)
 			writeMutex.Lock()
 			defer writeMutex.Unlock()
 			_, err := client.Write(encodeFrame(response))
@@ -72,7 +85,7 @@ func parseQuery(message []byte) *wire.Msg {
 	return query
 }
 
-func (forwarder *Forwarder) answerQuery(ctx context.Context, query *wire.Msg) []byte {
+func answerQuery(ctx context.Context, query *wire.Msg, resolveQuery ExchangeFunc) []byte {
 	if query.Opcode != wire.OpcodeQuery {
 		return packEmptyResponse(query, wire.RcodeNotImplemented)
 	}
@@ -80,7 +93,13 @@ func (forwarder *Forwarder) answerQuery(ctx context.Context, query *wire.Msg) []
 	if err != nil || len(query.Question) != 1 {
 		return packEmptyResponse(query, wire.RcodeFormatError)
 	}
-	response, err := forwarder.resolveQuery(ctx, normalizedQuery)
+	ctx, cancel := context.WithTimeout(ctx, answerTimeout)
+	defer cancel()
+	var response []byte
+	err = panics.Catch(func() (err error) {
+		response, err = resolveQuery(ctx, normalizedQuery)
+		return err
+	})
 	if err != nil {
 		return packEmptyResponse(query, wire.RcodeServerFailure)
 	}

@@ -110,7 +110,7 @@ func answerQueries(queryCount int, alterResponse func(*wire.Msg)) func(*wire.Con
 
 func newTunnelForwarder(t testing.TB, resolvers ...contract.Resolver) *Forwarder {
 	forwarder := new(Forwarder)
-	forwarder.UseTunnel(&recordingDialer{}, resolvers)
+	forwarder.UseTunnel(NewClient(t.Context(), &recordingDialer{}, resolvers).Exchange, &Origin{})
 	t.Cleanup(forwarder.Close)
 	return forwarder
 }

@@ -8,6 +8,7 @@ import (
 )
 
 var terminalCodes = []contract.FailureCode{
+	contract.FailureAlgorithmUnsupported,
 	contract.FailureLoginRejected,
 	contract.FailureFingerprintUnconfirmed,
 	contract.FailureFingerprintChanged,

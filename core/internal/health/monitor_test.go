@@ -38,54 +38,54 @@ func (stream fakeStream) Write(data []byte) (int, error) {
 func (stream fakeStream) Read(data []byte) (int, error) { return len(data), stream.readErr }
 func (fakeStream) Close() error                         { return nil }
 
-// countSilences returns the number of OnSilence calls that useStream causes.
-func countSilences(t *testing.T, stream fakeStream, useStream func(outbound.Stream)) int64 {
-	var silenceCount atomic.Int64
+// countResponseTimeouts returns the number of OnResponseTimeout calls that useStream causes.
+func countResponseTimeouts(t *testing.T, stream fakeStream, useStream func(outbound.Stream)) int64 {
+	var timeoutCount atomic.Int64
 	synctest.Test(t, func(t *testing.T) {
-		monitor := NewMonitor(clockwork.NewRealClock(), Listener{OnSilence: func() { silenceCount.Add(1) }})
+		monitor := NewMonitor(clockwork.NewRealClock(), Listener{OnResponseTimeout: func() { timeoutCount.Add(1) }})
 		observed, err := monitor.Observe(fakeOutbound{stream: stream}).DialTCP(t.Context(), "203.0.113.1:80")
 		require.NoError(t, err)
 		useStream(observed)
 		time.Sleep(time.Minute)
 	})
-	return silenceCount.Load()
+	return timeoutCount.Load()
 }
 
 func writeChunk(stream outbound.Stream) { _, _ = stream.Write(make([]byte, minUploadSize)) }
 func readChunk(stream outbound.Stream)  { _, _ = stream.Read(make([]byte, 1)) }
 
-func TestAnsweredRequestIsNoSilence(t *testing.T) {
-	assert.Zero(t, countSilences(t, fakeStream{}, func(stream outbound.Stream) {
+func TestAnsweredRequestIsNoResponseTimeout(t *testing.T) {
+	assert.Zero(t, countResponseTimeouts(t, fakeStream{}, func(stream outbound.Stream) {
 		writeChunk(stream)
 		readChunk(stream)
 	}))
 }
 
 func TestUnansweredRequestIsReportedOnce(t *testing.T) {
-	assert.EqualValues(t, 1, countSilences(t, fakeStream{}, func(stream outbound.Stream) {
+	assert.EqualValues(t, 1, countResponseTimeouts(t, fakeStream{}, func(stream outbound.Stream) {
 		readChunk(stream)
 		writeChunk(stream)
 	}))
 }
 
-func TestLastDataOfAWorkingFlowIsNoSilence(t *testing.T) {
-	assert.Zero(t, countSilences(t, fakeStream{}, func(stream outbound.Stream) {
+func TestLastDataOfAWorkingFlowIsNoResponseTimeout(t *testing.T) {
+	assert.Zero(t, countResponseTimeouts(t, fakeStream{}, func(stream outbound.Stream) {
 		readChunk(stream)
 		writeChunk(stream)
 		stream.Close()
 	}))
 }
 
-func TestUploadThatWaitsForAcknowledgementsIsNoSilence(t *testing.T) {
-	assert.Zero(t, countSilences(t, fakeStream{writeDuration: 500 * time.Millisecond}, func(stream outbound.Stream) {
+func TestUploadThatWaitsForAcknowledgementsIsNoResponseTimeout(t *testing.T) {
+	assert.Zero(t, countResponseTimeouts(t, fakeStream{writeDuration: 500 * time.Millisecond}, func(stream outbound.Stream) {
 		for range 100 {
 			writeChunk(stream)
 		}
 	}))
 }
 
-func TestUploadIntoALocalBufferIsSilence(t *testing.T) {
-	assert.EqualValues(t, 1, countSilences(t, fakeStream{}, func(stream outbound.Stream) {
+func TestUploadIntoALocalBufferIsAResponseTimeout(t *testing.T) {
+	assert.EqualValues(t, 1, countResponseTimeouts(t, fakeStream{}, func(stream outbound.Stream) {
 		for range 100 {
 			writeChunk(stream)
 		}
@@ -93,7 +93,7 @@ func TestUploadIntoALocalBufferIsSilence(t *testing.T) {
 }
 
 func TestBurstOfServerFailuresIsReportedOnce(t *testing.T) {
-	assert.EqualValues(t, 1, countSilences(t, fakeStream{readErr: &contract.Failure{}}, func(stream outbound.Stream) {
+	assert.EqualValues(t, 1, countResponseTimeouts(t, fakeStream{readErr: &contract.Failure{}}, func(stream outbound.Stream) {
 		for range 100 {
 			readChunk(stream)
 		}

@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"homeport/core/internal/contract"
+	"homeport/core/internal/dns"
 	"homeport/core/internal/outbound"
 )
 
@@ -24,13 +25,27 @@ func (monitor *Monitor) Observe(target outbound.Outbound) outbound.Outbound {
 	return &observedOutbound{Outbound: target, monitor: monitor}
 }
 
+// ObserveLookups returns an exchange whose unanswered queries report to monitor.
+func (monitor *Monitor) ObserveLookups(exchange dns.ExchangeFunc) dns.ExchangeFunc {
+	return func(ctx context.Context, query []byte) ([]byte, error) {
+		lookup := &flowState{}
+		monitor.recordSend(lookup)
+		response, err := exchange(ctx, query)
+		if err == nil {
+			monitor.recordAnswer(lookup)
+		}
+		return response, err
+	}
+}
+
 type observedOutbound struct {
 	outbound.Outbound
 	monitor *Monitor
 }
 
 func (observed *observedOutbound) DialTCP(ctx context.Context, address string) (outbound.Stream, error) {
-	flow := observed.monitor.recordOpen()
+	destination, _ := netip.ParseAddrPort(address)
+	flow := observed.monitor.recordOpen(destination)
 	stream, err := observed.Outbound.DialTCP(ctx, address)
 	if err != nil {
 		observed.monitor.recordError(err)
@@ -46,7 +61,7 @@ func (observed *observedOutbound) ListenUDP(ctx context.Context, destination net
 		observed.monitor.recordError(err)
 		return nil, err
 	}
-	return &observedPacketConn{PacketConn: conn, monitor: observed.monitor, flow: observed.monitor.recordOpen()}, nil
+	return &observedPacketConn{PacketConn: conn, monitor: observed.monitor, flow: observed.monitor.recordOpen(destination)}, nil
 }
 
 // recordError ignores errors that the outbound does not attribute to the server.
@@ -88,6 +103,11 @@ func (stream *observedStream) Write(data []byte) (int, error) {
 		stream.monitor.recordProgress(stream.flow)
 	}
 	return size, err
+}
+
+// Unwrap exposes the outbound.StreamControl of the underlying stream.
+func (stream *observedStream) Unwrap() outbound.Stream {
+	return stream.Stream
 }
 
 func (stream *observedStream) Close() error {

@@ -11,6 +11,8 @@ import (
 	"time"
 
 	"golang.org/x/sys/unix"
+
+	"homeport/core/internal/rawio"
 )
 
 const maxBatchLength = 32
@@ -41,7 +43,7 @@ func (d *device) startReading(handlePacket func(packet []byte)) {
 		batch := packetBatch{storage: make([]byte, 2*maxPacketSize)}
 		var readErr error
 		deliverBatch := func(fileDescriptor uintptr) bool {
-			readErr = batch.readPackets(int(fileDescriptor))
+			readErr = batch.readPackets(fileDescriptor)
 			for _, packet := range batch.packets {
 				handlePacket(packet)
 			}
@@ -61,7 +63,7 @@ func (d *device) stopReading() {
 func (d *device) writePacket(parts [][]byte) error {
 	var writeErr error
 	err := d.rawConn.Write(func(fileDescriptor uintptr) bool {
-		_, writeErr = unix.Writev(int(fileDescriptor), parts)
+		_, writeErr = rawio.Write(fileDescriptor, parts...)
 		return !errors.Is(writeErr, unix.EAGAIN)
 	})
 	if err != nil {
@@ -84,10 +86,10 @@ type packetBatch struct {
 
 // readPackets replaces batch.packets. It returns nil when the batch is full, and
 // EAGAIN when the device has no more.
-func (batch *packetBatch) readPackets(fileDescriptor int) error {
+func (batch *packetBatch) readPackets(fileDescriptor uintptr) error {
 	batch.packets = batch.packets[:0]
 	for unused := batch.storage; len(unused) >= maxPacketSize && len(batch.packets) < maxBatchLength; {
-		size, err := unix.Read(fileDescriptor, unused)
+		size, err := rawio.Read(fileDescriptor, unused)
 		if size <= 0 {
 			return cmp.Or(err, io.EOF)
 		}

@@ -6,7 +6,6 @@ import (
 	"slices"
 
 	"gvisor.dev/gvisor/pkg/tcpip/header"
-	"gvisor.dev/gvisor/pkg/tcpip/stack"
 )
 
 // EchoRequest is an ICMP echo request from an app.
@@ -20,16 +19,15 @@ type EchoRequest struct {
 
 // handleICMP keeps message from gVisor, which would answer an echo request itself.
 func (s *Stack) handleICMP(packet, message []byte) {
-	var ip header.Network = header.IPv4(packet)
+	source, destination := getAddresses(packet)
 	requestType := byte(header.ICMPv4Echo)
-	if header.IPVersion(packet) == header.IPv6Version {
-		ip, requestType = header.IPv6(packet), byte(header.ICMPv6EchoRequest)
+	if source.Is6() {
+		requestType = byte(header.ICMPv6EchoRequest)
 	}
 	if len(message) < transportHeaderSize || message[0] != requestType {
 		return
 	}
-	source, destination := getEndpoints(stack.TransportEndpointID{RemoteAddress: ip.SourceAddress(), LocalAddress: ip.DestinationAddress()})
-	(*s.handler.Load()).HandleEcho(&EchoRequest{source.Addr(), destination.Addr(), slices.Clone(message), s.link})
+	(*s.handler.Load()).HandleEcho(&EchoRequest{source, destination, slices.Clone(message), s.link})
 }
 
 // Reply delivers the destination's echo reply with the identifier of the request.
@@ -40,5 +38,5 @@ func (request *EchoRequest) Reply(message []byte) error {
 	// Both versions of ICMP have the same echo header.
 	icmpHeader, data := header.ICMPv4(message[:transportHeaderSize]), message[transportHeaderSize:]
 	icmpHeader.SetIdent(header.ICMPv4(request.Message).Ident())
-	return request.link.writePacket(encodeICMPHeaders(request.Destination, request.Source, icmpHeader, data), data)
+	return request.link.writeFragments(encodeICMPHeaders(request.Destination, request.Source, icmpHeader, data), data)
 }

@@ -1,7 +1,6 @@
 package netstack
 
 import (
-	"encoding/binary"
 	"os"
 	"sync/atomic"
 
@@ -11,13 +10,11 @@ import (
 	"gvisor.dev/gvisor/pkg/tcpip/stack"
 
 	"homeport/core/internal/panics"
+	"homeport/core/internal/policy"
 )
 
 const (
 	maxPacketSize = 65535
-	// A TUN device accepts written packets above its MTU, and each packet costs
-	// one system call, so downloads use the largest segment that fits a packet.
-	downloadSegmentSize = maxPacketSize - header.IPv6MinimumSize - header.TCPMinimumSize
 	// headChunkSize leaves at most 8 KB, one of gVisor's chunk sizes, of a packet
 	// of 9,000 bytes.
 	headChunkSize = 1024
@@ -28,6 +25,9 @@ type linkEndpoint struct {
 	device     atomic.Pointer[device]
 	dispatcher stack.NetworkDispatcher
 	handleICMP func(packet, message []byte)
+	observers  observerTable
+
+	lastFragmentID atomic.Uint32
 }
 
 var _ stack.LinkEndpoint = (*linkEndpoint)(nil)
@@ -58,11 +58,25 @@ func (link *linkEndpoint) writePacket(parts ...[]byte) error {
 	return current.writePacket(parts)
 }
 
+// writeFragments writes one IP packet in fragments that fit the MTU. The kernels
+// of many phones refuse a larger write with ENOBUFS.
+func (link *linkEndpoint) writeFragments(headers, payload []byte) error {
+	if len(headers)+len(payload) <= policy.TunMTU {
+		return link.writePacket(headers, payload)
+	}
+	for fragmentHeaders, data := range splitPacket(append(headers, payload...), policy.TunMTU, link.lastFragmentID.Add(1)) {
+		if err := link.writePacket(fragmentHeaders, data); err != nil {
+			return err
+		}
+	}
+	return nil
+}
+
 func (link *linkEndpoint) deliverPacket(packet []byte) {
 	networkProtocol, transportProtocol, segment := parsePacket(packet)
 	switch transportProtocol {
 	case header.TCPProtocolNumber:
-		raiseSegmentSize(segment)
+		link.observers.observeSegment(packet, segment)
 	case header.UDPProtocolNumber:
 	case header.ICMPv4ProtocolNumber, header.ICMPv6ProtocolNumber:
 		link.handleICMP(packet, segment)
@@ -105,19 +119,6 @@ func parsePacket(packet []byte) (tcpip.NetworkProtocolNumber, tcpip.TransportPro
 	return 0, 0, nil
 }
 
-// raiseSegmentSize rewrites the MSS option of a SYN, which Linux sends as the
-// first option. The checksum is left stale, since the stack does not verify it.
-func raiseSegmentSize(segment header.TCP) {
-	const optionEnd = header.TCPMinimumSize + header.TCPOptionMSSLength
-	if len(segment) < optionEnd || segment.DataOffset() < optionEnd || !segment.Flags().Contains(header.TCPFlagSyn) {
-		return
-	}
-	option := segment[header.TCPMinimumSize:optionEnd]
-	if option[0] == header.TCPOptionMSS {
-		binary.BigEndian.PutUint16(option[2:], downloadSegmentSize)
-	}
-}
-
 // WritePackets treats a failed write as packet loss, which TCP repairs.
 func (link *linkEndpoint) WritePackets(packets stack.PacketBufferList) (int, tcpip.Error) {
 	for _, packet := range packets.AsSlice() {
@@ -137,7 +138,7 @@ func (link *linkEndpoint) Attach(dispatcher stack.NetworkDispatcher) {
 }
 
 func (link *linkEndpoint) IsAttached() bool                   { return link.dispatcher != nil }
-func (*linkEndpoint) MTU() uint32                             { return maxPacketSize }
+func (*linkEndpoint) MTU() uint32                             { return policy.TunMTU }
 func (*linkEndpoint) SetMTU(uint32)                           {}
 func (*linkEndpoint) MaxHeaderLength() uint16                 { return 0 }
 func (*linkEndpoint) LinkAddress() tcpip.LinkAddress          { return "" }

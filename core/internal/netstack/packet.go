@@ -22,6 +22,15 @@ func convertAddress(address netip.Addr) tcpip.Address {
 	return tcpip.AddrFrom16(address.As16())
 }
 
+// getAddresses returns the addresses of a valid IPv4 or IPv6 packet.
+func getAddresses(packet []byte) (source, destination netip.Addr) {
+	if ip := header.IPv4(packet); header.IPVersion(packet) == header.IPv4Version {
+		return netip.AddrFrom4(ip.SourceAddress().As4()), netip.AddrFrom4(ip.DestinationAddress().As4())
+	}
+	ip := header.IPv6(packet)
+	return netip.AddrFrom16(ip.SourceAddress().As16()), netip.AddrFrom16(ip.DestinationAddress().As16())
+}
+
 // encodeIPHeader returns headers, an IP header followed by the zeroed transportHeader.
 func encodeIPHeader(source, destination netip.Addr, protocol tcpip.TransportProtocolNumber, payloadSize int) (headers, transportHeader []byte) {
 	if source.Is6() {
@@ -61,6 +70,17 @@ func encodeUDPHeaders(source, destination netip.AddrPort, payload []byte) []byte
 	}
 	udp.SetChecksum(sum)
 	return headers
+}
+
+// encodeTCPPacket returns a segment without options or data.
+func encodeTCPPacket(source, destination netip.AddrPort, fields header.TCPFields) []byte {
+	headers, transportHeader := encodeIPHeader(source.Addr(), destination.Addr(), header.TCPProtocolNumber, header.TCPMinimumSize-transportHeaderSize)
+	fields.SrcPort, fields.DstPort, fields.DataOffset = source.Port(), destination.Port(), header.TCPMinimumSize
+	segment := make(header.TCP, header.TCPMinimumSize)
+	segment.Encode(&fields)
+	sum := header.PseudoHeaderChecksum(header.TCPProtocolNumber, convertAddress(source.Addr()), convertAddress(destination.Addr()), header.TCPMinimumSize)
+	segment.SetChecksum(^segment.CalculateChecksum(sum))
+	return append(headers[:len(headers)-len(transportHeader)], segment...)
 }
 
 // encodeICMPHeaders returns the IP and ICMP headers that precede data. icmpHeader

@@ -18,6 +18,7 @@ import (
 	"golang.org/x/net/ipv6"
 	"gvisor.dev/gvisor/pkg/tcpip/header"
 
+	"homeport/core/internal/policy"
 	"homeport/core/internal/testapp"
 )
 
@@ -87,6 +88,18 @@ func TestAcceptedConnectionCarriesData(t *testing.T) {
 	})
 }
 
+func TestDownloadArrivesThroughADeviceThatDropsPacketsAboveTheMTU(t *testing.T) {
+	runStackTest(t, echoPort, func(t *testing.T, app *testapp.App, destination netip.AddrPort) {
+		conn, payload := app.ConnectTCP(t, destination), make([]byte, 200_000)
+		_, err := conn.Write(payload)
+		require.NoError(t, err)
+
+		_, err = io.ReadFull(conn, payload)
+
+		assert.NoError(t, err)
+	})
+}
+
 func TestUnacceptedConnectionIsRefused(t *testing.T) {
 	runStackTest(t, refusedPort, func(t *testing.T, app *testapp.App, destination netip.AddrPort) {
 		_, err := app.DialTCP(destination)
@@ -103,7 +116,7 @@ func TestRefusedDatagramReportsPortUnreachable(t *testing.T) {
 func TestDatagramsOfEverySizeArriveWhole(t *testing.T) {
 	runStackTest(t, echoPort, func(t *testing.T, app *testapp.App, destination netip.AddrPort) {
 		conn := app.ConnectUDP(t, destination)
-		for _, size := range []int{0, 1, 1401, 30_000} {
+		for _, size := range []int{0, 1, 1401, policy.TunMTU, 30_000, MaxDatagramSize} {
 			payload, response := bytes.Repeat([]byte{'x'}, size), make([]byte, MaxDatagramSize)
 			_, err := conn.Write(payload)
 			require.NoError(t, err)

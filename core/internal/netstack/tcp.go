@@ -2,8 +2,11 @@ package netstack
 
 import (
 	"context"
+	"errors"
 	"fmt"
+	"io"
 	"net/netip"
+	"syscall"
 
 	"gvisor.dev/gvisor/pkg/tcpip"
 	"gvisor.dev/gvisor/pkg/tcpip/adapters/gonet"
@@ -22,10 +25,11 @@ type TCPRequest struct {
 	Source      netip.AddrPort
 	Destination netip.AddrPort
 	pending     *tcp.ForwarderRequest
+	link        *linkEndpoint
 }
 
 func (s *Stack) handleTCP(pending *tcp.ForwarderRequest) {
-	request := &TCPRequest{pending: pending}
+	request := &TCPRequest{pending: pending, link: s.link}
 	request.Source, request.Destination = getEndpoints(pending.ID())
 	panics.Run(func() { (*s.handler.Load()).HandleTCP(request) })
 	if request.pending != nil {
@@ -35,14 +39,17 @@ func (s *Stack) handleTCP(pending *tcp.ForwarderRequest) {
 
 // Accept completes the handshake. It may be called once.
 func (request *TCPRequest) Accept() (*TCPConn, error) {
+	observer := startObserver(request.link, connectionID{request.Source, request.Destination})
 	queue := &waiter.Queue{}
+	queue.EventRegister(new(waiter.NewFunctionEntry(waiter.EventHUp, func(waiter.EventMask) { observer.stop() })))
 	endpoint, err := request.pending.CreateEndpoint(queue)
 	request.pending.Complete(false)
 	request.pending = nil
 	if err != nil {
+		observer.stop()
 		return nil, fmt.Errorf("complete the handshake: %s", err)
 	}
-	return &TCPConn{TCPConn: gonet.NewTCPConn(queue, endpoint), endpoint: endpoint, queue: queue}, nil
+	return &TCPConn{TCPConn: gonet.NewTCPConn(queue, endpoint), endpoint: endpoint, queue: queue, observer: observer}, nil
 }
 
 // TCPConn is the core's end of an app's connection.
@@ -50,6 +57,36 @@ type TCPConn struct {
 	*gonet.TCPConn
 	endpoint tcpip.Endpoint
 	queue    *waiter.Queue
+	observer *observer
+}
+
+// GetContext returns a context that ends when the app can receive nothing more: it
+// has closed its socket, or the connection has ended. A half-close does not end it.
+// Data that the app sent earlier remains readable.
+func (conn *TCPConn) GetContext() context.Context {
+	return conn.observer.ctx
+}
+
+// Read returns io.EOF only after a FIN. gVisor reports a reset to one caller, which
+// can be Write, and an orderly end to the next.
+func (conn *TCPConn) Read(buffer []byte) (int, error) {
+	size, err := conn.TCPConn.Read(buffer)
+	if errors.Is(err, io.EOF) && !conn.observer.hasFIN.Load() {
+		err = syscall.ECONNRESET
+	}
+	return size, err
+}
+
+// Peek copies the data that has arrived to buffer, and leaves it for Read. It does
+// not block.
+func (conn *TCPConn) Peek(buffer []byte) int {
+	result, _ := conn.endpoint.Read(new(tcpip.SliceWriter(buffer)), tcpip.ReadOptions{Peek: true})
+	return result.Count
+}
+
+// SetKeepAliveHandler calls handle, on a new goroutine, for each keepalive of the app.
+func (conn *TCPConn) SetKeepAliveHandler(handle func()) {
+	conn.observer.keepAliveHandler.Store(&handle)
 }
 
 // WaitReadable blocks until Read would not block or ctx ends, so that the
@@ -68,6 +105,12 @@ func (conn *TCPConn) Flush(ctx context.Context) {
 // Reset discards queued data and sends a reset to the app.
 func (conn *TCPConn) Reset() {
 	conn.endpoint.Abort()
+}
+
+// Close releases the connection. The stack still delivers the written data.
+func (conn *TCPConn) Close() error {
+	conn.observer.stop()
+	return conn.TCPConn.Close()
 }
 
 func (conn *TCPConn) waitForEvents(ctx context.Context, events waiter.EventMask) {

@@ -52,12 +52,12 @@ func (datagram *Datagram) Reply(sender netip.AddrPort, payload []byte) error {
 	if len(payload) > MaxDatagramSize {
 		return fmt.Errorf("payload must have at most %d bytes, got %d", MaxDatagramSize, len(payload))
 	}
-	return datagram.link.writePacket(encodeUDPHeaders(sender, datagram.Source, payload), payload)
+	return datagram.link.writeFragments(encodeUDPHeaders(sender, datagram.Source, payload), payload)
 }
 
-// Refuse answers with ICMP port unreachable. It must precede Release.
+// Refuse answers with ICMP port unreachable. It remains usable after Release.
 func (datagram *Datagram) Refuse() {
-	quotedHeaders := encodeUDPHeaders(datagram.Source, datagram.Destination, datagram.GetPayload())
+	quotedHeaders := encodeUDPHeaders(datagram.Source, datagram.Destination, nil)
 	icmpHeader := []byte{byte(header.ICMPv4DstUnreachable), byte(header.ICMPv4PortUnreachable)}
 	if datagram.Source.Addr().Is6() {
 		icmpHeader = []byte{byte(header.ICMPv6DstUnreachable), byte(header.ICMPv6PortUnreachable)}

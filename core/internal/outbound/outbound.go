@@ -16,9 +16,16 @@ import (
 // The caller answers with ICMP port unreachable, so that apps fall back to TCP.
 var ErrUDPRefused = errors.New("outbound does not carry UDP to this destination")
 
+// IsRefusedByServer reports whether a dial failed as it does when the server has
+// reached its connection limit.
+func IsRefusedByServer(err error) bool {
+	failure, isFailure := errors.AsType[*contract.Failure](err)
+	return isFailure && (failure.Code == contract.FailurePortRefused || failure.Code == contract.FailureHandshakeReset)
+}
+
 // Stream is one TCP flow. Deadlines work as net.Conn specifies. CloseWrite ends
-// the upload and leaves the download open. Close never discards bytes that an
-// earlier Write accepted. A Stream may implement io.WriterTo and io.ReaderFrom.
+// the upload at once, and Close the flow; StreamControl tells when either loses data.
+// A Stream may implement io.WriterTo and io.ReaderFrom.
 type Stream interface {
 	net.Conn
 	CloseWrite() error
@@ -63,16 +70,26 @@ type Proxy interface {
 	// DialTCP and ListenUDP imply it. No credential is ever sent to a server
 	// whose fingerprint is unconfirmed or changed.
 	Connect(ctx context.Context) error
-	// ExplainFailure classifies cause, an error of a failed attempt to get a
+	// ClassifyFailure classifies cause, an error of a failed attempt to get a
 	// response through this proxy, using the furthest stage that the attempt
 	// reached. It does not block and never returns nil.
-	ExplainFailure(cause error) *contract.Failure
+	ClassifyFailure(cause error) *contract.Failure
 	// EnablePreconnect permits opening server connections in advance while
 	// flows are being opened. The session calls it after verification.
 	EnablePreconnect()
 	// GetRoundTripTime returns the largest smoothed RTT among the TCP connections
 	// to the server that were acknowledged in the last 3 seconds, or 0.
 	GetRoundTripTime() time.Duration
+	// CloseUnresponsiveSockets probes each TCP connection to the server, and closes
+	// those that stay silent, as they do after a NAT has dropped them. It does not block.
+	CloseUnresponsiveSockets()
 	// GetBanner returns the SSH server's banner, or an empty string.
 	GetBanner() string
+}
+
+// EarlyDialer is a Proxy that may need a handshake for each flow.
+type EarlyDialer interface {
+	// StartEarlyDial begins the handshake of a flow whose destination is not known yet.
+	// It does not block, and does nothing before EnablePreconnect or while the screen is off.
+	StartEarlyDial()
 }

@@ -16,12 +16,14 @@ const (
 )
 
 type controlPolicy struct {
+	withoutHostnames
 	appMode        string
 	appPackageName string
 	isSelected     map[string]bool
 }
 
-func newControlPolicy(profile contract.Profile) controlPolicy {
+// NewControl returns the rules of Control.
+func NewControl(profile contract.Profile) Policy {
 	isSelected := make(map[string]bool, len(profile.Control.Apps))
 	for _, packageName := range profile.Control.Apps {
 		isSelected[packageName] = true
@@ -40,7 +42,7 @@ func (controlPolicy) IsDirectSenderAllowed(sender netip.Addr) bool {
 	return !isUnroutable(sender)
 }
 
-func (policy controlPolicy) GetAction(destination netip.AddrPort, getOwner OwnerLookup) Action {
+func (policy controlPolicy) GetAction(destination netip.AddrPort, _ string, getOwner OwnerLookup) Action {
 	switch {
 	case isGroupAddress(destination.Addr()):
 		return ActionDrop

@@ -3,6 +3,7 @@
 package policy
 
 import (
+	"context"
 	"net/netip"
 	"slices"
 
@@ -50,22 +51,14 @@ type OwnerLookup func() contract.ConnectionOwner
 type Policy interface {
 	// IsResolverAddress reports whether the forwarder serves destination.
 	IsResolverAddress(destination netip.AddrPort) bool
-	GetAction(destination netip.AddrPort, getOwner OwnerLookup) Action
+	// DependsOnHostname reports whether a flow's SNI or Host can change its action.
+	DependsOnHostname(destination netip.AddrPort) bool
+	// IdentifyHost returns the hostname argument of GetAction. claimedName is the
+	// flow's SNI or Host. Unless that is empty, the call may wait for a lookup.
+	IdentifyHost(ctx context.Context, destination netip.AddrPort, claimedName string) string
+	GetAction(destination netip.AddrPort, hostname string, getOwner OwnerLookup) Action
 	// IsDirectSenderAllowed reports whether a direct UDP flow may receive from sender.
 	IsDirectSenderAllowed(sender netip.Addr) bool
-}
-
-// New returns the rules of profile's mode on network.
-func New(profile contract.Profile, network contract.Network) Policy {
-	if profile.Mode == contract.ModeControl {
-		return newControlPolicy(profile)
-	}
-	return tunnelPolicy{
-		hasLANBypass:  profile.Tunnel.LANBypass,
-		isIncludeMode: profile.Tunnel.SplitMode == contract.SplitModeInclude,
-		isExcludeMode: profile.Tunnel.SplitMode == contract.SplitModeExclude && len(profile.Tunnel.SplitApps) > 0,
-		hasPrivateDNS: network.PrivateDNSName != "",
-	}
 }
 
 func isGroupAddress(address netip.Addr) bool {
@@ -82,7 +75,7 @@ func containsAddress(prefixes []netip.Prefix, address netip.Addr) bool {
 }
 
 // RefuseAll is the policy of a session whose TUN does not match its profile.
-type RefuseAll struct{}
+type RefuseAll struct{ withoutHostnames }
 
 // IsResolverAddress is always false.
 func (RefuseAll) IsResolverAddress(netip.AddrPort) bool { return false }
@@ -91,7 +84,7 @@ func (RefuseAll) IsResolverAddress(netip.AddrPort) bool { return false }
 func (RefuseAll) IsDirectSenderAllowed(netip.Addr) bool { return false }
 
 // GetAction lets no flow through.
-func (RefuseAll) GetAction(destination netip.AddrPort, _ OwnerLookup) Action {
+func (RefuseAll) GetAction(destination netip.AddrPort, _ string, _ OwnerLookup) Action {
 	if isGroupAddress(destination.Addr()) {
 		return ActionDrop
 	}

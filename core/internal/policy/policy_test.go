@@ -34,6 +34,13 @@ func newControlProfile(appMode string) contract.Profile {
 	return contract.Profile{Mode: contract.ModeControl, Control: control, AppPackageName: appPackageName}
 }
 
+func newPolicy(profile contract.Profile, network contract.Network) Policy {
+	if profile.Mode == contract.ModeControl {
+		return NewControl(profile)
+	}
+	return NewTunnel(*profile.Tunnel, network, Routes{hasLANBypass: profile.Tunnel.LANBypass}, nil)
+}
+
 type actionCase struct {
 	name        string
 	rules       Policy
@@ -45,15 +52,15 @@ type actionCase struct {
 func runActionCases(t *testing.T, cases []actionCase) {
 	for _, test := range cases {
 		t.Run(test.name, func(t *testing.T) {
-			action := test.rules.GetAction(netip.MustParseAddrPort(test.destination), func() contract.ConnectionOwner { return test.owner })
+			action := test.rules.GetAction(netip.MustParseAddrPort(test.destination), "", func() contract.ConnectionOwner { return test.owner })
 			assert.Equal(t, test.expected, action)
 		})
 	}
 }
 
 func TestTunnelRoutesByDestination(t *testing.T) {
-	plain := New(newTunnelProfile(false, contract.SplitModeOff), contract.Network{})
-	bypass := New(newTunnelProfile(true, contract.SplitModeOff), contract.Network{})
+	plain := newPolicy(newTunnelProfile(false, contract.SplitModeOff), contract.Network{})
+	bypass := newPolicy(newTunnelProfile(true, contract.SplitModeOff), contract.Network{})
 	runActionCases(t, []actionCase{
 		{"public IPv4", plain, publicAddress, unknownOwner, ActionProxy},
 		{"public IPv6", plain, "[2001:db8::1]:443", unknownOwner, ActionProxy},
@@ -79,9 +86,9 @@ func TestTunnelRoutesByDestination(t *testing.T) {
 
 func TestSplitTunnelRefusesAppsOutsideTheVPN(t *testing.T) {
 	includeProfile := newTunnelProfile(true, contract.SplitModeInclude, selectedOwner.PackageNames...)
-	include := New(includeProfile, contract.Network{})
-	includeWithPrivateDNS := New(includeProfile, contract.Network{PrivateDNSName: "dns.example"})
-	exclude := New(newTunnelProfile(false, contract.SplitModeExclude, selectedOwner.PackageNames...), contract.Network{})
+	include := newPolicy(includeProfile, contract.Network{})
+	includeWithPrivateDNS := newPolicy(includeProfile, contract.Network{PrivateDNSName: "dns.example"})
+	exclude := newPolicy(newTunnelProfile(false, contract.SplitModeExclude, selectedOwner.PackageNames...), contract.Network{})
 	runActionCases(t, []actionCase{
 		{"included app", include, publicAddress, selectedOwner, ActionProxy},
 		{"app that is not included", include, publicAddress, unknownOwner, ActionRefuse},
@@ -96,9 +103,9 @@ func TestSplitTunnelRefusesAppsOutsideTheVPN(t *testing.T) {
 }
 
 func TestControlAppliesTheAppRule(t *testing.T) {
-	off := New(newControlProfile(contract.AppModeOff), contract.Network{})
-	block := New(newControlProfile(contract.AppModeBlock), contract.Network{})
-	allow := New(newControlProfile(contract.AppModeAllow), contract.Network{})
+	off := newPolicy(newControlProfile(contract.AppModeOff), contract.Network{})
+	block := newPolicy(newControlProfile(contract.AppModeBlock), contract.Network{})
+	allow := newPolicy(newControlProfile(contract.AppModeAllow), contract.Network{})
 	runActionCases(t, []actionCase{
 		{"off: any app", off, publicAddress, unknownOwner, ActionDirect},
 		{"off: LAN", off, "192.168.1.10:80", otherOwner, ActionDirect},
@@ -122,7 +129,7 @@ func TestControlAppliesTheAppRule(t *testing.T) {
 func TestOwnerIsNotLookedUpWithoutAnAppRule(t *testing.T) {
 	for _, profile := range []contract.Profile{newTunnelProfile(true, contract.SplitModeOff), newControlProfile(contract.AppModeOff)} {
 		lookupCount := 0
-		New(profile, contract.Network{}).GetAction(netip.MustParseAddrPort(publicAddress), func() contract.ConnectionOwner {
+		newPolicy(profile, contract.Network{}).GetAction(netip.MustParseAddrPort(publicAddress), "", func() contract.ConnectionOwner {
 			lookupCount++
 			return otherOwner
 		})
@@ -131,7 +138,7 @@ func TestOwnerIsNotLookedUpWithoutAnAppRule(t *testing.T) {
 }
 
 func TestLANBypassAcceptsDatagramsFromTheLANOnly(t *testing.T) {
-	rules := New(newTunnelProfile(true, contract.SplitModeOff), contract.Network{})
+	rules := newPolicy(newTunnelProfile(true, contract.SplitModeOff), contract.Network{})
 
 	assert.True(t, rules.IsDirectSenderAllowed(netip.MustParseAddr("192.168.1.10")))
 	assert.False(t, rules.IsDirectSenderAllowed(netip.MustParseAddr("203.0.113.1")))

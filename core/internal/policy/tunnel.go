@@ -4,13 +4,27 @@ import (
 	"net/netip"
 
 	"homeport/core/internal/contract"
+	"homeport/core/internal/routing"
 )
 
 type tunnelPolicy struct {
-	hasLANBypass  bool
+	routes        Routes
+	names         NameSource
 	isIncludeMode bool
 	isExcludeMode bool
 	hasPrivateDNS bool
+}
+
+// NewTunnel returns the rules of the tunnel on network. names may be nil when
+// routes has no domain rule.
+func NewTunnel(profile contract.TunnelProfile, network contract.Network, routes Routes, names NameSource) Policy {
+	return tunnelPolicy{
+		routes:        routes,
+		names:         names,
+		isIncludeMode: profile.SplitMode == contract.SplitModeInclude,
+		isExcludeMode: profile.SplitMode == contract.SplitModeExclude && len(profile.SplitApps) > 0,
+		hasPrivateDNS: network.PrivateDNSName != "",
+	}
 }
 
 func (tunnelPolicy) IsResolverAddress(destination netip.AddrPort) bool {
@@ -18,12 +32,13 @@ func (tunnelPolicy) IsResolverAddress(destination netip.AddrPort) bool {
 }
 
 func (policy tunnelPolicy) IsDirectSenderAllowed(sender netip.Addr) bool {
-	return policy.isBypassed(sender)
+	peer := netip.AddrPortFrom(sender, 0)
+	return !isUnroutable(sender) && policy.decideFlow(policy.getResolvedHostname(peer), peer).Route == routing.RouteDirect
 }
 
-func (policy tunnelPolicy) GetAction(destination netip.AddrPort, getOwner OwnerLookup) Action {
-	address, port := destination.Addr(), destination.Port()
-	isBypassed := policy.isBypassed(address)
+func (policy tunnelPolicy) GetAction(destination netip.AddrPort, hostname string, getOwner OwnerLookup) Action {
+	address := destination.Addr()
+	decision := policy.decideFlow(hostname, destination)
 	switch {
 	case isGroupAddress(address):
 		return ActionDrop
@@ -31,19 +46,17 @@ func (policy tunnelPolicy) GetAction(destination netip.AddrPort, getOwner OwnerL
 		return ActionRefuse
 	case policy.IsResolverAddress(destination):
 		return ActionResolve
-	case isBypassed && (port == DNSPort || port == dnsOverTLSPort):
+	case isUnroutable(address), decision.Route == routing.RouteBlock:
 		return ActionRefuse
-	case isBypassed:
+	case decision.Source == routing.SourceLANBypass && isDNSPort(destination.Port()):
+		return ActionRefuse
+	case decision.Route == routing.RouteDirect:
 		return ActionDirect
-	case isUnroutable(address) || address.IsLinkLocalUnicast():
+	case address.IsLinkLocalUnicast():
 		return ActionRefuse
 	default:
 		return ActionProxy
 	}
-}
-
-func (policy tunnelPolicy) isBypassed(address netip.Addr) bool {
-	return policy.hasLANBypass && containsAddress(lanPrefixes, address)
 }
 
 // requiresOwner reports whether a flow must prove that it is from a tunneled

@@ -17,6 +17,7 @@ type directRequest struct {
 	Headers   map[string]string `json:"headers"`
 	TimeoutMs int64             `json:"timeoutMs"`
 	MaxBytes  int64             `json:"maxBytes"`
+	Search    *searchOptions    `json:"search,omitempty"`
 }
 
 type directResponse struct {
@@ -39,6 +40,9 @@ func runDirectRequest(ctx context.Context, run *run, request directRequest) (dir
 	client := http.Client{
 		Transport:     backend.NewTransport(route.dialer),
 		CheckRedirect: func(*http.Request, []*http.Request) error { return http.ErrUseLastResponse },
+	}
+	if request.Search != nil {
+		client.Transport = searchTransport{run.searcher, *request.Search}
 	}
 	defer client.CloseIdleConnections()
 	response, err := client.Do(httpRequest)

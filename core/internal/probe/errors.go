@@ -22,6 +22,7 @@ const (
 	errNetworkChanged     errorCode = "network_changed"
 	errTunnelUnavailable  errorCode = "tunnel_unavailable"
 	errNameNotFound       errorCode = "name_not_found"
+	errDNSFailure         errorCode = "dns_failure"
 	errTimeout            errorCode = "timeout"
 	errRefused            errorCode = "refused"
 	errUnreachable        errorCode = "unreachable"
@@ -47,6 +48,8 @@ var knownCauses = []struct {
 	{serverlatency.ErrNetworkLost, errNoNetwork},
 	{panics.ErrRecovered, errInternal},
 	{underlay.ErrProtectFailed, errInternal},
+	{underlay.ErrHostNotFound, errNameNotFound},
+	{underlay.ErrResolveFailed, errDNSFailure},
 	{backend.ErrRateLimited, errRateLimited},
 	{syscall.ECONNREFUSED, errRefused},
 	{syscall.ECONNRESET, errRefused},
@@ -66,8 +69,6 @@ func classifyError(err error) errorCode {
 	switch {
 	case isTimeout(err):
 		return errTimeout
-	case errors.Is(err, underlay.ErrResolveFailed):
-		return errNameNotFound
 	case hasCause[syscall.Errno](err), hasCause[*contract.Failure](err):
 		return errUnreachable
 	case hasCause[*tls.CertificateVerificationError](err):

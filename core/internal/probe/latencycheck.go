@@ -63,7 +63,7 @@ func (run *run) measureEchoLatency(ctx context.Context, host string) statistics.
 	defer cancel()
 	timeout := time.AfterFunc(firstEchoTimeout, cancel)
 	defer timeout.Stop()
-	result, err := run.sendEchoSeries(ctx, pingRequest{host, latencySampleCount}, latencyEchoInterval, func(sample pingSample) {
+	result, err := run.sendEchoSeries(ctx, pingRequest{Host: host, Count: latencySampleCount}, latencyEchoInterval, func(sample pingSample) {
 		if sample.RTTMs != nil {
 			timeout.Stop()
 		}

@@ -23,6 +23,7 @@ var messageTypes = map[string]map[string]any{
 	"dnsCheck":      {"request": &dnsCheckRequest{}, "result": &dnsCheckResult{}},
 	"latencyCheck":  {"request": &latencyCheckRequest{}, "result": &latencyCheckResult{}},
 	"serverLatency": {"request": &serverLatencyRequest{}, "sample": &serverlatency.Result{}, "result": &serverLatencyResult{}},
+	"routeCheck":    {"request": &routeCheckRequest{}, "result": &routeCheckResult{}},
 	"directRequest": {"request": &directRequest{}, "result": &directResponse{}},
 }
 

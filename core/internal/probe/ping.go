@@ -22,6 +22,8 @@ const (
 type pingRequest struct {
 	Host  string `json:"host"`
 	Count int    `json:"count"`
+	// Route defaults to routeDirect.
+	Route string `json:"route,omitempty"`
 }
 
 type pingReply struct {
@@ -36,6 +38,8 @@ type pingReply struct {
 type pingSample struct {
 	pingReply
 	Summary statistics.Summary `json:"summary"`
+	// IsOutsideTunnel means that the request asked for the tunnel, which does not cover its host.
+	IsOutsideTunnel bool `json:"isOutsideTunnel,omitempty"`
 }
 
 type pingResult struct {
@@ -53,12 +57,12 @@ func runPing(ctx context.Context, run *run, request pingRequest) (pingResult, er
 
 // sendEchoSeries sends one request per interval, whether or not replies are pending.
 func (run *run) sendEchoSeries(ctx context.Context, request pingRequest, interval time.Duration, onSample func(pingSample)) (pingResult, error) {
-	socket, address, err := run.openICMPSocket(ctx, request.Host)
+	target, err := run.openEchoTarget(ctx, request.Host, request.Route)
 	if err != nil {
 		return pingResult{}, err
 	}
-	defer socket.Close()
-	result := pingResult{Address: address}
+	defer target.close()
+	result := pingResult{Address: target.address}
 	var mutex sync.Mutex
 	var echoes sync.WaitGroup
 	ticks := time.Tick(interval)
@@ -67,11 +71,11 @@ func (run *run) sendEchoSeries(ctx context.Context, request pingRequest, interva
 			break
 		}
 		run.startTask(&echoes, func() {
-			reply := newPingReply(sequence, address, socket.SendEcho(ctx, icmp.DefaultTTL))
+			reply := newPingReply(sequence, target.address, target.sendEcho(ctx))
 			mutex.Lock()
 			defer mutex.Unlock()
 			result.addReply(reply)
-			onSample(pingSample{reply, result.Summary})
+			onSample(pingSample{reply, result.Summary, request.Route == routeTunnel && target.route == routeDirect})
 		})
 	}
 	echoes.Wait()

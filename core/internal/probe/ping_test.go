@@ -16,7 +16,7 @@ var (
 )
 
 func TestPingReportsAnUnresolvableNameAsAnError(t *testing.T) {
-	assert.Equal(t, errNameNotFound, newFixture(t).getErrorCode("ping", pingRequest{"missing.test", 1}))
+	assert.Equal(t, errNameNotFound, newFixture(t).getErrorCode("ping", pingRequest{Host: "missing.test", Count: 1}))
 }
 
 func TestPingCountsAnICMPErrorAsLoss(t *testing.T) {

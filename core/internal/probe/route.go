@@ -2,12 +2,15 @@ package probe
 
 import (
 	"context"
+	"net/netip"
+	"time"
 
 	"homeport/core/internal/contract"
 	"homeport/core/internal/dns"
 	"homeport/core/internal/outbound"
 	"homeport/core/internal/outbound/proxy"
 	"homeport/core/internal/probe/serverlatency"
+	"homeport/core/internal/strategy"
 )
 
 const (
@@ -51,16 +54,19 @@ func (run *run) abortWithTunnel(ctx context.Context, tunnel *Tunnel) {
 
 // openServer reuses the login of the connected SSH server, because providers
 // lock accounts for simultaneous logins.
-func (run *run) openServer(server contract.Server) (serverlatency.Proxy, error) {
-	if tunnel := run.getTunnel(); tunnel != nil && isSameSSHLogin(tunnel.Server, server) {
+func (run *run) openServer(candidate strategy.Candidate) (serverlatency.Proxy, error) {
+	if tunnel := run.getTunnel(); tunnel != nil && isSameSSHLogin(tunnel.Server, candidate.Server) {
 		return sharedLogin{tunnel.Dialer}, nil
 	}
-	return proxy.New(server, run.network)
+	return proxy.NewWithDialer(candidate.Server, candidate.Dialer)
 }
 
 func isSameSSHLogin(left, right contract.Server) bool {
 	return left.Protocol == "ssh" && right.Protocol == "ssh" &&
 		left.Host == right.Host && left.Port == right.Port &&
+		left.Network == right.Network && left.HostHeader == right.HostHeader && left.Path == right.Path && left.Headers == right.Headers &&
+		left.HTTPProxyHost == right.HTTPProxyHost && left.HTTPProxyPort == right.HTTPProxyPort &&
+		left.HTTPProxyUser == right.HTTPProxyUser && left.HTTPProxyPassword == right.HTTPProxyPassword &&
 		left.Security == right.Security && left.SNI == right.SNI &&
 		left.User == right.User && left.Password == right.Password &&
 		left.PrivateKey == right.PrivateKey && left.PrivateKeyPassphrase == right.PrivateKeyPassphrase
@@ -73,8 +79,14 @@ type sharedLogin struct {
 
 func (sharedLogin) Connect(context.Context) error { return nil }
 
+func (sharedLogin) ListenUDP(context.Context, netip.AddrPort) (outbound.PacketConn, error) {
+	return nil, outbound.ErrUDPRefused
+}
+
+func (sharedLogin) GetRoundTripTime() time.Duration { return 0 }
+
 func (sharedLogin) Close() error { return nil }
 
-func (sharedLogin) ExplainFailure(error) *contract.Failure {
+func (sharedLogin) ClassifyFailure(error) *contract.Failure {
 	return &contract.Failure{Code: contract.FailureConnectionLost, Stage: contract.StageTraffic}
 }

@@ -12,6 +12,8 @@ import (
 	"homeport/core/internal/dns"
 	"homeport/core/internal/outbound"
 	"homeport/core/internal/panics"
+	"homeport/core/internal/policy"
+	"homeport/core/internal/strategy"
 	"homeport/core/internal/underlay"
 )
 
@@ -22,6 +24,8 @@ const probeTimeout = 5 * time.Second
 type Tunnel struct {
 	Server contract.Server
 	Dialer outbound.Dialer
+	// IPTunnel is nil unless the server carries pings.
+	IPTunnel outbound.IPTunnel
 	// ExchangeDNS queries the tunnel DNS and bypasses the cache.
 	ExchangeDNS dns.ExchangeFunc
 	// Done is closed when Dialer is replaced or stopped. It may be nil.
@@ -30,8 +34,12 @@ type Tunnel struct {
 
 // Runner starts and cancels probes. It is safe for concurrent use.
 type Runner struct {
+	// GetRoutes must be set before a routeCheck starts.
+	GetRoutes func() policy.Routes
+
 	platform  contract.Platform
 	network   *underlay.Network
+	searcher  *strategy.Searcher
 	emitEvent func(event any)
 	getTunnel func() *Tunnel
 
@@ -51,6 +59,7 @@ var handlers = map[string]handler{
 	"dnsCheck":      newHandler(runDNSCheck),
 	"latencyCheck":  newHandler(runLatencyCheck),
 	"serverLatency": newHandler(runServerLatency),
+	"routeCheck":    newHandler(runRouteCheck),
 	"directRequest": newHandler(runDirectRequest),
 }
 
@@ -66,8 +75,8 @@ func newHandler[Request, Result any](runProbe func(context.Context, *run, Reques
 
 // NewRunner returns a Runner that passes each event, ready for json.Marshal, to
 // emitEvent from any goroutine. getTunnel returns nil unless a tunnel is verified.
-func NewRunner(platform contract.Platform, network *underlay.Network, emitEvent func(event any), getTunnel func() *Tunnel) *Runner {
-	return &Runner{platform: platform, network: network, emitEvent: emitEvent, getTunnel: getTunnel}
+func NewRunner(platform contract.Platform, network *underlay.Network, searcher *strategy.Searcher, emitEvent func(event any), getTunnel func() *Tunnel) *Runner {
+	return &Runner{platform: platform, network: network, searcher: searcher, emitEvent: emitEvent, getTunnel: getTunnel}
 }
 
 // Start runs a probe in the background. Its samples are followed by exactly one

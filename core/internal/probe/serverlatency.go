@@ -8,8 +8,10 @@ import (
 )
 
 type serverLatencyRequest struct {
-	Servers   []contract.Server   `json:"servers"`
-	Resolvers []contract.Resolver `json:"resolvers"`
+	Servers    []contract.Server        `json:"servers"`
+	Resolvers  []contract.Resolver      `json:"resolvers"`
+	ProbeHosts []contract.ProbeHost     `json:"probeHosts,omitempty"`
+	Strategy   contract.StrategySetting `json:"strategy,omitzero"`
 }
 
 type serverLatencyResult struct {
@@ -22,6 +24,9 @@ func runServerLatency(ctx context.Context, run *run, request serverLatencyReques
 	}
 	err := serverlatency.MeasureServers(ctx, request.Servers, serverlatency.Options{
 		Resolvers:         request.Resolvers,
+		ProbeHosts:        contract.GetProbeHosts(request.ProbeHosts),
+		Searcher:          run.searcher,
+		Strategy:          request.Strategy,
 		OpenServer:        run.openServer,
 		ExchangeSystemDNS: run.network.ExchangeDNS,
 		OnResult:          func(result serverlatency.Result) { run.emitSample(ctx, result) },

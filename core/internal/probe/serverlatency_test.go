@@ -15,8 +15,8 @@ import (
 const wrongUUID = "00000000-0000-4000-8000-000000000000"
 
 func measureServerLatency(fixture *fixture, server contract.Server) serverlatency.Result {
-	resolver := dnstest.Start(fixture.t, "a", dnstest.AnswerAddress).Plain
-	request := serverLatencyRequest{[]contract.Server{server}, []contract.Resolver{resolver}}
+	resolver := dnstest.Start(fixture.t, "a", dnstest.AnswerAddress)
+	request := serverLatencyRequest{Servers: []contract.Server{server}, Resolvers: []contract.Resolver{resolver.Plain}, ProbeHosts: resolver.ProbeHosts}
 	require.Equal(fixture.t, 1, getResult[serverLatencyResult](fixture, "serverLatency", request).TestedCount)
 	require.Len(fixture.t, fixture.samples, 1)
 	return fixture.samples[0].(serverlatency.Result)

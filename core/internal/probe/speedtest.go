@@ -11,6 +11,7 @@ import (
 	"homeport/core/internal/probe/backend"
 	"homeport/core/internal/probe/speed"
 	"homeport/core/internal/statistics"
+	"homeport/core/internal/strategy"
 )
 
 const (
@@ -19,11 +20,12 @@ const (
 )
 
 type speedTestRequest struct {
-	BackendURL       string           `json:"backendUrl"`
-	Route            string           `json:"route"`
-	MaxDownloadBytes int64            `json:"maxDownloadBytes,omitempty"`
-	MaxUploadBytes   int64            `json:"maxUploadBytes,omitempty"`
-	Server           *contract.Server `json:"server,omitempty"`
+	BackendURL       string                   `json:"backendUrl"`
+	Route            string                   `json:"route"`
+	MaxDownloadBytes int64                    `json:"maxDownloadBytes,omitempty"`
+	MaxUploadBytes   int64                    `json:"maxUploadBytes,omitempty"`
+	Server           *contract.Server         `json:"server,omitempty"`
+	Strategy         contract.StrategySetting `json:"strategy,omitzero"`
 }
 
 type speedSample struct {
@@ -83,7 +85,9 @@ func runSpeedTest(ctx context.Context, run *run, request speedTestRequest) (spee
 }
 
 func measureServerSpeed(ctx context.Context, run *run, request speedTestRequest) (speedTestResult, error) {
-	proxy, err := run.openServer(*request.Server)
+	// The latency pass has already found the way to this server.
+	search := run.searcher.NewSearch(strategy.Request{Server: *request.Server, Setting: request.Strategy})
+	proxy, err := run.openServer(search.GetFirstCandidate())
 	if err != nil {
 		return speedTestResult{}, err
 	}

@@ -12,6 +12,9 @@ import (
 	"strconv"
 	"time"
 
+	wire "github.com/miekg/dns"
+
+	"homeport/core/internal/dns"
 	"homeport/core/internal/outbound"
 )
 
@@ -37,14 +40,12 @@ func runSSLCheck(ctx context.Context, run *run, request sslCheckRequest) (sslChe
 	}
 	state, err := fetchConnectionState(ctx, route.dialer, request)
 	if err != nil {
-		return sslCheckResult{}, explainHandshakeError(err, request.Route)
+		return sslCheckResult{}, classifyHandshakeError(ctx, err, route, request)
 	}
-	rootsPEM, err := run.platform.GetRootCertificates()
+	roots, err := run.loadRootCertificates()
 	if err != nil {
-		return sslCheckResult{}, errInternal
+		return sslCheckResult{}, err
 	}
-	roots := x509.NewCertPool()
-	roots.AppendCertsFromPEM([]byte(rootsPEM))
 	result := sslCheckResult{TLSVersion: tls.VersionName(state.Version), Findings: listFindings(state, request.Host, roots, time.Now())}
 	for _, certificate := range state.PeerCertificates {
 		result.Chain = append(result.Chain, describeCertificate(certificate))
@@ -82,15 +83,32 @@ func fetchConnectionState(ctx context.Context, dialer outbound.Dialer, request s
 	return state, err
 }
 
-func explainHandshakeError(err error, routeName string) error {
+func classifyHandshakeError(ctx context.Context, err error, route route, request sslCheckRequest) error {
+	isClosed := errors.Is(err, io.EOF) || errors.Is(err, io.ErrUnexpectedEOF)
 	switch {
-	case !errors.Is(err, io.EOF) && !errors.Is(err, io.ErrUnexpectedEOF):
-		return err
-	case routeName == routeTunnel:
-		// Proxy protocols report a failed connection to the destination as a close.
-		return errUnreachable
-	default:
+	case request.Route == routeTunnel && (isClosed || classifyError(err) == errUnreachable):
+		// Proxy protocols report a failed lookup and a failed connection alike, most as a close.
+		return classifyUnreachableHost(ctx, route, request.Host)
+	case isClosed:
 		return errNotTLS
+	default:
+		return err
+	}
+}
+
+// classifyUnreachableHost asks the DNS of route whether the name host is the cause.
+func classifyUnreachableHost(ctx context.Context, route route, host string) errorCode {
+	if net.ParseIP(host) != nil {
+		return errUnreachable
+	}
+	response, err := dns.Lookup(ctx, route.exchangeDNS, host, wire.TypeA)
+	switch {
+	case err == nil && response.Rcode == wire.RcodeSuccess:
+		return errUnreachable
+	case err == nil && response.Rcode == wire.RcodeNameError:
+		return errNameNotFound
+	default:
+		return errDNSFailure
 	}
 }
 
@@ -100,4 +118,14 @@ func listAllCipherSuites() []uint16 {
 		ids = append(ids, suite.ID)
 	}
 	return ids
+}
+
+func (run *run) loadRootCertificates() (*x509.CertPool, error) {
+	rootsPEM, err := run.platform.GetRootCertificates()
+	if err != nil {
+		return nil, errInternal
+	}
+	roots := x509.NewCertPool()
+	roots.AppendCertsFromPEM([]byte(rootsPEM))
+	return roots, nil
 }

@@ -14,6 +14,7 @@ import (
 
 	"homeport/core/internal/contract"
 	"homeport/core/internal/dns/dnstest"
+	"homeport/core/internal/strategy"
 	"homeport/core/internal/testplatform"
 	"homeport/core/internal/testserver"
 	"homeport/core/internal/underlay"
@@ -43,7 +44,7 @@ func newFixture(t *testing.T, systemRecords ...string) *fixture {
 	network := underlay.New(platform)
 	network.SetState(contract.Network{ID: "wifi"})
 	fixture := &fixture{t: t, platform: platform, events: make(chan contract.Event, 1024)}
-	fixture.Runner = NewRunner(platform, network, func(emitted any) { fixture.events <- emitted.(contract.Event) }, fixture.tunnel.Load)
+	fixture.Runner = NewRunner(platform, network, strategy.NewSearcher(network, platform), func(emitted any) { fixture.events <- emitted.(contract.Event) }, fixture.tunnel.Load)
 	return fixture
 }
 

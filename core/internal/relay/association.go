@@ -1,6 +1,7 @@
 package relay
 
 import (
+	"context"
 	"errors"
 	"net/netip"
 	"sync/atomic"
@@ -18,6 +19,8 @@ const (
 	associationTimeout = 5 * time.Minute
 	// shortAssociationTimeout applies to sockets that only sent lookups or were refused.
 	shortAssociationTimeout = 15 * time.Second
+	// minEvictionIdleTime spares the sockets of calls and games when TCP needs room.
+	minEvictionIdleTime = 2 * time.Second
 	// An owner is looked up again after ownerCacheTimeout, because another app
 	// can bind the same port once the socket is closed.
 	ownerCacheTimeout = 5 * time.Second
@@ -30,8 +33,12 @@ type association struct {
 	relay  *Relay
 	source netip.AddrPort
 	queue  chan *netstack.Datagram
-	// hasTraffic is true when a datagram has moved since the last idle check.
-	hasTraffic atomic.Bool
+	// ctx ends when the association is evicted.
+	ctx                context.Context
+	cancel             context.CancelFunc
+	lastActivityTimeNs atomic.Int64
+	isProxied          atomic.Bool
+	peers              udpPeers
 
 	// Only the goroutine of run uses the remaining fields.
 	flows           map[policy.Action]*udpFlow
@@ -41,9 +48,13 @@ type association struct {
 }
 
 func newAssociation(relay *Relay, source netip.AddrPort) *association {
+	ctx, cancel := context.WithCancel(relay.ctx)
 	return &association{
+		ctx:         ctx,
+		cancel:      cancel,
 		relay:       relay,
 		source:      source,
+		peers:       newUDPPeers(),
 		queue:       make(chan *netstack.Datagram, associationQueueLength),
 		flows:       map[policy.Action]*udpFlow{},
 		idleTimeout: shortAssociationTimeout,
@@ -58,21 +69,32 @@ func (a *association) run() {
 	for {
 		select {
 		case datagram := <-a.queue:
-			a.hasTraffic.Store(true)
-			a.handleDatagram(datagram)
+			peer := a.peers.getPeer(datagram.Destination)
+			for _, ready := range peer.inspectDatagram(a.ctx, datagram, a.relay.rules.Load()) {
+				a.handleDatagram(ready, peer)
+			}
 		case <-idleTimer.Chan():
-			if !a.hasTraffic.Swap(false) && len(a.queue) == 0 {
+			remainder := a.idleTimeout - a.getIdleTime()
+			if remainder <= 0 && len(a.queue) == 0 {
 				return
 			}
-			idleTimer.Reset(a.idleTimeout)
-		case <-a.relay.ctx.Done():
+			idleTimer.Reset(remainder)
+		case <-a.ctx.Done():
 			return
 		}
 	}
 }
 
-func (a *association) handleDatagram(datagram *netstack.Datagram) {
-	err := a.sendDatagram(datagram)
+func (a *association) recordActivity() {
+	a.lastActivityTimeNs.Store(a.relay.config.Clock.Now().UnixNano())
+}
+
+func (a *association) getIdleTime() time.Duration {
+	return a.relay.config.Clock.Since(time.Unix(0, a.lastActivityTimeNs.Load()))
+}
+
+func (a *association) handleDatagram(datagram *netstack.Datagram, peer *udpPeer) {
+	err := a.sendDatagram(datagram, peer)
 	if errors.Is(err, outbound.ErrUDPRefused) && datagram.Destination.Port() == policy.DNSPort {
 		// The server carries no UDP, and resolvers do not fall back to TCP.
 		a.relay.startQuery(datagram, func() bool { return true })
@@ -84,9 +106,9 @@ func (a *association) handleDatagram(datagram *netstack.Datagram) {
 	datagram.Release()
 }
 
-func (a *association) sendDatagram(datagram *netstack.Datagram) error {
-	rules := a.relay.rules.Load()
-	action := (*rules).GetAction(datagram.Destination, func() contract.ConnectionOwner { return a.getCachedOwner(datagram) })
+func (a *association) sendDatagram(datagram *netstack.Datagram, peer *udpPeer) error {
+	action := (*peer.rules).GetAction(datagram.Destination, peer.hostname, func() contract.ConnectionOwner { return a.getCachedOwner(datagram) })
+	peer.isDirect.Store(action == policy.ActionDirect)
 	if action == policy.ActionDrop {
 		return nil
 	}
@@ -96,10 +118,11 @@ func (a *association) sendDatagram(datagram *netstack.Datagram) error {
 	current := a.flows[action]
 	if current == nil || current.isReplaceable() {
 		var err error
-		if current, err = a.openFlow(datagram, action, rules); err != nil {
+		if current, err = a.openFlow(datagram, action, peer); err != nil {
 			return err
 		}
 		a.flows[action] = current
+		a.isProxied.Store(a.flows[policy.ActionProxy] != nil)
 	}
 	if datagram.Destination.Port() != policy.DNSPort {
 		a.idleTimeout = associationTimeout
@@ -114,7 +137,7 @@ func (a *association) getCachedOwner(datagram *netstack.Datagram) contract.Conne
 	}
 	owner, isCached := a.owners[datagram.Destination]
 	if !isCached {
-		owner = getOwner(a.relay.config.Platform, getFlowID(datagram))
+		owner = a.relay.newDatagramFlowID(datagram).getOwner()
 		a.owners[datagram.Destination] = owner
 	}
 	return owner
@@ -122,9 +145,7 @@ func (a *association) getCachedOwner(datagram *netstack.Datagram) contract.Conne
 
 func (a *association) close() {
 	a.relay.removeAssociation(a)
-	for _, current := range a.flows {
-		current.cancel()
-	}
+	a.cancel()
 	for len(a.queue) > 0 {
 		(<-a.queue).Release()
 	}

@@ -1,6 +1,8 @@
 package relay
 
 import (
+	"cmp"
+	"context"
 	"net/netip"
 	"os"
 	"time"
@@ -9,6 +11,7 @@ import (
 
 	"homeport/core/internal/contract"
 	"homeport/core/internal/netstack"
+	"homeport/core/internal/outbound"
 	"homeport/core/internal/panics"
 	"homeport/core/internal/policy"
 	"homeport/core/internal/underlay"
@@ -19,25 +22,40 @@ const (
 	maxPendingEchoCount = 512
 )
 
-// HandleEcho forwards request where a flow without an owner may go direct. The
-// proxy protocols carry no ICMP, and Android reports no owner for it.
+// HandleEcho forwards request as a flow without an owner, since Android reports
+// none for ICMP. Among the servers, only an outbound.IPTunnel carries it.
 func (relay *Relay) HandleEcho(request *netstack.EchoRequest) {
-	action := relay.getPolicy().GetAction(netip.AddrPortFrom(request.Destination, 0), func() contract.ConnectionOwner {
+	rules, destination := relay.getPolicy(), netip.AddrPortFrom(request.Destination, 0)
+	action := rules.GetAction(destination, rules.IdentifyHost(relay.ctx, destination, ""), func() contract.ConnectionOwner {
 		return contract.ConnectionOwner{UID: contract.UnknownUID}
 	})
-	if action != policy.ActionDirect || relay.pendingEchoCount.Load() >= maxPendingEchoCount {
+	if (action != policy.ActionDirect && action != policy.ActionProxy) || relay.pendingEchoCount.Load() >= maxPendingEchoCount {
 		return
 	}
 	relay.pendingEchoCount.Add(1)
 	go panics.Run(func() {
 		defer relay.pendingEchoCount.Add(-1)
-		if reply, err := exchangeEcho(relay.config.Platform, request); err == nil {
+		if reply, err := relay.exchangeEcho(action, request); err == nil {
 			_ = request.Reply(reply)
 		}
 	})
 }
 
-func exchangeEcho(platform contract.Platform, request *netstack.EchoRequest) ([]byte, error) {
+func (relay *Relay) exchangeEcho(action policy.Action, request *netstack.EchoRequest) ([]byte, error) {
+	if action == policy.ActionDirect {
+		return exchangeDirectEcho(relay.config.Platform, request)
+	}
+	ctx, cancel := context.WithTimeout(relay.ctx, echoTimeout)
+	defer cancel()
+	upstream, err := relay.config.GetProxy(ctx)
+	if err != nil || upstream.IPTunnel == nil {
+		return nil, cmp.Or(err, outbound.ErrNoRoute)
+	}
+	reply, err := upstream.IPTunnel.ExchangeEcho(ctx, request.Destination, request.Message)
+	return reply.Message, err
+}
+
+func exchangeDirectEcho(platform contract.Platform, request *netstack.EchoRequest) ([]byte, error) {
 	fileDescriptor, destination, err := underlay.CreateICMPSocket(request.Destination)
 	if err != nil {
 		return nil, err

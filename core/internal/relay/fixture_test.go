@@ -16,6 +16,7 @@ import (
 	"homeport/core/internal/netstack"
 	"homeport/core/internal/outbound"
 	"homeport/core/internal/policy"
+	"homeport/core/internal/routing"
 	"homeport/core/internal/testapp"
 	"homeport/core/internal/testplatform"
 	"homeport/core/internal/underlay"
@@ -49,8 +50,11 @@ func newFixture(t *testing.T) *fixture {
 		GetProxy:  func(context.Context) (*Upstream, error) { return f.upstream.Load(), nil },
 		NewDirect: func() outbound.Outbound { return loopbackOutbound{Outbound: newDirect()} },
 		FlowLimit: testFlowLimit,
+
+		AssociationLimit: testFlowLimit,
 	})
-	f.relay.SetPolicy(policy.New(contract.Profile{Tunnel: &contract.TunnelProfile{LANBypass: true}}, contract.Network{}))
+	routes := policy.NewRoutes(routing.Rules{}, contract.Server{}, true)
+	f.relay.SetPolicy(policy.NewTunnel(contract.TunnelProfile{}, contract.Network{}, routes, nil))
 	stack, err := netstack.New(f.relay)
 	require.NoError(t, err)
 	t.Cleanup(stack.Close)
@@ -71,6 +75,10 @@ func (f *fixture) getConnectionOwner(protocol int32, _ string, _ int32, destinat
 
 func (f *fixture) useProxy(t *testing.T, proxy loopbackOutbound) {
 	proxy.Outbound = newDirect()
+	f.useOutbound(t, proxy)
+}
+
+func (f *fixture) useOutbound(t *testing.T, proxy outbound.Outbound) {
 	next := NewUpstream(proxy)
 	t.Cleanup(next.Close)
 	if previous := f.upstream.Swap(next); previous != nil {
@@ -80,7 +88,7 @@ func (f *fixture) useProxy(t *testing.T, proxy loopbackOutbound) {
 
 func (f *fixture) useControl(appMode string) {
 	control := contract.ControlProfile{AppMode: appMode, Apps: gameOwner.PackageNames}
-	f.relay.SetPolicy(policy.New(contract.Profile{Mode: contract.ModeControl, Control: control}, contract.Network{}))
+	f.relay.SetPolicy(policy.NewControl(contract.Profile{Control: control}))
 }
 
 func newDirect() outbound.Outbound {

@@ -21,16 +21,14 @@ type flow struct {
 	cancel context.CancelFunc
 }
 
-func (relay *Relay) getAction(rules policy.Policy, id flowID) policy.Action {
-	return rules.GetAction(id.destination, func() contract.ConnectionOwner {
-		return getOwner(relay.config.Platform, id)
-	})
+func (id flowID) getAction(rules policy.Policy) policy.Action {
+	return rules.GetAction(id.destination, id.hostname, id.getOwner)
 }
 
-// openFlow registers a flow whose action was decided by rules.
-func (relay *Relay) openFlow(id flowID, action policy.Action, rules *policy.Policy) (*flow, error) {
+// openFlow registers a flow whose action was decided by rules. It ends with ctx.
+func (relay *Relay) openFlow(ctx context.Context, id flowID, action policy.Action, rules *policy.Policy) (*flow, error) {
 	opened := &flow{id: id, action: action}
-	opened.ctx, opened.cancel = context.WithCancel(relay.ctx)
+	opened.ctx, opened.cancel = context.WithCancel(ctx)
 	if !relay.addFlow(opened) {
 		opened.cancel()
 	} else if rules != relay.rules.Load() {
@@ -46,10 +44,13 @@ func (relay *Relay) openFlow(id flowID, action policy.Action, rules *policy.Poli
 func (relay *Relay) addFlow(opened *flow) bool {
 	relay.mutex.Lock()
 	defer relay.mutex.Unlock()
-	if len(relay.flows) >= relay.config.FlowLimit {
+	if relay.tcpFlowCount >= relay.config.FlowLimit {
 		return false
 	}
 	relay.flows[opened] = struct{}{}
+	if opened.id.protocol == protocolTCP {
+		relay.tcpFlowCount++
+	}
 	return true
 }
 
@@ -57,6 +58,9 @@ func (relay *Relay) closeFlow(closed *flow) {
 	closed.cancel()
 	relay.mutex.Lock()
 	defer relay.mutex.Unlock()
+	if _, isOpen := relay.flows[closed]; isOpen && closed.id.protocol == protocolTCP {
+		relay.tcpFlowCount--
+	}
 	delete(relay.flows, closed)
 }
 
@@ -66,8 +70,11 @@ func (relay *Relay) listFlows() []*flow {
 	return slices.Collect(maps.Keys(relay.flows))
 }
 
+// enforcePolicy looks the owner up again, since its app may have left the VPN.
 func (relay *Relay) enforcePolicy(checked *flow) {
-	if relay.getAction(relay.getPolicy(), checked.id) != checked.action {
+	id := checked.id
+	id.getOwner = func() contract.ConnectionOwner { return lookUpOwner(relay.config.Platform, checked.id) }
+	if id.getAction(relay.getPolicy()) != checked.action {
 		checked.cancel()
 	}
 }
@@ -81,10 +88,7 @@ func (relay *Relay) attachUpstream(attached *flow) (*Upstream, error) {
 			return nil, err
 		}
 	}
-	if upstream.isFamilyRefused(attached.id.destination.Addr()) {
-		return nil, errFlowRefused
-	}
-	detach := context.AfterFunc(upstream.ctx, attached.cancel)
+	detach := context.AfterFunc(upstream.getFlowContext(attached.id.protocol), attached.cancel)
 	context.AfterFunc(attached.ctx, func() { detach() })
-	return upstream, nil
+	return upstream, upstream.admitFlow(attached.ctx, attached.id)
 }

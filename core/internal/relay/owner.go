@@ -3,8 +3,10 @@ package relay
 import (
 	"encoding/json"
 	"net/netip"
+	"sync"
 
 	"homeport/core/internal/contract"
+	"homeport/core/internal/policy"
 )
 
 // IP protocol numbers.
@@ -17,11 +19,21 @@ type flowID struct {
 	protocol    int32
 	source      netip.AddrPort
 	destination netip.AddrPort
+	// hostname is the result of Policy.IdentifyHost.
+	hostname string
+	// getOwner keeps its first result, since the app may close its socket before the last decision.
+	getOwner policy.OwnerLookup
 }
 
-// getOwner also tries the remote addresses under which the kernel lists an
+func (relay *Relay) newFlowID(protocol int32, source, destination netip.AddrPort) flowID {
+	id := flowID{protocol: protocol, source: source, destination: destination}
+	id.getOwner = sync.OnceValue(func() contract.ConnectionOwner { return lookUpOwner(relay.config.Platform, id) })
+	return id
+}
+
+// lookUpOwner also tries the remote addresses under which the kernel lists an
 // unconnected UDP socket.
-func getOwner(platform contract.Platform, id flowID) contract.ConnectionOwner {
+func lookUpOwner(platform contract.Platform, id flowID) contract.ConnectionOwner {
 	remoteAddresses := []netip.AddrPort{id.destination}
 	if id.protocol == protocolUDP {
 		unspecifiedAddress := netip.IPv6Unspecified()

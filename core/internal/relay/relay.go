@@ -2,6 +2,7 @@
 package relay
 
 import (
+	"cmp"
 	"context"
 	"net"
 	"net/netip"
@@ -22,7 +23,10 @@ import (
 // DefaultFlowLimit stays well below Android's 32,768 descriptors per process.
 const DefaultFlowLimit = 8192
 
-const dialTimeout = 30 * time.Second
+const (
+	defaultAssociationLimit = 2048
+	dialTimeout             = 30 * time.Second
+)
 
 // Resolver answers the flows whose action is policy.ActionResolve.
 type Resolver interface {
@@ -42,8 +46,11 @@ type Config struct {
 	GetProxy func(ctx context.Context) (*Upstream, error)
 	// NewDirect returns an outbound for policy.ActionDirect.
 	NewDirect func() outbound.Outbound
-	// FlowLimit is the number of open flows past which new ones are refused.
+	// FlowLimit is the number of open TCP flows past which new flows are refused.
 	FlowLimit int
+	// AssociationLimit is the number of UDP sockets past which the least recently
+	// active one is evicted. 0 selects the default.
+	AssociationLimit int
 }
 
 // Relay is safe for concurrent use. It refuses everything until SetPolicy is called.
@@ -61,6 +68,7 @@ type Relay struct {
 
 	mutex        sync.Mutex
 	flows        map[*flow]struct{}
+	tcpFlowCount int
 	associations map[netip.AddrPort]*association
 }
 
@@ -68,6 +76,7 @@ var _ netstack.Handler = (*Relay)(nil)
 
 // New returns a Relay without flows.
 func New(config Config) *Relay {
+	config.AssociationLimit = cmp.Or(config.AssociationLimit, defaultAssociationLimit)
 	relay := &Relay{config: config, flows: map[*flow]struct{}{}, associations: map[netip.AddrPort]*association{}}
 	relay.ctx, relay.cancel = context.WithCancel(context.Background())
 	relay.rules.Store(new(policy.Policy(policy.RefuseAll{})))

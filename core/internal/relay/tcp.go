@@ -2,57 +2,79 @@ package relay
 
 import (
 	"context"
-	"errors"
-	"os"
 	"time"
 
 	"homeport/core/internal/netstack"
 	"homeport/core/internal/outbound"
+	"homeport/core/internal/panics"
 	"homeport/core/internal/policy"
 )
 
-const (
-	// refusalTimeout covers the dial retries of a server that has no IPv6 route.
-	refusalTimeout  = 2500 * time.Millisecond
-	maxGreetingSize = 2048
-)
+// serverCloseDelay is how long a server keeps a connection that the client has closed.
+const serverCloseDelay = 2 * time.Second
 
 // HandleTCP relays one connection until it ends.
 func (relay *Relay) HandleTCP(request *netstack.TCPRequest) {
-	id := flowID{protocolTCP, request.Source, request.Destination}
 	rules := relay.rules.Load()
-	action := relay.getAction(*rules, id)
-	if action == policy.ActionRefuse || action == policy.ActionDrop {
+	id := relay.newFlowID(protocolTCP, request.Source, request.Destination)
+	id.hostname = (*rules).IdentifyHost(relay.ctx, id.destination, "")
+	switch {
+	case (*rules).IsResolverAddress(id.destination):
+		relay.serveLookups(request, id, rules)
+	case (*rules).DependsOnHostname(id.destination) && relay.canAcceptEarly(id, *rules):
+		relay.relayInspectedTCP(request, id, rules)
+	default:
+		relay.runTCPFlow(relay.ctx, id, rules, func(connection *tcpFlow) error { return connection.connect(request) })
+	}
+}
+
+func (relay *Relay) serveLookups(request *netstack.TCPRequest, id flowID, rules *policy.Policy) {
+	if id.getAction(*rules) != policy.ActionResolve {
 		return
 	}
-	opened, err := relay.openFlow(id, action, rules)
+	opened, err := relay.openFlow(relay.ctx, id, policy.ActionResolve, rules)
 	if err != nil {
 		return
 	}
 	defer relay.closeFlow(opened)
-	if action == policy.ActionResolve {
-		if app, err := request.Accept(); err == nil {
-			relay.config.Resolver.ServeTCP(opened.ctx, app)
-		}
-		return
+	if app, err := request.Accept(); err == nil {
+		relay.config.Resolver.ServeTCP(opened.ctx, app)
 	}
+}
+
+// runTCPFlow opens the flow that rules give id, lets connect establish its ends, and
+// relays it until it ends.
+func (relay *Relay) runTCPFlow(ctx context.Context, id flowID, rules *policy.Policy, connect func(*tcpFlow) error) (hasConnected bool) {
+	action := id.getAction(*rules)
+	if action != policy.ActionProxy && action != policy.ActionDirect {
+		return false
+	}
+	opened, err := relay.openFlow(ctx, id, action, rules)
+	if err != nil {
+		return false
+	}
+	defer relay.closeFlow(opened)
 	upstream, err := relay.attachUpstream(opened)
 	if err != nil {
-		return
+		return false
 	}
 	connection := &tcpFlow{flow: opened, relay: relay, upstream: upstream}
 	defer connection.close()
-	if connection.connect(request) == nil {
-		connection.copyBothDirections()
+	// The stack that the handshakes grow ends with their goroutine, instead of with the flow.
+	result := make(chan error)
+	go func() { result <- panics.Catch(func() error { return connect(connection) }) }()
+	if <-result != nil {
+		return false
 	}
+	connection.copyBothDirections()
+	return true
 }
 
 // connect establishes both ends. In the tunnel the app's handshake comes first,
 // so that its request travels with the protocol's header. Otherwise it comes
 // last, so that the app sees a refusal and can try its next address.
 func (connection *tcpFlow) connect(request *netstack.TCPRequest) (err error) {
-	isProxied := connection.action == policy.ActionProxy
-	if isProxied && connection.upstream.isFamilyProven(request.Destination.Addr()) {
+	if connection.action == policy.ActionProxy {
 		if connection.app, err = request.Accept(); err != nil {
 			return err
 		}
@@ -61,38 +83,28 @@ func (connection *tcpFlow) connect(request *netstack.TCPRequest) (err error) {
 	if err = connection.dialStream(); err != nil {
 		return err
 	}
-	var greeting []byte
-	if isProxied {
-		if greeting, err = waitForRefusal(connection.stream); err != nil {
-			return err
-		}
-	}
-	if connection.app, err = request.Accept(); err == nil && len(greeting) > 0 {
-		_, err = connection.Write(greeting)
-	}
+	connection.app, err = request.Accept()
 	return err
 }
 
 func (connection *tcpFlow) dialStream() error {
 	ctx, cancel := context.WithTimeout(connection.ctx, dialTimeout)
 	defer cancel()
-	stream, err := connection.upstream.DialTCP(ctx, connection.id.destination.String())
+	if connection.app != nil {
+		ctx = withReplayLimit(ctx, connection.app)
+	}
+	address := connection.id.destination.String()
+	stream, err := connection.upstream.DialTCP(ctx, address)
+	// Idle UDP flows may hold all connections that the server allows.
+	if outbound.IsRefusedByServer(err) && connection.relay.evictIdleAssociations() {
+		select {
+		case <-connection.relay.config.Clock.After(serverCloseDelay):
+			stream, err = connection.upstream.DialTCP(ctx, address)
+		case <-ctx.Done():
+		}
+	}
 	if err == nil {
 		connection.stream = stream
 	}
 	return err
-}
-
-// waitForRefusal fails when the server closes stream, which is how the proxy
-// protocols report an unreachable destination. It returns any data that it read.
-func waitForRefusal(stream outbound.Stream) ([]byte, error) {
-	if err := stream.SetReadDeadline(time.Now().Add(refusalTimeout)); err != nil {
-		return nil, err
-	}
-	greeting := make([]byte, maxGreetingSize)
-	size, err := stream.Read(greeting)
-	if size == 0 && err != nil && !errors.Is(err, os.ErrDeadlineExceeded) {
-		return nil, err
-	}
-	return greeting[:size], stream.SetReadDeadline(time.Time{})
 }

@@ -5,8 +5,6 @@ import (
 	"errors"
 	"io"
 	"sync"
-	"sync/atomic"
-	"time"
 
 	"homeport/core/internal/netstack"
 	"homeport/core/internal/outbound"
@@ -15,15 +13,15 @@ import (
 
 const (
 	uploadBufferSize = 64 << 10
-	// halfCloseTimeout ends a flow that is closed in one direction and silent in the other.
-	halfCloseTimeout = 2 * time.Minute
-	// flushTimeout bounds the delivery of the last data of a broken stream.
-	flushTimeout = 10 * time.Second
+	// maxDiscardedByteCount is the download that may arrive for a closed socket while
+	// its upload is completed.
+	maxDiscardedByteCount = 64 << 10
 )
 
 var uploadBuffers = sync.Pool{New: func() any { return new([uploadBufferSize]byte) }}
 
-// tcpFlow joins an app's connection to a stream of the upstream.
+// tcpFlow copies between an app's connection and a stream of the upstream. It
+// reports what happens to lifetime, which decides when the flow ends.
 type tcpFlow struct {
 	*flow
 	relay    *Relay
@@ -31,113 +29,135 @@ type tcpFlow struct {
 	app      *netstack.TCPConn
 	stream   outbound.Stream
 
-	byteCount  atomic.Int64
-	isComplete bool
+	control  outbound.StreamControl
+	lifetime lifetime
+	// backlog belongs to the upload, and discardedByteCount to the download.
+	backlog            uploadBacklog
+	discardedByteCount int
+	closeOnce          sync.Once
 }
 
+// copyBothDirections returns when the flow has ended.
 func (connection *tcpFlow) copyBothDirections() {
-	stopReset := context.AfterFunc(connection.ctx, func() {
-		panics.Run(func() {
-			connection.app.Reset()
-			connection.stream.Close()
-		})
+	connection.control = outbound.GetStreamControl(connection.stream)
+	connection.lifetime = lifetime{
+		clock: connection.relay.config.Clock,
+		// A stream that has already ended needs no FIN.
+		closeWrite: func() { _ = connection.stream.CloseWrite() },
+		release:    connection.cancel,
+		state:      flowState{hasHalfClose: connection.control.HasHalfClose()},
+	}
+	connection.app.SetKeepAliveHandler(connection.control.SendKeepAlive)
+	context.AfterFunc(connection.app.GetContext(), func() {
+		connection.lifetime.updateState(func(state *flowState) { state.isAppClosed = true })
 	})
-	defer stopReset()
-	uploadResult := make(chan error, 1)
-	go func() { uploadResult <- connection.runDirection(connection.copyUpload) }()
-	downloadErr := connection.runDirection(connection.copyDownload)
-	connection.isComplete = <-uploadResult == nil && downloadErr == nil
+	context.AfterFunc(connection.ctx, func() { panics.Run(connection.close) })
+	go connection.runDirection(connection.copyUpload)
+	connection.runDirection(connection.copyDownload)
+	<-connection.ctx.Done()
 }
 
-func (connection *tcpFlow) runDirection(copyDirection func() error) error {
-	err := panics.Catch(copyDirection)
-	if errors.Is(err, panics.ErrRecovered) {
+func (connection *tcpFlow) runDirection(copyDirection func()) {
+	err := panics.Catch(func() error {
+		copyDirection()
+		return nil
+	})
+	if err != nil {
 		connection.cancel()
 	}
-	return err
 }
 
-// copyUpload leaves the download running when the stream refuses data, since
-// the destination may have answered before it closed.
-func (connection *tcpFlow) copyUpload() error {
-	for {
+func (connection *tcpFlow) copyUpload() {
+	result := uploadOpen
+	for result == uploadOpen {
 		connection.app.WaitReadable(connection.ctx)
-		readErr, writeErr := connection.copyUploadChunk()
-		switch {
-		case writeErr != nil:
-			connection.cancelWhenIdle(flushTimeout)
-			return writeErr
-		case errors.Is(readErr, io.EOF):
-			connection.cancelWhenIdle(halfCloseTimeout)
-			// A stream that has already ended needs no FIN.
-			_ = connection.stream.CloseWrite()
-			return nil
-		case readErr != nil:
-			connection.cancel()
-			return readErr
-		}
+		result = connection.copyUploadChunk()
+	}
+	if result == uploadEnded && connection.backlog.isLarge(connection.relay.config.Clock.Now()) {
+		connection.flushUpload()
+	} else {
+		connection.lifetime.updateState(func(state *flowState) { state.upload = result })
 	}
 }
 
-func (connection *tcpFlow) copyUploadChunk() (readErr, writeErr error) {
+// flushUpload ends an upload of which the server may still hold a part.
+func (connection *tcpFlow) flushUpload() {
+	connection.lifetime.updateState(func(state *flowState) { state.upload, state.drainTime = uploadEnded, maxFlushTime })
+	startTime := connection.relay.config.Clock.Now()
+	connection.control.Flush(connection.ctx)
+	connection.backlog.recordWrite(0, startTime, connection.relay.config.Clock.Now())
+	connection.lifetime.updateState(func(state *flowState) { state.drainTime = connection.backlog.getDrainTime() })
+}
+
+func (connection *tcpFlow) copyUploadChunk() uploadState {
 	buffer := uploadBuffers.Get().(*[uploadBufferSize]byte)
 	defer uploadBuffers.Put(buffer)
-	size, readErr := connection.app.Read(buffer[:])
-	if readErr != nil {
-		return readErr, nil
+	size, err := connection.app.Read(buffer[:])
+	if errors.Is(err, io.EOF) {
+		return uploadEnded
+	} else if err != nil {
+		return uploadReset
 	}
-	size, writeErr = connection.stream.Write(buffer[:size])
-	connection.byteCount.Add(int64(size))
+	connection.lifetime.updateState(func(state *flowState) { state.isReplyPending = true })
+	startTime := connection.relay.config.Clock.Now()
+	size, err = connection.stream.Write(buffer[:size])
+	connection.backlog.recordWrite(size, startTime, connection.relay.config.Clock.Now())
 	connection.relay.bytesOut.Add(int64(size))
-	return nil, writeErr
+	if err != nil {
+		return uploadRefused
+	}
+	return uploadOpen
 }
 
 // copyDownload ends a broken stream with a reset, so that the app cannot take
 // a truncated download for a complete one.
-func (connection *tcpFlow) copyDownload() error {
+func (connection *tcpFlow) copyDownload() {
 	_, err := io.Copy(connection, connection.stream)
-	if err = errors.Join(err, connection.upstream.ctx.Err()); err == nil {
-		connection.cancelWhenIdle(halfCloseTimeout)
-		return connection.app.CloseWrite()
+	// A server without half-close may have ended the flow before the destination did.
+	finalState := connection.lifetime.getState()
+	isEndedByServer := finalState.upload == uploadClosed && !finalState.hasHalfClose && !finalState.isAppClosed
+	if err == nil && connection.upstream.ctx.Err() == nil && !isEndedByServer {
+		// An app that has closed its socket needs no FIN.
+		_ = connection.app.CloseWrite()
+		connection.lifetime.updateState(func(state *flowState) { state.download = downloadEnded })
+		return
 	}
-	ctx, cancel := context.WithTimeout(connection.ctx, flushTimeout)
-	defer cancel()
-	connection.app.Flush(ctx)
-	connection.cancel()
-	return err
+	connection.lifetime.updateState(func(state *flowState) { state.download = downloadBroken })
+	connection.app.Flush(connection.ctx)
+	connection.lifetime.updateState(func(state *flowState) { state.download = downloadFailed })
 }
 
 // Write sends downloaded data to the app.
 func (connection *tcpFlow) Write(data []byte) (int, error) {
-	connection.upstream.recordResponse(connection.id.destination.Addr())
-	connection.relay.bytesIn.Add(int64(len(data)))
-	size, err := connection.app.Write(data)
-	connection.byteCount.Add(int64(size))
-	return size, err
+	connection.lifetime.updateState(func(state *flowState) { state.isDelivering, state.hasReply, state.isReplyPending = true, true, false })
+	defer connection.lifetime.updateState(func(state *flowState) { state.isDelivering = false })
+	size, err := connection.writeToApp(data)
+	if connection.discardedByteCount += len(data) - size; connection.discardedByteCount > maxDiscardedByteCount {
+		return size, err
+	}
+	return len(data), nil
 }
 
-// cancelWhenIdle ends the flow unless data moves within timeout, and from then
-// on within each halfCloseTimeout.
-func (connection *tcpFlow) cancelWhenIdle(timeout time.Duration) {
-	initialCount := connection.byteCount.Load()
-	timer := connection.relay.config.Clock.AfterFunc(timeout, func() {
-		if connection.byteCount.Load() == initialCount {
-			connection.cancel()
-		} else {
-			connection.cancelWhenIdle(halfCloseTimeout)
+func (connection *tcpFlow) writeToApp(data []byte) (int, error) {
+	connection.relay.bytesIn.Add(int64(len(data)))
+	return connection.app.Write(data)
+}
+
+// close resets each end that has not received everything.
+func (connection *tcpFlow) close() {
+	connection.closeOnce.Do(func() {
+		state := connection.lifetime.stop()
+		if connection.app != nil {
+			if state.download != downloadEnded || state.upload == uploadRefused {
+				connection.app.Reset()
+			}
+			connection.app.Close()
+		}
+		if connection.stream != nil {
+			if state.upload != uploadClosed {
+				outbound.GetStreamControl(connection.stream).Reset()
+			}
+			connection.stream.Close()
 		}
 	})
-	context.AfterFunc(connection.ctx, func() { timer.Stop() })
-}
-
-func (connection *tcpFlow) close() {
-	if connection.app != nil {
-		if !connection.isComplete {
-			connection.app.Reset()
-		}
-		connection.app.Close()
-	}
-	if connection.stream != nil {
-		connection.stream.Close()
-	}
 }

@@ -15,15 +15,11 @@ func (relay *Relay) HandleUDP(datagram *netstack.Datagram) {
 	rules := relay.getPolicy()
 	if rules.IsResolverAddress(datagram.Destination) {
 		relay.startQuery(datagram, func() bool {
-			return relay.getAction(rules, getFlowID(datagram)) == policy.ActionResolve
+			return relay.newDatagramFlowID(datagram).getAction(rules) == policy.ActionResolve
 		})
 		return
 	}
-	isQueued, isRefused := relay.enqueueDatagram(datagram)
-	if isRefused {
-		datagram.Refuse()
-	}
-	if !isQueued {
+	if !relay.enqueueDatagram(datagram) {
 		datagram.Release()
 	}
 }
@@ -46,32 +42,71 @@ func (relay *Relay) startQuery(query *netstack.Datagram, isPermitted func() bool
 	})
 }
 
-func (relay *Relay) enqueueDatagram(datagram *netstack.Datagram) (isQueued, isRefused bool) {
+func (relay *Relay) enqueueDatagram(datagram *netstack.Datagram) (isQueued bool) {
 	relay.mutex.Lock()
 	defer relay.mutex.Unlock()
 	target := relay.associations[datagram.Source]
+	// The idle time is on the wall clock, and the idle timer stops during suspend.
+	if target != nil && target.getIdleTime() >= associationTimeout {
+		relay.evictAssociation(target)
+		target = nil
+	}
 	if target == nil {
-		if len(relay.associations) >= relay.config.FlowLimit {
-			return false, true
+		if len(relay.associations) >= relay.config.AssociationLimit {
+			relay.evictOldestAssociation()
 		}
 		target = newAssociation(relay, datagram.Source)
 		relay.associations[datagram.Source] = target
 		go panics.Run(target.run)
 	}
+	target.recordActivity()
 	select {
 	case target.queue <- datagram:
-		return true, false
+		return true
 	default:
-		return false, false
+		return false
 	}
+}
+
+// evictOldestAssociation requires relay.mutex. No packet tells that a UDP socket was
+// closed, so the one that has been silent longest makes room.
+func (relay *Relay) evictOldestAssociation() {
+	var oldest *association
+	for _, candidate := range relay.associations {
+		if oldest == nil || candidate.lastActivityTimeNs.Load() < oldest.lastActivityTimeNs.Load() {
+			oldest = candidate
+		}
+	}
+	relay.evictAssociation(oldest)
+}
+
+// evictAssociation requires relay.mutex.
+func (relay *Relay) evictAssociation(evicted *association) {
+	delete(relay.associations, evicted.source)
+	evicted.cancel()
+}
+
+// evictIdleAssociations ends the idle UDP flows that use the server.
+func (relay *Relay) evictIdleAssociations() (hasEvicted bool) {
+	relay.mutex.Lock()
+	defer relay.mutex.Unlock()
+	for _, candidate := range relay.associations {
+		if candidate.isProxied.Load() && candidate.getIdleTime() >= minEvictionIdleTime {
+			relay.evictAssociation(candidate)
+			hasEvicted = true
+		}
+	}
+	return hasEvicted
 }
 
 func (relay *Relay) removeAssociation(removed *association) {
 	relay.mutex.Lock()
 	defer relay.mutex.Unlock()
-	delete(relay.associations, removed.source)
+	if relay.associations[removed.source] == removed {
+		delete(relay.associations, removed.source)
+	}
 }
 
-func getFlowID(datagram *netstack.Datagram) flowID {
-	return flowID{protocolUDP, datagram.Source, datagram.Destination}
+func (relay *Relay) newDatagramFlowID(datagram *netstack.Datagram) flowID {
+	return relay.newFlowID(protocolUDP, datagram.Source, datagram.Destination)
 }

@@ -63,6 +63,22 @@ func TestIdleAssociationIsReleased(t *testing.T) {
 	}, testapp.Timeout, testapp.PollInterval)
 }
 
+func TestAssociationThatExpiredDuringSuspendIsReplaced(t *testing.T) {
+	f := newFixture(t)
+	getExternalPort := newPeer(t, f.ListenUDP(t))
+	getExternalPort()
+	expired := f.relay.listFlows()[0]
+
+	f.relay.mutex.Lock()
+	for _, idle := range f.relay.associations {
+		idle.lastActivityTimeNs.Add(-associationTimeout.Nanoseconds())
+	}
+	f.relay.mutex.Unlock()
+	getExternalPort()
+
+	assert.Error(t, expired.ctx.Err())
+}
+
 func TestSocketMovesToTheNextUpstream(t *testing.T) {
 	f := newFixture(t)
 	getExternalPort := newPeer(t, f.ListenUDP(t))

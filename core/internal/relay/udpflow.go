@@ -5,6 +5,7 @@ import (
 	"context"
 	"errors"
 	"sync"
+	"sync/atomic"
 	"syscall"
 	"time"
 
@@ -27,11 +28,15 @@ type udpFlow struct {
 	openTime    time.Time
 	// conn is nil when opening it failed, and ctx has then ended.
 	conn outbound.PacketConn
+	// isRefused is true when the server ended the flow without a reply.
+	isRefused atomic.Bool
 }
 
 // openFlow returns an error only when the app must be told of a refusal.
-func (a *association) openFlow(first *netstack.Datagram, action policy.Action, rules *policy.Policy) (*udpFlow, error) {
-	opened, err := a.relay.openFlow(getFlowID(first), action, rules)
+func (a *association) openFlow(first *netstack.Datagram, action policy.Action, peer *udpPeer) (*udpFlow, error) {
+	id := a.relay.newDatagramFlowID(first)
+	id.hostname = peer.hostname
+	opened, err := a.relay.openFlow(a.ctx, id, action, peer.rules)
 	if err != nil {
 		return nil, err
 	}
@@ -44,7 +49,10 @@ func (a *association) openFlow(first *netstack.Datagram, action policy.Action, r
 	if current.upstream, err = a.relay.attachUpstream(opened); err != nil {
 		return nil, errFlowRefused
 	}
-	ctx, cancel := context.WithTimeout(opened.ctx, dialTimeout)
+	if current.upstream.udpBackoff.isRefused(opened.id, a.relay.config.Clock.Now()) {
+		return nil, outbound.ErrUDPRefused
+	}
+	ctx, cancel := context.WithTimeout(outbound.WithSourceAddress(opened.ctx, a.source), dialTimeout)
 	defer cancel()
 	conn, err := current.upstream.outbound.ListenUDP(ctx, first.Destination)
 	if isRefusal(err) {
@@ -59,7 +67,7 @@ func (a *association) openFlow(first *netstack.Datagram, action policy.Action, r
 }
 
 func (current *udpFlow) isReplaceable() bool {
-	if current.upstream.ctx.Err() != nil {
+	if current.upstream.udpContext.Err() != nil || current.isRefused.Load() {
 		return true
 	}
 	return current.ctx.Err() != nil && current.association.relay.config.Clock.Since(current.openTime) >= reopenInterval
@@ -77,17 +85,24 @@ func (current *udpFlow) sendDatagram(datagram *netstack.Datagram) error {
 }
 
 func (current *udpFlow) copyReplies(first *netstack.Datagram) {
-	defer current.association.relay.closeFlow(current.flow)
-	for {
-		current.conn.WaitReadable()
-		if current.copyReply(first) != nil {
-			return
+	relay := current.association.relay
+	defer relay.closeFlow(current.flow)
+	startTime := relay.config.Clock.Now()
+	if current.copyReply(first) != nil {
+		if current.ctx.Err() == nil && current.upstream.ctx.Err() == nil && relay.config.Clock.Since(startTime) < refusalWindow {
+			current.upstream.udpBackoff.recordRefusal(current.id, relay.config.Clock.Now())
+			current.isRefused.Store(true)
 		}
+		return
+	}
+	current.upstream.udpBackoff.recordReply(current.id)
+	for current.copyReply(first) == nil {
 	}
 }
 
 // copyReply returns an error only when the flow has ended.
 func (current *udpFlow) copyReply(first *netstack.Datagram) error {
+	current.conn.WaitReadable()
 	relay := current.association.relay
 	payload := replyBuffers.Get().(*[netstack.MaxDatagramSize]byte)
 	defer replyBuffers.Put(payload)
@@ -95,11 +110,10 @@ func (current *udpFlow) copyReply(first *netstack.Datagram) error {
 	if err := cmp.Or(err, current.ctx.Err()); err != nil {
 		return err
 	}
-	if current.action == policy.ActionDirect && !relay.getPolicy().IsDirectSenderAllowed(sender.Addr()) {
+	if current.action == policy.ActionDirect && !current.association.peers.isDirect(sender) && !relay.getPolicy().IsDirectSenderAllowed(sender.Addr()) {
 		return nil
 	}
-	current.association.hasTraffic.Store(true)
-	current.upstream.recordResponse(sender.Addr())
+	current.association.recordActivity()
 	relay.bytesIn.Add(int64(size))
 	_ = first.Reply(sender, payload[:size])
 	return nil

@@ -2,8 +2,6 @@ package relay
 
 import (
 	"context"
-	"net/netip"
-	"sync/atomic"
 
 	"homeport/core/internal/outbound"
 	"homeport/core/internal/panics"
@@ -11,19 +9,25 @@ import (
 
 // Upstream is an outbound together with the flows that use it.
 type Upstream struct {
+	IPv4, IPv6 FamilyGate
+	// IPTunnel carries pings. It is nil for any other kind of outbound.
+	IPTunnel outbound.IPTunnel
+
 	outbound outbound.Outbound
 	ctx      context.Context
 	cancel   context.CancelFunc
-
-	hasIPv6Response    atomic.Bool
-	hasIPv6ProbeFailed atomic.Bool
+	// udpContext ends with ctx, or earlier with CloseUDPFlows.
+	udpContext context.Context
+	cancelUDP  context.CancelFunc
+	udpBackoff udpBackoff
 }
 
 // NewUpstream takes ownership of target.
 func NewUpstream(target outbound.Outbound) *Upstream {
 	ctx, cancel := context.WithCancel(context.Background())
 	context.AfterFunc(ctx, func() { _ = panics.Catch(target.Close) })
-	return &Upstream{outbound: target, ctx: ctx, cancel: cancel}
+	udpContext, cancelUDP := context.WithCancel(ctx)
+	return &Upstream{outbound: target, ctx: ctx, cancel: cancel, udpContext: udpContext, cancelUDP: cancelUDP}
 }
 
 // GetContext returns a context that Close cancels.
@@ -36,31 +40,32 @@ func (upstream *Upstream) DialTCP(ctx context.Context, address string) (outbound
 	return upstream.outbound.DialTCP(ctx, address)
 }
 
-// SetIPv6Support records the result of a probe. Without support, IPv6 flows
-// are refused at once, so that apps use IPv4.
-func (upstream *Upstream) SetIPv6Support(isSupported bool) {
-	if isSupported {
-		upstream.hasIPv6Response.Store(true)
-	} else {
-		upstream.hasIPv6ProbeFailed.Store(true)
-	}
-}
-
 // Close resets the flows and closes the outbound. It does not block.
 func (upstream *Upstream) Close() {
 	upstream.cancel()
 }
 
-func (upstream *Upstream) isFamilyProven(address netip.Addr) bool {
-	return address.Is4() || upstream.hasIPv6Response.Load()
+// CloseUDPFlows moves each UDP socket to the next upstream, and keeps the TCP flows,
+// which cannot move.
+func (upstream *Upstream) CloseUDPFlows() {
+	upstream.cancelUDP()
 }
 
-func (upstream *Upstream) isFamilyRefused(address netip.Addr) bool {
-	return !upstream.isFamilyProven(address) && upstream.hasIPv6ProbeFailed.Load()
+func (upstream *Upstream) getFlowContext(protocol int32) context.Context {
+	if protocol == protocolUDP {
+		return upstream.udpContext
+	}
+	return upstream.ctx
 }
 
-func (upstream *Upstream) recordResponse(sender netip.Addr) {
-	if !upstream.isFamilyProven(sender) {
-		upstream.SetIPv6Support(true)
+// admitFlow lets every private address pass, because no probe covers the server's own network.
+func (upstream *Upstream) admitFlow(ctx context.Context, id flowID) error {
+	switch address := id.destination.Addr(); {
+	case !outbound.IsPublicAddress(address):
+		return nil
+	case address.Is4():
+		return upstream.IPv4.admitFlow(ctx, id.protocol)
+	default:
+		return upstream.IPv6.admitFlow(ctx, id.protocol)
 	}
 }

@@ -10,8 +10,11 @@ import (
 	"github.com/jonboulle/clockwork"
 
 	"homeport/core/internal/contract"
+	"homeport/core/internal/dns"
 	"homeport/core/internal/panics"
 	"homeport/core/internal/policy"
+	"homeport/core/internal/routing"
+	"homeport/core/internal/strategy"
 	"homeport/core/internal/tunnel"
 	"homeport/core/internal/underlay"
 )
@@ -31,6 +34,7 @@ var (
 type Controller struct {
 	platform contract.Platform
 	network  *underlay.Network
+	searcher *strategy.Searcher
 	clock    clockwork.Clock
 
 	mutex         sync.Mutex
@@ -40,6 +44,7 @@ type Controller struct {
 	active    *activeSession
 	tun       tun
 	isRevoked bool
+	ruleStore routing.Store
 	publisher publisher
 	sampler   sampler
 }
@@ -47,10 +52,12 @@ type Controller struct {
 // NewController returns a disconnected Controller.
 func NewController(platform contract.Platform, network *underlay.Network, clock clockwork.Clock) *Controller {
 	return &Controller{
-		platform: platform,
-		network:  network,
-		clock:    clock,
-		tun:      tun{platform: platform},
+		platform:  platform,
+		network:   network,
+		searcher:  strategy.NewSearcher(network, platform),
+		clock:     clock,
+		tun:       tun{platform: platform},
+		ruleStore: routing.Store{Blobs: platform},
 	}
 }
 
@@ -74,16 +81,16 @@ func (c *Controller) SetStartProfile(profile contract.Profile) {
 		if c.active != nil && c.active.tunnel != nil && profile.Tunnel != nil {
 			c.active.tunnel.RefreshProfile(*profile.Tunnel)
 		}
+		if c.active != nil {
+			c.loadRules(profile.RoutingRevision)
+			c.active.refreshPolicy()
+		}
 	})
 }
 
 // Start starts the mode of profile, or applies profile to the running session.
 func (c *Controller) Start(profile contract.Profile) (err error) {
-	c.synchronize(func() {
-		if err = c.applyProfile(profile); err == nil {
-			c.active.isManagedByApp = true
-		}
-	})
+	c.synchronize(func() { err = c.applyProfile(profile) })
 	return err
 }
 
@@ -111,6 +118,8 @@ func (c *Controller) Retry() {
 			c.configureSession(c.active.profile)
 		case c.active.tunnel != nil:
 			c.active.tunnel.Retry()
+		default:
+			c.active.forwarder.RecheckResolver()
 		}
 	})
 }
@@ -150,14 +159,20 @@ func (c *Controller) GetStartProfile() contract.Profile {
 	return *c.storedProfile
 }
 
-// GetTunnel returns nil unless the mode is ModeTunnel and the TUN is open.
-func (c *Controller) GetTunnel() *tunnel.Tunnel {
+// GetSearcher returns the Searcher that the probes share with the session.
+func (c *Controller) GetSearcher() *strategy.Searcher {
+	return c.searcher
+}
+
+// GetTunnel returns the tunnel and its DNS, which bypasses the cache. The tunnel
+// is nil unless the mode is ModeTunnel and the TUN is open.
+func (c *Controller) GetTunnel() (*tunnel.Tunnel, dns.ExchangeFunc) {
 	c.mutex.Lock()
 	defer c.mutex.Unlock()
 	if c.active == nil || !c.tun.isOpen() {
-		return nil
+		return nil, nil
 	}
-	return c.active.tunnel
+	return c.active.tunnel, c.active.forwarder.Exchange
 }
 
 // synchronize runs update under the lock and publishes what it changed. A panic
@@ -171,6 +186,13 @@ func (c *Controller) synchronize(update func()) {
 	})
 	if err != nil && c.active != nil {
 		c.active.blockTraffic(&contract.Failure{Code: contract.FailureInternalError})
+	}
+	if c.active != nil && c.active.tunnel != nil {
+		for _, status := range c.active.tunnel.TakeStatusChanges() {
+			c.active.tunnelStatus = status
+			c.publishChanges()
+		}
+		c.active.followActiveServer()
 	}
 	c.publishChanges()
 	c.updateSampler()
@@ -218,12 +240,16 @@ func (c *Controller) applyProfile(profile contract.Profile) error {
 func (c *Controller) configureSession(profile contract.Profile) {
 	config, err := policy.BuildTunConfig(profile, c.platform)
 	c.active.profile = profile
+	c.loadRules(profile.RoutingRevision)
+	if c.active.tunnel != nil {
+		c.active.routedServer = profile.Tunnel.Server
+	}
 	if err == nil {
 		c.active.applyPolicy()
 		err = c.tun.open(config, c.active.relay)
 	}
 	if err != nil {
-		c.active.blockTraffic(explainTunError(err))
+		c.active.blockTraffic(classifyTunError(err))
 	} else {
 		c.active.startUpstream()
 	}

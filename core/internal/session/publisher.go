@@ -60,9 +60,13 @@ func (c *Controller) buildSnapshot() contract.Session {
 	status := c.active.getStatus()
 	snapshot.Mode, snapshot.State, snapshot.Failure = c.active.profile.Mode, status.State, status.Failure
 	snapshot.ActiveServerID, snapshot.FailedServerID, snapshot.SSHBanner = status.ActiveServer.ID, status.FailedServerID, status.SSHBanner
-	if c.active.control != nil {
-		snapshot.Resolver = c.active.control.GetStatus()
+	snapshot.HasGroupFailed = status.HasGroupFailed
+	snapshot.IsSearching, snapshot.Workaround = status.IsSearching, status.Workaround
+	if snapshot.Failure != nil {
+		snapshot.PanicFrames = panics.GetLastFrames()
 	}
+	snapshot.HasRoutingFailure = c.active.tunnel != nil && c.ruleStore.HasFailed()
+	snapshot.Resolver = c.active.forwarder.GetStatus()
 	return snapshot
 }
 
@@ -81,7 +85,7 @@ func (c *Controller) buildSystemStatus(snapshot contract.Session) contract.Syste
 	input := systemui.Input{Session: snapshot, Text: c.text, HasStoredServer: c.storedProfile != nil && c.storedProfile.Tunnel != nil}
 	if c.active != nil {
 		input.ServerName = c.active.getStatus().ActiveServer.Name
-		if !c.active.isManagedByApp && input.HasStoredServer {
+		if input.HasStoredServer {
 			input.Reminder = c.storedProfile.Tunnel.Reminder
 		}
 	}

@@ -60,7 +60,7 @@ func (t *tun) close() {
 	}
 }
 
-func explainTunError(err error) *contract.Failure {
+func classifyTunError(err error) *contract.Failure {
 	if failure, isFailure := errors.AsType[*contract.Failure](err); isFailure {
 		return failure
 	}

@@ -2,6 +2,7 @@
 package systemui
 
 import (
+	"cmp"
 	"strings"
 
 	"homeport/core/internal/contract"
@@ -22,7 +23,7 @@ type Input struct {
 	ServerName string
 	// HasStoredServer is true when the tile can start the tunnel without the app.
 	HasStoredServer bool
-	// Reminder is nil when the app schedules the reminder itself.
+	// Reminder is nil when the server has no expiry.
 	Reminder *contract.Reminder
 }
 
@@ -62,7 +63,7 @@ func buildNotification(input Input) *contract.Notification {
 	if input.Session.Mode == contract.ModeControl {
 		notification.LaunchURL, stopButton.Label = controlURL, input.Text.TurnOff
 	}
-	if input.Session.State == contract.StateError && !requiresFingerprint(input.Session) {
+	if input.Session.State == contract.StateError && !isFingerprintNew(input.Session) {
 		notification.Buttons = []contract.NotificationButton{{Action: contract.ActionRetry, Label: input.Text.Retry}}
 	}
 	notification.Buttons = append(notification.Buttons, stopButton)
@@ -78,13 +79,22 @@ func getStateText(input Input) string {
 	case contract.StateError:
 		return input.Text.Error
 	case contract.StateConnected:
-		if input.Session.Mode == contract.ModeControl {
-			return input.Text.ControlOn
-		}
-		return input.Text.Connected
+		return getConnectedText(input)
 	default:
 		return input.Text.Disconnected
 	}
+}
+
+func getConnectedText(input Input) string {
+	working, limited := input.Text.Connected, input.Text.Limited
+	if input.Session.Mode == contract.ModeControl {
+		working, limited = input.Text.ControlOn, input.Text.ControlLimited
+	}
+	if input.Session.Failure == nil {
+		return working
+	}
+	// A profile that an older version stored has no text for a limited connection.
+	return cmp.Or(limited, input.Text.Error)
 }
 
 func getBodyText(input Input) string {
@@ -94,12 +104,16 @@ func getBodyText(input Input) string {
 		return joinText(text.TrafficBlocked, text.ConfirmFingerprint)
 	case session.State == contract.StateError && session.IsTunOpen:
 		return text.TrafficBlocked
-	case session.State != contract.StateConnected:
+	case session.State == contract.StateError, session.State != contract.StateConnected && session.Failure == nil:
 		return input.ServerName
+	case session.State != contract.StateConnected:
+		return cmp.Or(text.TrafficHeld, text.TrafficBlocked)
+	case session.Failure != nil && session.Failure.Code == contract.FailureConnectionFrozen:
+		return text.ConnectionFrozen
+	case session.Failure != nil:
+		return cmp.Or(text.LimitedCauses[session.Failure.Code], input.ServerName)
 	case session.Mode == contract.ModeControl:
 		return text.ControlSummary
-	case session.Failure != nil:
-		return text.ConnectionFrozen
 	case session.FailedServerID != "":
 		return joinText(text.FailedOver, input.ServerName)
 	default:
@@ -109,6 +123,11 @@ func getBodyText(input Input) string {
 
 func requiresFingerprint(session contract.Session) bool {
 	return session.Failure != nil && session.Failure.Fingerprint != nil
+}
+
+// isFingerprintNew is false for a changed one, which another network may not show.
+func isFingerprintNew(session contract.Session) bool {
+	return requiresFingerprint(session) && session.Failure.Fingerprint.Expected == ""
 }
 
 func joinText(parts ...string) string {

@@ -13,10 +13,13 @@ var text = contract.SystemText{
 	TrafficBlocked: "Traffic is blocked.", ConnectionFrozen: "Connections freeze.", ConfirmFingerprint: "Confirm the fingerprint.",
 	FailedOver: "Moved to", ControlOn: "Control is on", ControlSummary: "Rules are active.",
 	Disconnect: "Disconnect", Retry: "Retry", TurnOff: "Turn off",
+	Limited: "Connected, limited", ControlLimited: "Control is on, limited", TrafficHeld: "Blocked while trying.",
+	LimitedCauses: map[contract.FailureCode]string{contract.FailureServerOffline: "No internet.", contract.FailureResolverFailed: "No DNS."},
 }
 
 var (
 	disconnectedSession = contract.Session{State: contract.StateDisconnected}
+	offlineSession      = newTunnelSession(contract.StateConnected, &contract.Failure{Code: contract.FailureServerOffline})
 	controlSession      = contract.Session{State: contract.StateConnected, Mode: contract.ModeControl, IsTunOpen: true}
 )
 
@@ -30,21 +33,28 @@ func TestNotificationDescribesTheSession(t *testing.T) {
 	withoutTun := newTunnelSession(contract.StateError, &contract.Failure{Code: contract.FailureTunFailed})
 	withoutTun.IsTunOpen = false
 	frozen := newTunnelSession(contract.StateConnected, &contract.Failure{Code: contract.FailureConnectionFrozen})
+	changed := newTunnelSession(contract.StateError, &contract.Failure{Fingerprint: &contract.Fingerprint{Expected: "SHA256:old"}})
+	controlWithoutDNS := controlSession
+	controlWithoutDNS.Failure = &contract.Failure{Code: contract.FailureResolverFailed}
 	unconfirmed := newTunnelSession(contract.StateError, &contract.Failure{Fingerprint: &contract.Fingerprint{}})
 	cases := map[string]struct {
 		session contract.Session
 		// expected lists the title, the body and the button labels.
 		expected []string
 	}{
-		"connecting":        {newTunnelSession(contract.StateConnecting, nil), []string{"Connecting", "Oslo", "Disconnect"}},
-		"connected":         {newTunnelSession(contract.StateConnected, nil), []string{"Connected", "Oslo", "Disconnect"}},
-		"reconnecting":      {newTunnelSession(contract.StateReconnecting, nil), []string{"Reconnecting", "Oslo", "Disconnect"}},
-		"error":             {newTunnelSession(contract.StateError, &contract.Failure{}), []string{"Error", "Traffic is blocked.", "Retry", "Disconnect"}},
-		"error without TUN": {withoutTun, []string{"Error", "Oslo", "Retry", "Disconnect"}},
-		"fingerprint":       {unconfirmed, []string{"Error", "Traffic is blocked. Confirm the fingerprint.", "Disconnect"}},
-		"frozen":            {frozen, []string{"Connected", "Connections freeze.", "Disconnect"}},
-		"failover":          {failedOver, []string{"Connected", "Moved to Oslo", "Disconnect"}},
-		"Control":           {controlSession, []string{"Control is on", "Rules are active.", "Turn off"}},
+		"connecting":          {newTunnelSession(contract.StateConnecting, nil), []string{"Connecting", "Oslo", "Disconnect"}},
+		"connected":           {newTunnelSession(contract.StateConnected, nil), []string{"Connected", "Oslo", "Disconnect"}},
+		"reconnecting":        {newTunnelSession(contract.StateReconnecting, nil), []string{"Reconnecting", "Oslo", "Disconnect"}},
+		"error":               {newTunnelSession(contract.StateError, &contract.Failure{}), []string{"Error", "Traffic is blocked.", "Retry", "Disconnect"}},
+		"error without TUN":   {withoutTun, []string{"Error", "Oslo", "Retry", "Disconnect"}},
+		"fingerprint":         {unconfirmed, []string{"Error", "Traffic is blocked. Confirm the fingerprint.", "Disconnect"}},
+		"frozen":              {frozen, []string{"Connected, limited", "Connections freeze.", "Disconnect"}},
+		"no internet":         {offlineSession, []string{"Connected, limited", "No internet.", "Disconnect"}},
+		"failed attempt":      {newTunnelSession(contract.StateConnecting, &contract.Failure{}), []string{"Connecting", "Blocked while trying.", "Disconnect"}},
+		"changed fingerprint": {changed, []string{"Error", "Traffic is blocked. Confirm the fingerprint.", "Retry", "Disconnect"}},
+		"Control without DNS": {controlWithoutDNS, []string{"Control is on, limited", "No DNS.", "Turn off"}},
+		"failover":            {failedOver, []string{"Connected", "Moved to Oslo", "Disconnect"}},
+		"Control":             {controlSession, []string{"Control is on", "Rules are active.", "Turn off"}},
 	}
 	for name, test := range cases {
 		t.Run(name, func(t *testing.T) {
@@ -86,4 +96,14 @@ func TestReminderIsPresentOnlyWhileTheTunnelIsConnected(t *testing.T) {
 	assert.Equal(t, reminder, BuildStatus(Input{Session: newTunnelSession(contract.StateConnected, nil), Reminder: reminder}).Reminder)
 	assert.Nil(t, BuildStatus(Input{Session: newTunnelSession(contract.StateError, nil), Reminder: reminder}).Reminder)
 	assert.Nil(t, BuildStatus(Input{Session: controlSession, Reminder: reminder}).Reminder)
+}
+
+func TestTileNamesALimitedConnection(t *testing.T) {
+	assert.Equal(t, "Connected, limited", BuildStatus(Input{Session: offlineSession, Text: text}).Tile.Subtitle)
+}
+
+func TestLimitedConnectionIsNotConnectedWithoutItsText(t *testing.T) {
+	olderText := contract.SystemText{Connected: "Connected", Error: "Error"}
+
+	assert.Equal(t, "Error", BuildStatus(Input{Session: offlineSession, Text: olderText}).Notification.Title)
 }

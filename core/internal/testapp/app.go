@@ -1,5 +1,6 @@
 // Package testapp plays the apps of a phone in tests: a second network stack on
-// the other end of an in-memory TUN. It verifies the checksums that it receives.
+// the other end of an in-memory TUN. It verifies the checksums that it receives,
+// and drops packets above the MTU, as the kernels of many phones do.
 package testapp
 
 import (
@@ -32,9 +33,9 @@ import (
 const Timeout = time.Minute
 
 const (
-	nicID         = 1
-	queueLength   = 16384
-	maxPacketSize = 65535
+	nicID                  = 1
+	queueLength            = 16384
+	linuxReceiveBufferSize = 128 << 10
 )
 
 // The source addresses of the apps.
@@ -64,6 +65,12 @@ func New(t testing.TB) *App {
 	}
 	require.Nil(t, app.network.SetTransportProtocolOption(tcp.ProtocolNumber, new(tcpip.TCPTimeWaitTimeoutOption(time.Second))))
 	require.Nil(t, app.network.SetTransportProtocolOption(tcp.ProtocolNumber, new(tcpip.TCPRecovery(0))))
+	require.Nil(t, app.network.SetTransportProtocolOption(tcp.ProtocolNumber, &tcpip.TCPReceiveBufferSizeRangeOption{
+		Min: tcp.MinBufferSize, Default: linuxReceiveBufferSize, Max: tcp.MaxBufferSize,
+	}))
+	// A closed socket vanishes once its FIN is acknowledged, so that it answers the
+	// core's probe with a reset, as Linux does.
+	require.Nil(t, app.network.SetTransportProtocolOption(tcp.ProtocolNumber, new(tcpip.TCPLingerTimeoutOption(time.Millisecond))))
 	require.Nil(t, app.network.CreateNIC(nicID, app.link))
 	for _, address := range []netip.Addr{IPv4Address, IPv6Address} {
 		local, protocol := convertAddress(netip.AddrPortFrom(address, 0))
@@ -124,6 +131,18 @@ func (app *App) ConnectTCP(t testing.TB, destination netip.AddrPort) *gonet.TCPC
 	return conn
 }
 
+// ResetTCP aborts conn, as a close with SO_LINGER 0 does.
+func (app *App) ResetTCP(conn net.Conn) {
+	if conn.RemoteAddr() == nil {
+		// The connection has already ended.
+		return
+	}
+	local, protocol := convertAddress(netip.MustParseAddrPort(conn.LocalAddr().String()))
+	remote, _ := convertAddress(netip.MustParseAddrPort(conn.RemoteAddr().String()))
+	id := stack.TransportEndpointID{LocalAddress: local.Addr, LocalPort: local.Port, RemoteAddress: remote.Addr, RemotePort: remote.Port}
+	app.network.FindTransportEndpoint(protocol, tcp.ProtocolNumber, id, nicID).Abort()
+}
+
 // ConnectUDP returns a connected socket whose deadline is Timeout.
 func (app *App) ConnectUDP(t testing.TB, destination netip.AddrPort) net.Conn {
 	remote, protocol := convertAddress(destination)
@@ -155,7 +174,7 @@ func (app *App) sendPackets(ctx context.Context) {
 func (app *App) receivePackets(device *os.File) {
 	defer app.OpenDeviceCount.Add(-1)
 	defer device.Close()
-	data := make([]byte, maxPacketSize)
+	data := make([]byte, policy.TunMTU)
 	for size, err := device.Read(data); err == nil; size, err = device.Read(data) {
 		protocol := ipv4.ProtocolNumber
 		if header.IPVersion(data) == header.IPv6Version {

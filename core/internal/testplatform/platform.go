@@ -15,6 +15,8 @@ var startTime = time.Now()
 // Func. A nil field selects the default that the method documents. Set the
 // fields before the first call.
 type Platform struct {
+	BlobStore
+
 	OpenTunFunc              func(configJSON string) (int32, error)
 	ProtectSocketFunc        func(fileDescriptor int32) error
 	QuerySystemDNSFunc       func(query []byte) ([]byte, error)
@@ -30,6 +32,12 @@ type Platform struct {
 	ProtectCount atomic.Int64
 	// QueryCount is the number of QuerySystemDNS calls.
 	QueryCount atomic.Int64
+	// DeviceState is the result of GetDeviceState.
+	DeviceState contract.DeviceState
+	// IsScreenOff is the inverse of the result of IsScreenOn.
+	IsScreenOff atomic.Bool
+
+	suspendedMs atomic.Int64
 }
 
 var _ contract.Platform = (*Platform)(nil)
@@ -84,12 +92,28 @@ func (platform *Platform) GetRootCertificates() (string, error) {
 	return platform.GetRootCertificatesFunc()
 }
 
-// GetElapsedRealtimeMs returns the age of the process by default.
+// GetElapsedRealtimeMs returns the age of the process by default, plus each
+// duration of SimulateSuspend.
 func (platform *Platform) GetElapsedRealtimeMs() (int64, error) {
 	if platform.GetElapsedRealtimeMsFunc == nil {
-		return time.Since(startTime).Milliseconds(), nil
+		return time.Since(startTime).Milliseconds() + platform.suspendedMs.Load(), nil
 	}
 	return platform.GetElapsedRealtimeMsFunc()
+}
+
+// SimulateSuspend advances the elapsed real time and not Go's monotonic clock.
+func (platform *Platform) SimulateSuspend(duration time.Duration) {
+	platform.suspendedMs.Add(duration.Milliseconds())
+}
+
+// IsScreenOn reports true unless IsScreenOff is set.
+func (platform *Platform) IsScreenOn() (bool, error) {
+	return !platform.IsScreenOff.Load(), nil
+}
+
+// GetDeviceState encodes the field DeviceState.
+func (platform *Platform) GetDeviceState() (string, error) {
+	return contract.EncodeJSON(platform.DeviceState), nil
 }
 
 // UpdateSystemStatus discards statusJSON by default.

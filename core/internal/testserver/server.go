@@ -1,5 +1,5 @@
-// Package testserver runs proxy servers and destinations on loopback, inside the
-// test process. Every server stops when its test ends.
+// Package testserver runs proxy servers and destinations on loopback, by default
+// inside the test process. Every server stops when its test ends.
 package testserver
 
 import (
@@ -19,11 +19,13 @@ const ServerName = "vpn.example.test"
 type Option func(*options)
 
 type options struct {
-	ctx         context.Context
-	redirect    netip.AddrPort
-	certificate *Certificate
-	ssh         SSHOptions
-	closesOnEOF bool
+	ctx           context.Context
+	redirect      netip.AddrPort
+	certificate   *Certificate
+	ssh           SSHOptions
+	closesOnEOF   bool
+	usesShoes     bool
+	shoesSettings object
 }
 
 // RedirectTo sends every flow to destination. Port 0 keeps the requested port.
@@ -52,9 +54,15 @@ func WithSSH(ssh SSHOptions) Option {
 	return func(options *options) { options.ssh = ssh }
 }
 
+// WithShoes runs the installed program shoes, with settings added to those of the protocol.
+func WithShoes(settings map[string]any) Option {
+	return func(options *options) { options.usesShoes, options.shoesSettings = true, settings }
+}
+
 // Start runs a server for the protocol, transport and security layer of template.
 // It returns template completed with the address, credentials and pins. SSH is
-// served by x/crypto, and the other protocols by Xray's inbounds.
+// served by x/crypto, WireGuard by wireguard-go, AnyTLS by shoes, and the others by
+// Xray's inbounds.
 func Start(t testing.TB, template contract.Server, optionList ...Option) contract.Server {
 	t.Helper()
 	settings := options{ctx: t.Context()}
@@ -65,7 +73,7 @@ func Start(t testing.TB, template contract.Server, optionList ...Option) contrac
 	server.ID = cmp.Or(server.ID, rand.Text())
 	server.Name = cmp.Or(server.Name, server.Protocol)
 	server.Host = "127.0.0.1"
-	if server.Protocol == "hysteria2" || (server.Protocol == "trojan" && server.Security == "") {
+	if server.Protocol == "hysteria2" || (server.Security == "" && (server.Protocol == "trojan" || server.Protocol == "anytls")) {
 		server.Security = "tls"
 	}
 	if server.Security == "tls" || server.Security == "reality" {
@@ -75,9 +83,14 @@ func Start(t testing.TB, template contract.Server, optionList ...Option) contrac
 		settings.certificate = new(CreateCertificate(t, CertificateOptions{IsSelfSigned: true}))
 		server.PinnedCertificateSHA256 = settings.certificate.Pin
 	}
-	if server.Protocol == "ssh" {
+	switch {
+	case settings.usesShoes || server.Protocol == "anytls":
+		startShoes(t, &server, settings)
+	case server.Protocol == "ssh":
 		startSSH(t, &server, settings)
-	} else {
+	case server.Protocol == "wireguard":
+		startWireGuard(t, &server, settings)
+	default:
 		startXray(t, &server, settings)
 	}
 	return server

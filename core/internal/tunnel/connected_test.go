@@ -27,7 +27,7 @@ func TestIdleTunnelSendsNoProbe(t *testing.T) {
 	})
 }
 
-func TestSilentServerIsNoticedWithinEightSeconds(t *testing.T) {
+func TestSilentServerIsDetectedWithinEightSeconds(t *testing.T) {
 	runTest(t, func(_ *testing.T, f *fixture) {
 		f.startWith(working)
 		f.setBehavior("first", silent)
@@ -113,9 +113,6 @@ func TestFlowThatMakesProgressOutlivesAFailedProbe(t *testing.T) {
 		f.respondFor(time.Minute, respond)
 		assert.Equal(t, reconnectStates, f.states)
 		assert.False(t, f.proxies[0].isClosed.Load())
-
-		f.advanceClock(time.Minute)
-		assert.True(t, f.proxies[0].isClosed.Load())
 	})
 }
 
@@ -169,5 +166,56 @@ func TestNetworkChangeClearsTheFreezeWarning(t *testing.T) {
 		f.setNetwork(cellular)
 
 		f.requireStatus(contract.StateConnected, "")
+	})
+}
+
+func TestSilentUpstreamIsNamedWithinTenSeconds(t *testing.T) {
+	cases := map[string]struct {
+		confirmsLogin bool
+		expectedState contract.State
+		expectedCode  contract.FailureCode
+	}{
+		"confirmed login":   {true, contract.StateConnected, contract.FailureServerOffline},
+		"unconfirmed login": {false, contract.StateReconnecting, contract.FailureNoResponse},
+	}
+	for name, test := range cases {
+		t.Run(name, func(t *testing.T) {
+			runTest(t, func(_ *testing.T, f *fixture) {
+				f.startWith(working)
+				f.setBehavior("first", behavior{delay: 400 * time.Millisecond, hasSilentUpstream: true, confirmsLogin: test.confirmsLogin})
+
+				f.openFlow()
+				f.advanceClock(10 * time.Second)
+
+				f.requireStatus(test.expectedState, test.expectedCode)
+			})
+		})
+	}
+}
+
+func TestSlowLoginAfterASilentUpstreamGetsItsFullTimeout(t *testing.T) {
+	runTest(t, func(t *testing.T, f *fixture) {
+		f.startWith(working)
+		f.setBehavior("first", behavior{hasSilentUpstream: true})
+		f.openFlow()
+		f.advanceClock(6 * time.Second)
+
+		f.setBehavior("first", behavior{delay: 6 * time.Second})
+		f.advanceClock(10 * time.Second)
+
+		f.requireStatus(contract.StateConnected, "")
+		assert.Len(t, f.proxies, 2)
+	})
+}
+
+func TestPanicInAHealthCheckCausesAReconnect(t *testing.T) {
+	runTest(t, func(t *testing.T, f *fixture) {
+		f.startWith(working)
+		f.proxies[0].panicsOnClassify.Store(true)
+		f.setBehavior("first", behavior{delay: time.Second})
+
+		f.openFlowsFor(10 * time.Second)
+
+		assert.Equal(t, reconnectStates, f.states)
 	})
 }

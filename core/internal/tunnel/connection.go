@@ -2,101 +2,87 @@ package tunnel
 
 import (
 	"context"
-	"errors"
+	"slices"
 	"time"
 
 	"homeport/core/internal/contract"
+	"homeport/core/internal/dns"
 	"homeport/core/internal/health"
 	"homeport/core/internal/outbound"
-	"homeport/core/internal/panics"
 	"homeport/core/internal/relay"
+	"homeport/core/internal/strategy"
 )
 
-// attemptTimeout lets the app name every cause within 10 seconds.
-const attemptTimeout = 9 * time.Second
+const (
+	// attemptTimeout lets the app name every cause within 10 seconds.
+	attemptTimeout = 9 * time.Second
+	// lookupReplayLimit is the size of the queries that may be sent again after a stale pooled connection.
+	lookupReplayLimit = 16 << 10
+)
 
 // connection is one outbound to one server. Each attempt has its own, because
 // a multiplexed transport can stay blocked on an unresponsive socket.
 type connection struct {
-	server    contract.Server
-	resolvers []contract.Resolver
-	monitor   *health.Monitor
-	ctx       context.Context
-	cancel    context.CancelFunc
+	server  contract.Server
+	monitor *health.Monitor
+	ctx     context.Context
+	cancel  context.CancelFunc
+	// loginGate is set for the candidates of a race.
+	loginGate outbound.LoginGate
+	// confirmsSilence is true for the attempt that follows an unanswered health check.
+	confirmsSilence bool
+	// candidate is the way in which proxy reaches server.
+	candidate strategy.Candidate
+	searchState
 
-	// proxy and upstream are nil when the outbound could not be created.
-	proxy    outbound.Proxy
-	upstream *relay.Upstream
+	// These fields are unset when the outbound could not be created.
+	proxy       outbound.Proxy
+	upstream    *relay.Upstream
+	verifier    health.Verifier
+	exchangeDNS dns.ExchangeFunc
+	families    [2]*addressFamily
 
+	// result is that of the last verification.
+	result           health.Result
 	advancesBackoff  bool
 	isVerified       bool
-	isCheckingHealth bool
+	hasBeenConnected bool
 	drainTimer       timer
 }
 
-// openConnection verifies a new connection to server in the background. Unless
-// that is closed first, onResult receives it with its failure, or with nil.
-func (t *Tunnel) openConnection(server contract.Server, onResult func(*connection, *contract.Failure)) *connection {
-	opened := &connection{server: server, resolvers: t.profile.Resolvers}
+func (t *Tunnel) newConnection(server contract.Server) *connection {
+	opened := &connection{server: server}
 	opened.ctx, opened.cancel = context.WithCancel(context.Background())
 	opened.monitor = health.NewMonitor(t.config.Clock, health.Listener{
-		OnSilence: func() { t.updateIfOpen(opened, func() { t.startHealthCheck(opened) }) },
-		OnTraffic: func() { t.updateIfOpen(opened, t.requestAttempt) },
+		OnResponseTimeout: func() { t.sendEvent(responseTimedOut{opened}) },
+		OnTraffic:         func() { t.sendEvent(trafficObserved{}) },
 	})
-	err := panics.Catch(func() error { return opened.createProxy(t.config) })
-	go func() {
-		if err == nil {
-			err = t.newProber(opened, opened.resolvers).VerifyWithin(opened.ctx, attemptTimeout)
-		}
-		t.updateIfOpen(opened, func() {
-			opened.isVerified = err == nil
-			onResult(opened, opened.explainFailure(err))
-		})
-	}()
 	return opened
 }
 
-func (t *Tunnel) updateIfOpen(source *connection, update func()) {
-	t.config.Synchronize(func() {
-		if source.ctx.Err() == nil {
-			update()
-		}
-	})
-}
-
-// newProber bypasses the monitor, so that a probe never causes another one.
-func (t *Tunnel) newProber(target *connection, resolvers []contract.Resolver) health.Prober {
-	return health.Prober{
-		Clock:            t.config.Clock,
-		GetRoundTripTime: target.proxy.GetRoundTripTime,
-		Verify: func(ctx context.Context) error {
-			if err := target.proxy.Connect(ctx); err != nil {
-				return err
-			}
-			return t.config.Verify(ctx, target.proxy, resolvers)
-		},
+func (t *Tunnel) createProxy(c *connection, candidate strategy.Candidate) error {
+	c.candidate = candidate
+	proxy, err := t.config.NewProxy(candidate.Server, candidate.Dialer)
+	if err != nil {
+		return err
 	}
-}
-
-func (c *connection) createProxy(config Config) error {
-	proxy, err := config.NewProxy(c.server)
-	if err == nil {
-		c.proxy, c.upstream = proxy, relay.NewUpstream(c.monitor.Observe(proxy))
+	if gated, isGated := proxy.(outbound.GatedProxy); isGated && c.loginGate != nil {
+		gated.SetLoginGate(c.loginGate)
 	}
-	return err
-}
-
-func (c *connection) explainFailure(err error) *contract.Failure {
-	if err == nil {
-		return nil
+	lookupContext := outbound.WithResolverDial(outbound.WithReplayLimit(c.ctx, lookupReplayLimit))
+	client := dns.NewClient(lookupContext, proxy, c.server.GetResolvers(t.profile.Resolvers))
+	c.proxy, c.upstream, c.exchangeDNS = proxy, relay.NewUpstream(c.monitor.Observe(proxy)), c.monitor.ObserveLookups(client.Exchange)
+	c.verifier = health.Verifier{
+		Clock:      t.config.Clock,
+		Proxy:      proxy,
+		ProbeHosts: contract.GetProbeHosts(t.profile.ProbeHosts),
+		DNS:        client,
+		Monitor:    c.monitor,
+		IsHomeOnly: c.server.GetHomeRanges() != nil,
 	}
-	if c.proxy != nil && !errors.Is(err, panics.ErrRecovered) {
-		return c.proxy.ExplainFailure(err)
-	}
-	if failure, isFailure := errors.AsType[*contract.Failure](err); isFailure {
-		return failure
-	}
-	return &contract.Failure{Code: contract.FailureInternalError}
+	c.upstream.IPTunnel, _ = proxy.(outbound.IPTunnel)
+	t.initializeFamilies(c)
+	return nil
 }
 
 func (c *connection) getBanner() string {
@@ -114,7 +100,20 @@ func (c *connection) isServerReachable() bool {
 func (c *connection) close() {
 	c.cancel()
 	c.drainTimer.stop()
+	if c.winner != nil {
+		c.winner.close()
+	}
 	if c.upstream != nil {
 		c.upstream.Close()
 	}
+}
+
+func closeConnections(connections []*connection) {
+	for _, open := range connections {
+		open.close()
+	}
+}
+
+func removeConnection(connections []*connection, removed *connection) []*connection {
+	return slices.DeleteFunc(connections, func(candidate *connection) bool { return candidate == removed })
 }

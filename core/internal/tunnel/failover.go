@@ -5,84 +5,59 @@ import (
 	"time"
 
 	"homeport/core/internal/contract"
-	"homeport/core/internal/health"
 )
 
 const (
 	// failoverGracePeriod is how long a working candidate waits for better ones.
 	failoverGracePeriod = 500 * time.Millisecond
-	// An answer within promptAnswerTimeout needed no SYN retransmission.
-	promptAnswerTimeout = time.Second
-	// failoverInterval separates the rounds that attempts outside the backoff cause.
-	failoverInterval = 30 * time.Second
+	// An answer within fastResponseThreshold needed no SYN retransmission.
+	fastResponseThreshold = time.Second
 )
 
-// failover verifies the other servers of the group at once. They carry no flow
-// until one is chosen, so the exit address never changes without notice.
-type failover struct {
-	// candidates are pending or verified, best first.
-	candidates []*connection
-	// rejectedServers failed in a way that only the user can fix.
-	rejectedServers []contract.Server
-	lastStartTime   time.Time
-	graceTimer      timer
-}
-
-func (t *Tunnel) startFailover(ignoresInterval bool) {
-	isDue := ignoresInterval || t.config.Clock.Since(t.failover.lastStartTime) >= failoverInterval
-	if !isDue || len(t.profile.FailoverServers) == 0 || len(t.failover.candidates) > 0 {
+// startFailover races the other servers of the group, while the state keeps
+// trying the active one, which takes one of the SSH logins.
+func (t *Tunnel) startFailover(ignoresRateLimit bool) {
+	if len(t.profile.FailoverServers) == 0 || t.failover.isRunning() || (!ignoresRateLimit && !t.isRaceDue()) {
 		return
 	}
-	t.failover.lastStartTime = t.config.Clock.Now()
-	skippedServers := append([]contract.Server{t.status.ActiveServer}, t.failover.rejectedServers...)
-	for _, server := range append([]contract.Server{t.profile.Server}, t.profile.FailoverServers...) {
-		if !slices.ContainsFunc(skippedServers, func(skipped contract.Server) bool { return isSameServer(skipped, server) }) {
-			skippedServers = append(skippedServers, server)
-			t.failover.candidates = append(t.failover.candidates, t.openConnection(server, t.handleCandidateResult))
-		}
+	servers := slices.DeleteFunc(t.listRaceServers(), func(server contract.Server) bool { return isSameServer(server, t.status.ActiveServer) })
+	if !ignoresRateLimit {
+		servers = t.limitRaceSize(servers)
 	}
+	t.failover.start(t, servers, maxSSHLoginCount-1, t.handleFailoverResult)
 }
 
-func (t *Tunnel) handleCandidateResult(candidate *connection, failure *contract.Failure) {
-	if failure != nil {
-		candidate.close()
-		t.failover.candidates = removeConnection(t.failover.candidates, candidate)
-		if health.IsTerminal(failure) {
-			t.failover.rejectedServers = append(t.failover.rejectedServers, candidate.server)
+func (t *Tunnel) handleFailoverResult(candidate *connection) {
+	switch {
+	case !candidate.isVerified:
+		t.failover.takeCandidate(candidate).close()
+		if !t.failover.isRunning() {
+			t.handleEvent(failoverExhausted{})
 		}
-		t.updateFailureState()
-		return
-	}
-	if candidate == t.failover.candidates[0] && t.config.Clock.Since(t.failover.lastStartTime) < promptAnswerTimeout {
+	case candidate == t.failover.candidates[0] && t.config.Clock.Since(t.lastRaceTime) < fastResponseThreshold:
 		t.completeFailover()
-	} else if !t.failover.graceTimer.isPending() {
+	case !t.failover.graceTimer.isPending():
 		// A late answer can mean that the outage was the network's own, so the
 		// active server gets the grace period too.
-		t.requestAttempt()
+		t.handleEvent(trafficObserved{})
 		t.startTimer(&t.failover.graceTimer, failoverGracePeriod, t.completeFailover)
 	}
 }
 
 func (t *Tunnel) completeFailover() {
-	index := slices.IndexFunc(t.failover.candidates, func(candidate *connection) bool { return candidate.isVerified })
-	best := t.failover.candidates[index]
-	t.failover.candidates = removeConnection(t.failover.candidates, best)
-	t.closeConnections()
+	best := t.failover.takeBestCandidate()
+	// The open flows of a connection that lacks only the tunnel DNS still work.
+	if connected, isConnected := t.state.(*connectedState); isConnected && connected.connection.result.IsInternetReachable {
+		defer t.drainConnection(connected.takeConnection())
+	}
+	t.resetState(disconnectedState{}, contract.StateDisconnected, nil)
 	t.status.FailedServerID, t.status.ActiveServer = t.status.ActiveServer.ID, best.server
 	t.enterConnected(best)
 }
 
 func (t *Tunnel) cancelDisabledFailover() {
-	if len(t.profile.FailoverServers) == 0 && len(t.failover.candidates) > 0 {
-		t.cancelFailover()
-		t.updateFailureState()
+	if len(t.profile.FailoverServers) == 0 && t.failover.isRunning() {
+		t.failover.cancel()
+		t.handleEvent(failoverExhausted{})
 	}
-}
-
-func (t *Tunnel) cancelFailover() {
-	t.failover.graceTimer.stop()
-	for _, candidate := range t.failover.candidates {
-		candidate.close()
-	}
-	t.failover.candidates = nil
 }

@@ -35,7 +35,7 @@ func TestFailoverMovesToTheBestWorkingServer(t *testing.T) {
 				f.loseFirstServer(test.second, working)
 
 				expected := Status{State: contract.StateConnected, ActiveServer: contract.Server{ID: test.expectedID}, FailedServerID: "first"}
-				assert.Equal(t, expected, f.tunnel.GetStatus())
+				assert.Equal(t, expected, f.status)
 			})
 		})
 	}
@@ -56,13 +56,13 @@ func TestProfileAfterFailoverDoesNotReconnect(t *testing.T) {
 		t.Run(selectedID, func(t *testing.T) {
 			runTest(t, func(t *testing.T, f *fixture) {
 				f.loseFirstServer(working, working)
-				expected := f.tunnel.GetStatus()
+				expected := f.status
 
 				f.profile.Server.ID = selectedID
 				f.applyProfile()
 
 				assert.Equal(t, reconnectStates, f.states)
-				assert.Equal(t, expected, f.tunnel.GetStatus())
+				assert.Equal(t, expected, f.status)
 			})
 		})
 	}
@@ -87,7 +87,7 @@ func TestActiveServerIsKeptWhenItReturnsWithTheCandidates(t *testing.T) {
 		f.setBehavior("first", working)
 		f.advanceClock(5 * time.Second)
 
-		assert.Equal(t, Status{State: contract.StateConnected, ActiveServer: f.profile.Server}, f.tunnel.GetStatus())
+		assert.Equal(t, Status{State: contract.StateConnected, ActiveServer: f.profile.Server}, f.status)
 	})
 }
 
@@ -99,6 +99,77 @@ func TestTurningFailoverOffCancelsItsCandidates(t *testing.T) {
 		f.applyProfile()
 		f.advanceClock(10 * time.Second)
 
-		assert.Equal(t, "first", f.tunnel.GetStatus().ActiveServer.ID)
+		assert.Equal(t, "first", f.status.ActiveServer.ID)
+	})
+}
+
+func TestExhaustedFailoverLetsTheSearchFinishWithoutAutoReconnect(t *testing.T) {
+	runTest(t, func(_ *testing.T, f *fixture) {
+		f.profile.AutoReconnect, f.profile.Server.Host, f.profile.FailoverServers = false, resolvableHost, []contract.Server{{ID: "second"}}
+		f.setBehavior("second", refusing)
+		// The first candidate stalls for long enough to start a second one.
+		f.startWith(behavior{failure: refusing.failure, delay: 2 * time.Second})
+		f.setBehavior("first", behavior{delay: 3 * time.Second})
+
+		f.advanceClock(5 * time.Second)
+
+		f.requireConnectedTo("first")
+	})
+}
+
+func TestFailoverLeavesAServerThatReconnectsWithoutItsInternetAccess(t *testing.T) {
+	runTest(t, func(_ *testing.T, f *fixture) {
+		f.profile.FailoverServers = []contract.Server{{ID: "second"}}
+		f.startWith(working)
+		f.setBehavior("first", withoutInternet)
+
+		f.setNetwork(cellular)
+		f.advanceClock(10 * time.Second)
+
+		f.requireConnectedTo("second")
+	})
+}
+
+func TestShortResolverOutageCausesNoFailover(t *testing.T) {
+	runTest(t, func(_ *testing.T, f *fixture) {
+		f.profile.FailoverServers = []contract.Server{{ID: "second"}}
+		f.startWith(working)
+		f.setBehavior("first", withoutDNS)
+		f.openFlowsFor(12 * time.Second)
+
+		f.setBehavior("first", working)
+		f.advanceClock(time.Minute)
+
+		f.requireConnectedTo("first")
+	})
+}
+
+func TestFlowOutlivesAFailoverForTheTunnelDNS(t *testing.T) {
+	runTest(t, func(t *testing.T, f *fixture) {
+		f.profile.FailoverServers = []contract.Server{{ID: "second"}}
+		f.startWith(working)
+		f.setBehavior("first", withoutDNS)
+
+		f.openFlow()
+		f.advanceClock(time.Minute)
+
+		f.requireConnectedTo("second")
+		assert.False(t, f.proxies[0].isClosed.Load())
+	})
+}
+
+func TestLateSuccessOfTheFirstCandidateKeepsTheWinnerOfItsSearch(t *testing.T) {
+	runTest(t, func(t *testing.T, f *fixture) {
+		slow := behavior{delay: 1200 * time.Millisecond, unreachable: withoutInternet.unreachable}
+		f.profile.FailoverServers = []contract.Server{{ID: "second", Host: resolvableHost}}
+		f.setBehavior("second", slow)
+		f.startWith(refusing)
+		f.proxies[1].fixedBehavior.Store(&slow)
+		f.setBehavior("second", working)
+
+		f.advanceClock(2200 * time.Millisecond)
+
+		f.requireConnectedTo("second")
+		assert.False(t, f.proxies[2].isClosed.Load())
 	})
 }

@@ -3,24 +3,19 @@ package tunnel
 import (
 	"context"
 	"errors"
-	"net"
-
-	wire "github.com/miekg/dns"
+	"time"
 
 	"homeport/core/internal/contract"
+	"homeport/core/internal/dns"
 	"homeport/core/internal/outbound"
 	"homeport/core/internal/relay"
 )
 
-// The position of RCODE in a DNS header.
-const (
-	rcodeOffset = 3
-	rcodeMask   = 0x0f
-)
+// connectionWaitTimeout keeps abandoned flows from filling the flow limit during
+// an outage, and from dialing all at once after it.
+const connectionWaitTimeout = 30 * time.Second
 
-var errBlocked = errors.New("tunnel has no connection and may not open one")
-
-var _ relay.Resolver = (*Tunnel)(nil)
+var errBlocked = errors.New("tunnel has no connection")
 
 // GetVerifiedUpstream returns a nil upstream unless the state is StateConnected.
 func (t *Tunnel) GetVerifiedUpstream() (*relay.Upstream, contract.Server) {
@@ -30,26 +25,13 @@ func (t *Tunnel) GetVerifiedUpstream() (*relay.Upstream, contract.Server) {
 	return nil, contract.Server{}
 }
 
-// GetUpstream returns the upstream for a new flow, which need not be verified
-// yet. After a failure it requests an attempt and waits for that to start.
+// GetUpstream returns the upstream for a new flow, which need not be verified yet.
 func (t *Tunnel) GetUpstream(ctx context.Context) (*relay.Upstream, error) {
-	if verified := t.verified.Load(); verified != nil {
-		return verified.upstream, nil
+	active, err := t.waitForConnection(ctx)
+	if err != nil {
+		return nil, err
 	}
-	for ctx.Err() == nil {
-		active, connectionChanged := t.requestActiveConnection()
-		if active != nil {
-			return active.upstream, nil
-		}
-		if connectionChanged == nil {
-			return nil, errBlocked
-		}
-		select {
-		case <-connectionChanged:
-		case <-ctx.Done():
-		}
-	}
-	return nil, ctx.Err()
+	return active.upstream, nil
 }
 
 // DialTCP opens a flow on the upstream of GetUpstream.
@@ -61,34 +43,90 @@ func (t *Tunnel) DialTCP(ctx context.Context, address string) (outbound.Stream, 
 	return upstream.DialTCP(ctx, address)
 }
 
-// AnswerUDP checks the server when a lookup fails. A Trojan server that has
+// ExchangeDNS sends query to the tunnel DNS, on the connection of GetUpstream.
+func (t *Tunnel) ExchangeDNS(ctx context.Context, query []byte) ([]byte, error) {
+	active, err := t.waitForConnection(ctx)
+	if err != nil {
+		return nil, err
+	}
+	return active.exchangeDNS(ctx, query)
+}
+
+// StartEarlyDial begins the handshake of the flow that a pending lookup precedes.
+func (t *Tunnel) StartEarlyDial() {
+	if verified := t.verified.Load(); verified != nil {
+		if dialer, canDialEarly := verified.proxy.(outbound.EarlyDialer); canDialEarly {
+			dialer.StartEarlyDial()
+		}
+	}
+}
+
+// RecordLookup checks the server when a lookup fails. A Trojan server that has
 // revoked a password answers with a web page, which otherwise counts as progress.
-func (t *Tunnel) AnswerUDP(ctx context.Context, query []byte) []byte {
-	verified := t.verified.Load()
-	response := t.forwarder.AnswerUDP(ctx, query)
-	if verified != nil && len(response) > rcodeOffset && response[rcodeOffset]&rcodeMask == wire.RcodeServerFailure {
+func (t *Tunnel) RecordLookup(isAnswered bool) {
+	if isAnswered {
+		t.sendEvent(lookupAnswered{})
+	} else if verified := t.verified.Load(); verified != nil {
 		verified.monitor.RecordFailure()
 	}
-	return response
 }
 
-// ServeTCP answers the queries of client from the tunnel DNS.
-func (t *Tunnel) ServeTCP(ctx context.Context, client net.Conn) {
-	t.forwarder.ServeTCP(ctx, client)
-}
-
-// ExchangeDNS queries the tunnel DNS, bypassing the cache.
-func (t *Tunnel) ExchangeDNS(ctx context.Context, query []byte) ([]byte, error) {
-	return t.forwarder.Exchange(ctx, query)
+// waitForConnection requests an attempt after a failure, and waits for that to start.
+func (t *Tunnel) waitForConnection(ctx context.Context) (*connection, error) {
+	if verified := t.verified.Load(); verified != nil {
+		return verified, nil
+	}
+	timeout := t.config.Clock.NewTimer(connectionWaitTimeout)
+	defer timeout.Stop()
+	for ctx.Err() == nil {
+		active, connectionChanged := t.requestActiveConnection()
+		if active != nil {
+			return active, nil
+		}
+		if connectionChanged == nil {
+			return nil, errBlocked
+		}
+		select {
+		case <-connectionChanged:
+		case <-timeout.Chan():
+			return nil, errBlocked
+		case <-ctx.Done():
+		}
+	}
+	return nil, ctx.Err()
 }
 
 // requestActiveConnection returns neither value when no attempt will start by itself.
 func (t *Tunnel) requestActiveConnection() (active *connection, connectionChanged <-chan struct{}) {
-	t.config.Synchronize(func() {
-		t.requestAttempt()
-		if active = t.activeConnection; active == nil && t.isReconnectAllowed() {
+	t.runLocked(func() {
+		t.handleEvent(trafficObserved{})
+		_, isConnecting := t.state.(*connectingState)
+		_, isRacing := t.state.(*racingState)
+		if active = t.activeConnection; isRacing || (isConnecting && t.profile.AutoReconnect) {
 			connectionChanged = t.connectionChanged
 		}
 	})
 	return active, connectionChanged
+}
+
+// setActiveConnection gives new flows to active, which may be nil, and wakes the waiting ones.
+func (t *Tunnel) setActiveConnection(active *connection) {
+	if _, isConnected := t.state.(*connectedState); isConnected {
+		t.verified.Store(active)
+	} else {
+		t.verified.Store(nil)
+	}
+	if active == nil || active != t.activeConnection {
+		t.activeConnection = active
+		t.config.OnConnectionChange(t.getDNSOrigin(active))
+	}
+	close(t.connectionChanged)
+	t.connectionChanged = make(chan struct{})
+}
+
+func (t *Tunnel) getDNSOrigin(active *connection) *dns.Origin {
+	if active == nil {
+		return nil
+	}
+	return &dns.Origin{Server: getConnectionFields(active.server), Resolvers: active.server.GetResolvers(t.profile.Resolvers)}
 }

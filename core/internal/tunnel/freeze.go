@@ -18,19 +18,18 @@ type freezeCheck struct {
 }
 
 func (t *Tunnel) startFreezeCheck(target *connection) {
-	if t.freeze.cancel != nil || t.freeze.failure != nil {
+	path := target.result.DNSPath
+	if path == nil || t.freeze.cancel != nil || t.freeze.failure != nil {
 		return
 	}
 	ctx, cancel := context.WithCancel(context.Background())
 	t.freeze.cancel = cancel
-	reopen := func() (outbound.Outbound, error) { return t.config.NewProxy(target.server) }
+	reopen := func() (outbound.Outbound, error) {
+		return t.config.NewProxy(target.candidate.Server, target.candidate.Dialer)
+	}
 	go panics.Run(func() {
-		isFrozen := t.config.DetectFreeze(ctx, target.proxy, target.resolvers, reopen)
-		t.config.Synchronize(func() {
-			if ctx.Err() == nil {
-				t.completeFreezeCheck(isFrozen)
-			}
-		})
+		isFrozen := t.config.DetectFreeze(ctx, target.proxy, path, reopen)
+		t.runIfActive(ctx, func() { t.completeFreezeCheck(isFrozen) })
 	})
 }
 

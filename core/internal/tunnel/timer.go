@@ -15,7 +15,7 @@ func (t *Tunnel) startTimer(target *timer, delay time.Duration, callback func())
 	target.stop()
 	var started clockwork.Timer
 	started = t.config.Clock.AfterFunc(delay, func() {
-		t.config.Synchronize(func() {
+		t.runLocked(func() {
 			if target.pending == started {
 				target.pending = nil
 				callback()

@@ -1,11 +1,11 @@
 // Package tunnel is the state machine that keeps one verified connection to the
-// user's server: attempts, backoff, health checks and failover.
+// user's server. state.go lists its states and events.
 package tunnel
 
 import (
 	"context"
 	"reflect"
-	"slices"
+	"sync"
 	"sync/atomic"
 	"time"
 
@@ -14,58 +14,67 @@ import (
 	"homeport/core/internal/contract"
 	"homeport/core/internal/dns"
 	"homeport/core/internal/outbound"
+	"homeport/core/internal/panics"
+	"homeport/core/internal/strategy"
+	"homeport/core/internal/underlay"
 )
 
 // Config holds the dependencies of a Tunnel.
 type Config struct {
-	Clock clockwork.Clock
-	// Synchronize runs update under the lock that guards the Tunnel. The owner
-	// reads GetStatus after each update.
-	Synchronize  func(update func())
-	NewProxy     func(server contract.Server) (outbound.Proxy, error)
-	Verify       func(ctx context.Context, dialer outbound.Dialer, resolvers []contract.Resolver) error
-	DetectFreeze func(ctx context.Context, dialer outbound.Dialer, resolvers []contract.Resolver, reopen func() (outbound.Outbound, error)) bool
+	Clock        clockwork.Clock
+	Searcher     *strategy.Searcher
+	NewProxy     func(server contract.Server, dialer *underlay.ServerDialer) (outbound.Proxy, error)
+	DetectFreeze func(ctx context.Context, proxy outbound.Outbound, path *dns.Path, reopen func() (outbound.Outbound, error)) bool
+	// OnStatusChange runs on its own goroutine when TakeStatusChanges has a result.
+	OnStatusChange func()
+	// OnConnectionChange runs under the lock when new flows move to another
+	// connection, or to none with a nil origin.
+	OnConnectionChange func(origin *dns.Origin)
 }
 
 // Status is what the user sees of a Tunnel.
 type Status struct {
 	State   contract.State
 	Failure *contract.Failure
-	// ActiveServer is the selected server, or the one that failover moved to.
+	// ActiveServer is the selected server, or the winner of a race. It is unset
+	// during the first race of Automatic.
 	ActiveServer   contract.Server
 	FailedServerID string
+	// HasGroupFailed means that Automatic found no server. ActiveServer is then the one of Failure.
+	HasGroupFailed bool
 	SSHBanner      string
+	IsSearching    bool
+	Workaround     *contract.Workaround
 }
 
-// Tunnel starts in StateDisconnected. The methods in flows.go are safe for
-// concurrent use, and all others require the lock of Config.Synchronize.
+// Tunnel starts in StateDisconnected. It is safe for concurrent use.
 type Tunnel struct {
-	config    Config
-	profile   contract.TunnelProfile
-	network   contract.Network
-	status    Status
-	forwarder dns.Forwarder
-
-	// verified is set exactly in StateConnected.
+	config Config
+	// verified is set exactly in connectedState, so that its flows take no lock.
 	verified atomic.Pointer[connection]
-	// attempts are the unverified connections to the active server, oldest first.
-	attempts []*connection
-	// draining connections take no new flows, and stay open while theirs make progress.
-	draining []*connection
+
+	mutex         sync.Mutex
+	state         state
+	profile       contract.TunnelProfile
+	network       contract.Network
+	status        Status
+	statusChanges []Status
 	// activeConnection takes the new flows. connectionChanged is closed when it or the state changes.
 	activeConnection  *connection
 	connectionChanged chan struct{}
-
-	hasConnected        bool
-	isFailureTerminal   bool
-	isFailureAfterLogin bool
-	// failureCount counts the failures that advance the backoff.
-	failureCount    int
+	// draining connections take no new flows, and stay open until theirs have ended.
+	draining        []*connection
+	hasConnected    bool
 	lastAttemptTime time.Time
-	retryTimer      timer
-	demandTimer     timer
-	failover        failover
+	lastRaceTime    time.Time
+	failover        race
 	freeze          freezeCheck
+	// lastLongRaceTime is the start of the last race of more than shortRaceSize servers.
+	lastLongRaceTime time.Time
+	// lastVerifiedServerID is the server that was last connected without a limitation.
+	lastVerifiedServerID string
+	// rejectedServers failed in a way that only the user can fix, so no race repeats them.
+	rejectedServers map[contract.Server]bool
 }
 
 // New returns a Tunnel that waits for ApplyProfile.
@@ -73,157 +82,128 @@ func New(config Config, network contract.Network) *Tunnel {
 	return &Tunnel{
 		config:            config,
 		network:           network,
+		state:             disconnectedState{},
 		status:            Status{State: contract.StateDisconnected},
 		connectionChanged: make(chan struct{}),
+		rejectedServers:   map[contract.Server]bool{},
 	}
 }
 
-// GetStatus returns the current status.
-func (t *Tunnel) GetStatus() Status {
-	return t.status
+// TakeStatusChanges returns each status since its last call, oldest first.
+func (t *Tunnel) TakeStatusChanges() (changes []Status) {
+	t.runLocked(func() { changes, t.statusChanges = t.statusChanges, nil })
+	return changes
 }
 
 // ApplyProfile starts the tunnel, or applies what changed in profile.
 func (t *Tunnel) ApplyProfile(profile contract.TunnelProfile) {
-	previous := t.profile
-	t.profile = profile
-	t.cancelDisabledFailover()
-	isActiveServer := isSameServer(profile.Server, t.status.ActiveServer)
-	if isActiveServer {
-		t.status.ActiveServer = profile.Server
-	}
-	switch {
-	case t.status.State == contract.StateDisconnected, !isActiveServer && !isSameServer(profile.Server, previous.Server):
-		t.status = Status{ActiveServer: profile.Server}
-		t.restart()
-	case t.isFailureTerminal:
-	case !reflect.DeepEqual(profile.Resolvers, previous.Resolvers), t.isConnectionOutdated():
-		t.restart()
-	case t.hasFailed() && profile.AutoReconnect && !previous.AutoReconnect:
-		t.restart()
-	case t.hasFailed() && !profile.AutoReconnect && previous.AutoReconnect:
-		t.closeConnections()
-		t.updateFailureState()
-	}
+	t.runLocked(func() {
+		previous, previousResolvers := t.profile, t.getResolvers()
+		hasServer := t.selectActiveServer(&profile)
+		t.profile = profile
+		isActiveServer := t.hasChosenServer() && isSameServer(profile.Server, t.status.ActiveServer)
+		// After a failover, the app may still name the previous server.
+		isPreviousSelection := !previous.IsAutomatic && isSameServer(profile.Server, previous.Server)
+		if !hasServer {
+			t.restartAutomatic()
+			return
+		}
+		if t.status.State == contract.StateDisconnected || (!isActiveServer && !isPreviousSelection) {
+			t.status = Status{ActiveServer: profile.Server}
+			t.restart()
+			return
+		}
+		if isActiveServer {
+			t.status.ActiveServer = profile.Server
+		}
+		t.cancelDisabledFailover()
+		t.handleEvent(profileApplied{
+			hasResolversChanged:     !reflect.DeepEqual(t.getResolvers(), previousResolvers),
+			hasStrategyChanged:      profile.Strategy != previous.Strategy,
+			hasAutoReconnectChanged: profile.AutoReconnect != previous.AutoReconnect,
+		})
+	})
 }
 
 // RefreshProfile adopts a background change of the active server and its group.
 // A working connection keeps its fields until the next reconnect.
 func (t *Tunnel) RefreshProfile(profile contract.TunnelProfile) {
-	if t.status.State == contract.StateDisconnected || profile.Server.ID != t.status.ActiveServer.ID {
-		return
-	}
-	hasChanged := !isSameServer(profile.Server, t.status.ActiveServer)
-	t.status.ActiveServer, t.profile.Server, t.profile.FailoverServers = profile.Server, profile.Server, profile.FailoverServers
-	t.cancelDisabledFailover()
-	if hasChanged && t.status.State != contract.StateConnected {
-		t.restart()
-	}
+	t.runLocked(func() {
+		if !t.selectActiveServer(&profile) && t.profile.IsAutomatic {
+			t.refreshGroup(profile)
+			return
+		}
+		if t.status.State == contract.StateDisconnected || profile.Server.ID != t.status.ActiveServer.ID {
+			return
+		}
+		hasChanged := !isSameServer(profile.Server, t.status.ActiveServer)
+		t.status.ActiveServer, t.profile.Server, t.profile.FailoverServers = profile.Server, profile.Server, profile.FailoverServers
+		t.cancelDisabledFailover()
+		if hasChanged {
+			t.handleEvent(serverRefreshed{})
+		}
+	})
 }
 
-// SetNetwork reconnects at once when the network changes, or when it gains
-// internet access after a failure.
+// SetNetwork records the underlying network.
 func (t *Tunnel) SetNetwork(network contract.Network) {
-	previous := t.network
-	t.network = network
-	isWaitingForUser := t.status.State == contract.StateError && (t.isFailureTerminal || !t.profile.AutoReconnect)
-	if t.status.State == contract.StateDisconnected || isWaitingForUser {
-		return
-	}
-	hasGainedAccess := (network.IsValidated && !previous.IsValidated) || (previous.IsCaptivePortal && !network.IsCaptivePortal)
-	switch {
-	case network.ID != previous.ID, t.hasFailed() && hasGainedAccess:
-		t.restart()
-	case t.hasFailed():
-		t.status.Failure = t.applyNetworkCause(t.status.Failure)
-	}
+	t.runLocked(func() {
+		previous := t.network
+		t.network = network
+		t.handleEvent(networkChanged{previous})
+	})
 }
 
 // Retry dials again after a failure, and resets the backoff.
 func (t *Tunnel) Retry() {
-	if t.status.Failure != nil {
-		t.failover.rejectedServers = nil
-		t.restart()
-	}
+	t.runLocked(func() {
+		clear(t.rejectedServers)
+		t.handleEvent(retryRequested{})
+	})
 }
 
 // Stop closes every connection. ApplyProfile can start the tunnel again.
 func (t *Tunnel) Stop() {
-	t.closeConnections()
-	t.status = Status{}
-	t.setState(contract.StateDisconnected)
-	t.forwarder.Close()
+	t.runLocked(func() {
+		t.status = Status{}
+		t.resetState(disconnectedState{}, contract.StateDisconnected, nil)
+	})
 }
 
-func (t *Tunnel) restart() {
-	t.closeConnections()
-	t.status.Failure, t.isFailureTerminal, t.failureCount = nil, false, 0
-	if t.hasConnected {
-		t.setState(contract.StateReconnecting)
-	} else {
-		t.setState(contract.StateConnecting)
+// runLocked runs task under the lock and queues the status that results. A panic
+// blocks traffic, because the end of the process would close the TUN.
+func (t *Tunnel) runLocked(task func()) {
+	t.mutex.Lock()
+	defer t.mutex.Unlock()
+	previous := t.status
+	if panics.Catch(func() error { task(); return nil }) != nil {
+		t.resetState(errorState{}, contract.StateError, &contract.Failure{Code: contract.FailureInternalError})
 	}
-	if t.network.ID == "" {
-		t.status.Failure = &contract.Failure{Code: contract.FailureNoNetwork, Stage: contract.StageNetwork}
-		t.updateFailureState()
-		return
-	}
-	t.startAttempt().advancesBackoff = true
-}
-
-// closeConnections also cancels everything that is scheduled.
-func (t *Tunnel) closeConnections() {
-	t.retryTimer.stop()
-	t.demandTimer.stop()
-	t.cancelFailover()
-	t.resetFreezeCheck()
-	connections := slices.Concat(t.attempts, t.draining)
-	if verified := t.verified.Swap(nil); verified != nil {
-		connections = append(connections, verified)
-	}
-	t.attempts, t.draining, t.activeConnection = nil, nil, nil
-	t.resetForwarder()
-	for _, open := range connections {
-		open.close()
+	t.updateSearchStatus()
+	if !reflect.DeepEqual(t.status, previous) {
+		t.statusChanges = append(t.statusChanges, t.status)
+		go t.config.OnStatusChange()
 	}
 }
 
-func (t *Tunnel) setState(state contract.State) {
-	t.status.State = state
-	t.updateActiveConnection()
+// runIfActive is runLocked for the result of background work, which is dropped once ctx has ended.
+func (t *Tunnel) runIfActive(ctx context.Context, task func()) {
+	t.runLocked(func() {
+		if ctx.Err() == nil {
+			task()
+		}
+	})
 }
 
-func (t *Tunnel) hasFailed() bool {
-	return t.status.Failure != nil && t.status.State != contract.StateConnected
+// sendEvent is handleEvent for a caller that does not hold the lock.
+func (t *Tunnel) sendEvent(event event) {
+	t.runLocked(func() { t.handleEvent(event) })
 }
 
-func (t *Tunnel) isConnectionOutdated() bool {
-	verified := t.verified.Load()
-	return verified != nil && !isSameServer(verified.server, t.status.ActiveServer)
+func (t *Tunnel) handleEvent(event event) {
+	t.state.handleEvent(t, event)
 }
 
-// isSameServer ignores the fields that do not affect a connection.
-func isSameServer(first, second contract.Server) bool {
-	first.Name, first.SubscriptionID = second.Name, second.SubscriptionID
-	first.CreatedAt, first.ExpiresAt = second.CreatedAt, second.ExpiresAt
-	return first == second
-}
-
-// updateActiveConnection gives new flows to the verified connection or the newest attempt.
-func (t *Tunnel) updateActiveConnection() {
-	active := t.verified.Load()
-	if last := len(t.attempts) - 1; active == nil && last >= 0 && t.attempts[last].upstream != nil {
-		active = t.attempts[last]
-	}
-	if active != t.activeConnection {
-		t.activeConnection = active
-		t.resetForwarder()
-	}
-	close(t.connectionChanged)
-	t.connectionChanged = make(chan struct{})
-}
-
-// resetForwarder moves the pending lookups to the next activeConnection.
-func (t *Tunnel) resetForwarder() {
-	t.forwarder.UseTunnel(t, t.profile.Resolvers)
+func (t *Tunnel) getResolvers() []contract.Resolver {
+	return t.status.ActiveServer.GetResolvers(t.profile.Resolvers)
 }

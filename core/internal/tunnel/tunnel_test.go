@@ -31,7 +31,7 @@ func TestSwitchReconnectsAndClosesThePreviousServer(t *testing.T) {
 		f.applyProfile()
 
 		assert.Equal(t, reconnectStates, f.states)
-		assert.Equal(t, "second", f.tunnel.GetStatus().ActiveServer.ID)
+		assert.Equal(t, "second", f.status.ActiveServer.ID)
 		assert.True(t, f.proxies[0].isClosed.Load())
 	})
 }
@@ -57,7 +57,7 @@ func TestProfileWithTheSameConnectionDoesNotReconnect(t *testing.T) {
 		f.applyProfile()
 
 		assert.Len(t, f.proxies, 1)
-		assert.Equal(t, "Renamed", f.tunnel.GetStatus().ActiveServer.Name)
+		assert.Equal(t, "Renamed", f.status.ActiveServer.Name)
 	})
 }
 
@@ -75,8 +75,7 @@ func TestChangedTunnelDNSIsVerified(t *testing.T) {
 func TestRefreshedServerIsUsedFromTheNextReconnect(t *testing.T) {
 	runTest(t, func(t *testing.T, f *fixture) {
 		f.startWith(working)
-		f.profile.Server.Password = "rotated"
-		f.update(func() { f.tunnel.RefreshProfile(f.profile) })
+		f.rotatePassword()
 		assert.Len(t, f.proxies, 1)
 
 		f.setNetwork(cellular)
@@ -89,7 +88,7 @@ func TestEditedServerReconnectsEvenWhenItWasSavedFirst(t *testing.T) {
 	runTest(t, func(t *testing.T, f *fixture) {
 		f.startWith(working)
 		f.profile.Server.Password = "edited"
-		f.update(func() { f.tunnel.RefreshProfile(f.profile) })
+		f.runAndWait(func() { f.tunnel.RefreshProfile(f.profile) })
 
 		f.applyProfile()
 
@@ -100,10 +99,36 @@ func TestEditedServerReconnectsEvenWhenItWasSavedFirst(t *testing.T) {
 func TestRefreshedServerIsDialedAtOnceAfterAFailure(t *testing.T) {
 	runTest(t, func(_ *testing.T, f *fixture) {
 		f.startWith(rejecting)
-		f.setBehavior("first", working)
 
-		f.profile.Server.Password = "rotated"
-		f.update(func() { f.tunnel.RefreshProfile(f.profile) })
+		f.rotatePassword()
+
+		f.requireStatus(contract.StateConnected, "")
+	})
+}
+
+func TestRefreshedServerReplacesAConnectionWhoseOldFieldsFail(t *testing.T) {
+	for name, fault := range map[string]behavior{"rejected login": rejecting, "no internet": withoutInternet} {
+		t.Run(name, func(t *testing.T) {
+			runTest(t, func(_ *testing.T, f *fixture) {
+				f.startWith(working)
+				f.rotatePassword()
+
+				f.setBehavior("first", fault)
+				f.openFlowsFor(10 * time.Second)
+
+				f.requireStatus(contract.StateConnected, "")
+			})
+		})
+	}
+}
+
+func TestRefreshedServerReplacesALimitedConnection(t *testing.T) {
+	runTest(t, func(_ *testing.T, f *fixture) {
+		f.startWith(withoutInternet)
+		f.advanceClock(time.Hour)
+
+		f.rotatePassword()
+		f.advanceClock(10 * time.Second)
 
 		f.requireStatus(contract.StateConnected, "")
 	})
@@ -148,7 +173,7 @@ func TestStopClosesEverythingAndRefusesFlows(t *testing.T) {
 	runTest(t, func(t *testing.T, f *fixture) {
 		f.startWith(silent)
 
-		f.update(f.tunnel.Stop)
+		f.runAndWait(f.tunnel.Stop)
 		f.setNetwork(cellular)
 		f.advanceClock(time.Minute)
 

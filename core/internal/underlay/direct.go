@@ -11,6 +11,12 @@ import (
 	"homeport/core/internal/outbound"
 )
 
+// Arguments of net.TCPConn.SetLinger.
+const (
+	lingerReset   = 0
+	lingerDeliver = -1
+)
+
 // direct is an Outbound whose flows use protected sockets and no server.
 type direct struct {
 	network *Network
@@ -32,11 +38,16 @@ func (direct *direct) DialTCP(ctx context.Context, address string) (outbound.Str
 	if err := direct.scope.Add(socket); err != nil {
 		return nil, err
 	}
+	// Until the upload is complete, closing the scope must not look like its end.
+	_ = socket.SetLinger(lingerReset)
 	return &directStream{socket, direct.scope}, nil
 }
 
-func (direct *direct) ListenUDP(ctx context.Context, _ netip.AddrPort) (outbound.PacketConn, error) {
-	socket, err := direct.network.ListenUDP(ctx)
+func (direct *direct) ListenUDP(ctx context.Context, destination netip.AddrPort) (outbound.PacketConn, error) {
+	socket, err := direct.network.listenUDPOnSourcePort(ctx, outbound.GetSourceAddress(ctx), destination)
+	if err != nil {
+		socket, err = direct.network.ListenUDP(ctx)
+	}
 	if err != nil {
 		return nil, err
 	}
@@ -55,9 +66,25 @@ type directStream struct {
 	scope *outbound.Scope
 }
 
+var _ outbound.StreamControl = (*directStream)(nil)
+
+func (stream *directStream) CloseWrite() error {
+	return errors.Join(stream.SetLinger(lingerDeliver), stream.TCPConn.CloseWrite())
+}
+
 func (stream *directStream) Close() error {
+	_ = stream.SetLinger(lingerDeliver)
 	return stream.scope.Release(stream.TCPConn)
 }
+
+func (stream *directStream) Reset() {
+	_ = stream.SetLinger(lingerReset)
+	_ = stream.scope.Release(stream.TCPConn)
+}
+
+func (stream *directStream) SendKeepAlive() { SendKeepAlive(stream.TCPConn) }
+func (*directStream) HasHalfClose() bool    { return true }
+func (*directStream) Flush(context.Context) {}
 
 type directPacketConn struct {
 	*net.UDPConn

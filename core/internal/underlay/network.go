@@ -33,6 +33,8 @@ type generation struct {
 	ctx    context.Context
 	cancel context.CancelFunc
 	hosts  hostCache
+	// pacers maps a handshakeTarget to its *pacer.
+	pacers sync.Map
 }
 
 func newGeneration() *generation {

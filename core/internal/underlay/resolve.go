@@ -9,6 +9,8 @@ import (
 	"time"
 
 	"github.com/miekg/dns"
+
+	"homeport/core/internal/panics"
 )
 
 // resolutionDelay is how long one address family waits for the other (RFC 8305).
@@ -20,6 +22,8 @@ var (
 	// ErrHostNotFound means that the resolver answered, and knows no address.
 	ErrHostNotFound = errors.New("hostname has no address")
 )
+
+type exchangeFunc = func(ctx context.Context, query []byte) ([]byte, error)
 
 type lookupResult struct {
 	addresses []netip.Addr
@@ -41,7 +45,11 @@ func (network *Network) ExchangeDNS(ctx context.Context, query []byte) ([]byte, 
 	// The platform call can outlive this function, and with it the caller's buffer.
 	queryCopy := slices.Clone(query)
 	go func() {
-		response, err := network.platform.QuerySystemDNS(queryCopy)
+		var response []byte
+		err := panics.Catch(func() (err error) {
+			response, err = network.platform.QuerySystemDNS(queryCopy)
+			return err
+		})
 		results <- exchangeResult{response, err}
 	}()
 	select {
@@ -61,7 +69,7 @@ func (network *Network) ResolveHost(ctx context.Context, host string) ([]netip.A
 	current := network.getGeneration()
 	name := dns.CanonicalName(host)
 	addresses, err := current.hosts.getOrLookup(ctx, name, func() lookupResult {
-		return network.lookupBothFamilies(current.ctx, name)
+		return lookupBothFamilies(current.ctx, network.ExchangeDNS, name)
 	})
 	if err != nil {
 		return nil, fmt.Errorf("%w: %w", ErrResolveFailed, err)
@@ -69,12 +77,21 @@ func (network *Network) ResolveHost(ctx context.Context, host string) ([]netip.A
 	return addresses, nil
 }
 
-func (network *Network) lookupBothFamilies(ctx context.Context, name string) lookupResult {
+// LookupHost is ResolveHost for a hostname and another resolver, without a cache.
+func LookupHost(ctx context.Context, exchange exchangeFunc, host string) ([]netip.Addr, error) {
+	if address, err := netip.ParseAddr(host); err == nil {
+		return []netip.Addr{address.Unmap()}, nil
+	}
+	result := lookupBothFamilies(ctx, exchange, dns.CanonicalName(host))
+	return result.addresses, result.err
+}
+
+func lookupBothFamilies(ctx context.Context, exchange exchangeFunc, name string) lookupResult {
 	ctx, cancel := context.WithCancel(ctx)
 	defer cancel()
 	results := make(chan lookupResult, 2)
 	for _, recordType := range []uint16{dns.TypeA, dns.TypeAAAA} {
-		go func() { results <- network.lookupFamily(ctx, name, recordType) }()
+		go func() { results <- lookupFamily(ctx, exchange, name, recordType) }()
 	}
 	first := <-results
 	if first.err != nil {
@@ -115,12 +132,13 @@ func mergeFamilies(first, second lookupResult) lookupResult {
 	return merged
 }
 
-func (network *Network) lookupFamily(ctx context.Context, name string, recordType uint16) lookupResult {
+func lookupFamily(ctx context.Context, exchange exchangeFunc, name string, recordType uint16) (result lookupResult) {
+	defer panics.Recover(&result.err)
 	query, err := new(dns.Msg).SetQuestion(name, recordType).Pack()
 	if err != nil {
 		return lookupResult{err: ErrHostNotFound}
 	}
-	packedResponse, err := network.ExchangeDNS(ctx, query)
+	packedResponse, err := exchange(ctx, query)
 	if err != nil {
 		return lookupResult{err: err}
 	}

@@ -10,6 +10,7 @@ import (
 	"net"
 	"net/http"
 	"net/http/httptest"
+	"net/netip"
 	"os"
 	"slices"
 	"sync"
@@ -39,6 +40,8 @@ type Handler func(query Query) *wire.Msg
 type Server struct {
 	// Plain has the UDP and TCP address. DoH has the URL only.
 	Plain, DoH contract.Resolver
+	// ProbeHosts names the TLS port of DoH.
+	ProbeHosts []contract.ProbeHost
 
 	handler   Handler
 	dohServer *httptest.Server
@@ -85,6 +88,8 @@ func Start(t testing.TB, id string, handler Handler) *Server {
 	})
 	server.Plain = contract.Resolver{ID: id, Addresses: []string{listener.Addr().String()}}
 	server.DoH = contract.Resolver{ID: id, DoHURL: server.dohServer.URL + "/dns-query"}
+	tlsAddress := netip.MustParseAddrPort(server.dohServer.Listener.Addr().String())
+	server.ProbeHosts = []contract.ProbeHost{{Hostname: CertificateName, Port: int(tlsAddress.Port()), Addresses: []netip.Addr{tlsAddress.Addr()}}}
 	return server
 }
 
@@ -93,6 +98,7 @@ func Start(t testing.TB, id string, handler Handler) *Server {
 func TrustCertificate() {
 	server := httptest.NewTLSServer(nil)
 	defer server.Close()
+	trustedCertificates = server.TLS.Certificates
 	file, err := os.CreateTemp("", "root-*.pem")
 	if err != nil {
 		panic(err)

@@ -7,15 +7,12 @@ import (
 	"os"
 	"sync"
 
-	"homeport/core/internal/outbound"
+	"homeport/core/internal/panics"
 )
 
-// DownloadChunkSize is the best size for the writes of Channel.CopyDownload: with
-// its headers, such a chunk is one packet on the TUN interface.
-const DownloadChunkSize = 63 << 10
-
-// maxDiscardedBytes is the download after Close at which lingering is abandoned.
-const maxDiscardedBytes = 64 << 10
+// DownloadChunkSize is the best size for the writes of Channel.CopyDownload: such a
+// chunk fills seven packets on the TUN interface.
+const DownloadChunkSize = 61 << 10
 
 // Read copies downloaded bytes to buffer. It can be repeated after a timeout.
 func (stream *Stream) Read(buffer []byte) (int, error) {
@@ -39,14 +36,14 @@ func (stream *Stream) Read(buffer []byte) (int, error) {
 // and the goroutine switches of Read.
 func (stream *Stream) WriteTo(writer io.Writer) (int64, error) {
 	target := &sink{writer: writer, failures: make(chan error, 1)}
-	err := stream.feedSink(target)
+	err := stream.writeToSink(target)
 	if errors.Is(err, io.EOF) {
 		err = nil
 	}
 	return target.detachWriter(), err
 }
 
-func (stream *Stream) feedSink(target *sink) error {
+func (stream *Stream) writeToSink(target *sink) error {
 	for sinks := stream.sinks; ; {
 		select {
 		case sinks <- target:
@@ -79,15 +76,14 @@ func (stream *Stream) getReadError() error {
 
 func (stream *Stream) runDownload() {
 	defer close(stream.downloadDone)
-	defer outbound.RecoverPanic(&stream.downloadErr)
+	defer panics.Recover(&stream.downloadErr)
 	stream.downloadErr = stream.channel.CopyDownload(&downloadWriter{stream: stream, target: &sink{}})
 }
 
-// downloadWriter passes chunks to Read or WriteTo, and discards them after Close.
+// downloadWriter passes chunks to Read or WriteTo.
 type downloadWriter struct {
-	stream         *Stream
-	target         *sink
-	discardedCount int
+	stream *Stream
+	target *sink
 }
 
 func (writer *downloadWriter) Write(chunk []byte) (int, error) {
@@ -99,10 +95,7 @@ func (writer *downloadWriter) Write(chunk []byte) (int, error) {
 		case writer.target = <-stream.sinks:
 			remainder = writer.target.writeChunk(remainder)
 		case <-stream.ctx.Done():
-			if writer.discardedCount += len(remainder); writer.discardedCount >= maxDiscardedBytes {
-				return 0, net.ErrClosed
-			}
-			remainder = nil
+			return 0, net.ErrClosed
 		}
 	}
 	return len(chunk), nil

@@ -15,13 +15,12 @@ import (
 	"github.com/pion/transport/v4/deadline"
 
 	"homeport/core/internal/outbound"
+	"homeport/core/internal/panics"
 )
-
-// lingerTimeout bounds how long a closed Stream waits for its upload to arrive.
-const lingerTimeout = 30 * time.Second
 
 // Channel is one TCP flow through a server. Its calls block without deadlines.
 type Channel interface {
+	outbound.StreamControl
 	// CopyDownload writes the download to writer until either fails. It returns
 	// io.EOF at the orderly end.
 	CopyDownload(writer io.Writer) error
@@ -34,8 +33,8 @@ type Channel interface {
 	Close() error
 }
 
-// Stream adds deadlines and a lingering close to a Channel. As with a TLS
-// connection, a Write that times out while it is blocked ends the flow.
+// Stream adds deadlines to a Channel. As with a TLS connection, a Write that times
+// out while it is blocked ends the flow.
 type Stream struct {
 	channel Channel
 	ctx     context.Context
@@ -52,13 +51,14 @@ type Stream struct {
 	writeDeadline atomic.Pointer[time.Time]
 	writeTimer    *time.Timer
 	isWriting     atomic.Bool
-	hasWritten    atomic.Bool
 	isUploadEnded atomic.Bool
+	isReset       atomic.Bool
 }
 
 var (
-	_ outbound.Stream = (*Stream)(nil)
-	_ io.WriterTo     = (*Stream)(nil)
+	_ outbound.Stream        = (*Stream)(nil)
+	_ outbound.StreamControl = (*Stream)(nil)
+	_ io.WriterTo            = (*Stream)(nil)
 )
 
 // NewStream takes ownership of channel. The end of ctx closes the Stream.
@@ -75,14 +75,14 @@ func NewStream(ctx context.Context, channel Channel) *Stream {
 	stream.writeDeadline.Store(&time.Time{})
 	stream.writeTimer = time.AfterFunc(time.Hour, stream.interruptWrite)
 	stream.writeTimer.Stop()
-	context.AfterFunc(stream.ctx, func() { stream.releaseChannel(ctx) })
+	context.AfterFunc(stream.ctx, stream.releaseChannel)
 	go stream.runDownload()
 	return stream
 }
 
 // Write passes payload to the channel on the caller's goroutine, without a copy.
 func (stream *Stream) Write(payload []byte) (length int, err error) {
-	defer outbound.RecoverPanic(&err)
+	defer panics.Recover(&err)
 	stream.writeMutex.Lock()
 	defer stream.writeMutex.Unlock()
 	stream.isWriting.Store(true)
@@ -90,14 +90,13 @@ func (stream *Stream) Write(payload []byte) (length int, err error) {
 	if err := stream.getWriteError(); err != nil {
 		return 0, err
 	}
-	stream.hasWritten.Store(true)
 	if err := stream.channel.WriteChunk(payload); err != nil {
 		return 0, cmp.Or(stream.getWriteError(), err)
 	}
 	return len(payload), nil
 }
 
-// CloseWrite ends the upload and leaves the download open.
+// CloseWrite ends the upload.
 func (stream *Stream) CloseWrite() error {
 	if stream.isUploadEnded.Swap(true) {
 		return nil
@@ -105,11 +104,26 @@ func (stream *Stream) CloseWrite() error {
 	return stream.channel.CloseWrite()
 }
 
-// Close returns at once. The upload is completed in the background.
+// Close ends the flow and returns at once.
 func (stream *Stream) Close() error {
 	stream.cancel()
 	return nil
 }
+
+// Reset implements outbound.StreamControl.
+func (stream *Stream) Reset() {
+	stream.isReset.Store(true)
+	stream.cancel()
+}
+
+// HasHalfClose implements outbound.StreamControl.
+func (stream *Stream) HasHalfClose() bool { return stream.channel.HasHalfClose() }
+
+// Flush implements outbound.StreamControl.
+func (stream *Stream) Flush(ctx context.Context) { stream.channel.Flush(ctx) }
+
+// SendKeepAlive implements outbound.StreamControl.
+func (stream *Stream) SendKeepAlive() { stream.channel.SendKeepAlive() }
 
 // LocalAddr returns the unspecified address: a flow has no socket of its own.
 func (stream *Stream) LocalAddr() net.Addr { return &net.TCPAddr{} }
@@ -155,21 +169,15 @@ func (stream *Stream) getWriteError() error {
 
 func (stream *Stream) interruptWrite() {
 	if stream.isWriting.Load() && stream.getWriteError() != nil {
-		stream.channel.Close()
+		stream.channel.Reset()
 	}
 }
 
-// releaseChannel waits for the server to end the flow. Closing first would make
-// the kernel answer further data with a reset, which discards the unsent upload.
-func (stream *Stream) releaseChannel(ownerContext context.Context) {
-	defer stream.channel.Close()
+func (stream *Stream) releaseChannel() {
 	_ = stream.SetDeadline(time.Time{})
-	if !stream.hasWritten.Load() || stream.isWriting.Load() || stream.CloseWrite() != nil {
-		return
-	}
-	select {
-	case <-stream.downloadDone:
-	case <-ownerContext.Done():
-	case <-time.After(lingerTimeout):
+	if stream.isReset.Load() || stream.isWriting.Load() {
+		stream.channel.Reset()
+	} else {
+		stream.channel.Close()
 	}
 }

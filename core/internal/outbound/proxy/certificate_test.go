@@ -61,7 +61,7 @@ func TestSelfSignedCertificateAsksForConfirmation(t *testing.T) {
 		server.AllowInsecure = true
 		client := newProxy(t, server)
 
-		failure := client.ExplainFailure(client.Connect(t.Context()))
+		failure := client.ClassifyFailure(client.Connect(t.Context()))
 
 		require.Equal(t, contract.FailureFingerprintUnconfirmed, failure.Code)
 		require.Equal(t, certificate.Pin, failure.Fingerprint.Pin)

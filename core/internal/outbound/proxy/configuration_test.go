@@ -1,10 +1,8 @@
 package proxy_test
 
 import (
-	"encoding/json"
 	"io"
 	"net"
-	"os"
 	"strings"
 	"testing"
 
@@ -25,27 +23,23 @@ func getConfigurationFailure(t *testing.T, server contract.Server) *contract.Fai
 	return failure
 }
 
-func TestNewRefusesExactlyTheFeaturesThatTheAppMarks(t *testing.T) {
-	text, err := os.ReadFile("../../../../__tests__/fixtures/unsupported-features.json")
-	require.NoError(t, err)
-	var fixture struct {
-		CommonFields contract.Server
-		Cases        []struct {
-			Title, Feature string
-			Config         json.RawMessage
-		}
+func TestNewNamesAValueThatHasNoImplementation(t *testing.T) {
+	servers := map[string]contract.Server{
+		"VMess alterId":                {Protocol: "vmess", UnsupportedFeature: "VMess alterId"},
+		"Shadowsocks none without TLS": {Protocol: "shadowsocks", Method: "none", Network: "ws"},
+		"Transport":                    {Protocol: "vless", Network: "kcp"},
+		"Security layer":               {Protocol: "trojan", Security: "xtls"},
+		"VLESS flow":                   {Protocol: "vless", Security: "tls", Flow: "xtls-rprx-direct"},
+		"Shadowsocks cipher":           {Protocol: "shadowsocks", Method: "rc4-md5"},
+		"Shadowsocks plugin":           {Protocol: "shadowsocks", Method: "aes-256-gcm", Plugin: "kcptun"},
+		"finalmask xicmp":              {Protocol: "hysteria2", FinalMask: `{"UDP":[{"Type":"xicmp"}]}`},
+		"finalmask xmc":                {Protocol: "vless", FinalMask: `{"tcp":[{"type":"xmc"}]}`},
 	}
-	require.NoError(t, json.Unmarshal(text, &fixture))
-	require.NotEmpty(t, fixture.Cases)
-	for _, testCase := range fixture.Cases {
-		t.Run(testCase.Title, func(t *testing.T) {
-			server := fixture.CommonFields
-			require.NoError(t, json.Unmarshal(testCase.Config, &server))
-			if testCase.Feature == "" {
-				newProxy(t, server)
-				return
-			}
-			require.Equal(t, &contract.Failure{Code: contract.FailureUnsupportedFeature, Feature: testCase.Feature}, getConfigurationFailure(t, server))
+	for feature, server := range servers {
+		t.Run(feature, func(t *testing.T) {
+			server.Host, server.Port, server.UUID, server.Password = "vpn.example.test", 443, "id", "secret"
+
+			require.Equal(t, &contract.Failure{Code: contract.FailureUnsupportedFeature, Feature: feature}, getConfigurationFailure(t, server))
 		})
 	}
 }

@@ -12,6 +12,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"homeport/core/internal/contract"
+	"homeport/core/internal/testserver"
 )
 
 // accountScript runs inside private mount and PID namespaces, so the machine's
@@ -33,14 +34,14 @@ type sshDaemon func(t *testing.T, hostKeyPath, address string) []string
 
 func newOpenSSH(options ...string) sshDaemon {
 	return func(t *testing.T, hostKeyPath, address string) []string {
-		return append([]string{findProgram(t, "sshd"), "-D", "-e", "-f", os.DevNull, "-h", hostKeyPath, "-oPidFile=none", "-oListenAddress=" + address}, options...)
+		return append([]string{testserver.FindProgram(t, "sshd"), "-D", "-e", "-f", os.DevNull, "-h", hostKeyPath, "-oPidFile=none", "-oListenAddress=" + address}, options...)
 	}
 }
 
 func newDropbear(options ...string) sshDaemon {
 	return func(t *testing.T, hostKeyPath, address string) []string {
 		runProgram(t, "dropbearconvert", "openssh", "dropbear", hostKeyPath, hostKeyPath+".dropbear")
-		return append([]string{findProgram(t, "dropbear"), "-F", "-E", "-p", address, "-r", hostKeyPath + ".dropbear"}, options...)
+		return append([]string{testserver.FindProgram(t, "dropbear"), "-F", "-E", "-p", address, "-r", hostKeyPath + ".dropbear"}, options...)
 	}
 }
 
@@ -56,11 +57,11 @@ func startSSHDaemon(t *testing.T, daemon sshDaemon, authorizedKey string) contra
 	require.Zero(t, os.Geteuid(), "the SSH interop tests need root for a mount namespace")
 	server := completeTemplate(t, contract.Server{Protocol: "ssh"})
 	hostKeyPath := generateSSHKey(t, "", "-t", "ecdsa")
-	server.HostKeys = readFile(t, hostKeyPath+".pub")
+	server.HostKeys = testserver.ReadFile(t, hostKeyPath+".pub")
 	passwordHash := runProgram(t, "openssl", "passwd", "-6", server.Password)
 	arguments := []string{"--mount", "--pid", "--kill-child", "sh", "-c", accountScript, "sh", passwordHash, authorizedKey}
 	command := daemon(t, hostKeyPath, fmt.Sprintf("%s:%d", server.Host, server.Port))
-	startProgram(t, server.Port, "unshare", append(arguments, command...)...)
+	testserver.StartProgram(t, server.Port, "unshare", append(arguments, command...)...)
 	return server
 }
 
@@ -97,8 +98,8 @@ func TestInteropSSHKeysWithPassphrase(t *testing.T) {
 	runConcurrently(t, keyArguments, func(t *testing.T, arguments string) {
 		keyPath := generateSSHKey(t, "pass phrase", strings.Fields(arguments)...)
 		runConcurrently(t, sshDaemons, func(t *testing.T, daemon sshDaemon) {
-			server := startSSHDaemon(t, daemon, readFile(t, keyPath+".pub"))
-			server.Password, server.PrivateKey, server.PrivateKeyPassphrase = "", readFile(t, keyPath), "pass phrase"
+			server := startSSHDaemon(t, daemon, testserver.ReadFile(t, keyPath+".pub"))
+			server.Password, server.PrivateKey, server.PrivateKeyPassphrase = "", testserver.ReadFile(t, keyPath), "pass phrase"
 
 			requireConnection(t, server)
 		})

@@ -27,7 +27,7 @@ func startV2Ray(t *testing.T, template contract.Server) contract.Server {
 		stream["tcpSettings"] = object{"header": object{"type": "http"}}
 	}
 	settings := object{"clients": []object{{"id": server.UUID, "password": server.Password}}, "decryption": "none"}
-	startProgram(t, server.Port, "v2ray", "-config", writeJSON(t, object{
+	testserver.StartProgram(t, server.Port, "v2ray", "-config", testserver.WriteJSON(t, object{
 		"inbounds":  []object{{"listen": server.Host, "port": server.Port, "protocol": server.Protocol, "settings": settings, "streamSettings": stream}},
 		"outbounds": []object{{"protocol": "freedom"}},
 	}))
@@ -69,7 +69,7 @@ func startTrojan(t *testing.T) contract.Server {
 	server := completeTemplate(t, contract.Server{Protocol: "trojan", Security: "tls"})
 	chainPath, keyPath := writeCertificate(t)
 	fallback := testserver.StartTCP(t, respondWith([]byte("HTTP/1.1 400 Bad Request\r\n\r\n")))
-	startProgram(t, server.Port, "trojan", writeJSON(t, object{
+	testserver.StartProgram(t, server.Port, "trojan", testserver.WriteJSON(t, object{
 		"run_type": "server", "password": []string{server.Password}, "ssl": object{"cert": chainPath, "key": keyPath},
 		"local_addr": server.Host, "local_port": server.Port, "remote_addr": server.Host, "remote_port": fallback.Port(),
 	}))
@@ -87,7 +87,7 @@ func TestInteropTrojan(t *testing.T) {
 func startShadowsocks(t *testing.T, template contract.Server, arguments ...string) contract.Server {
 	server := completeTemplate(t, template)
 	arguments = append(arguments, "-s", server.Host, "-p", strconv.Itoa(server.Port), "-u", "-k", server.Password, "-m", server.Method)
-	startProgram(t, server.Port, "ss-server", arguments...)
+	testserver.StartProgram(t, server.Port, "ss-server", arguments...)
 	return server
 }
 
@@ -143,8 +143,8 @@ func startNginx(t *testing.T, server contract.Server, directive string) contract
 	upstreamPort := server.Port
 	server.Port, server.Security, server.SNI = testserver.GetFreePort(t), "tls", testserver.ServerName
 	chainPath, keyPath := writeCertificate(t)
-	configPath := writeFile(t, "nginx.conf", fmt.Sprintf(nginxConfig, server.Port, chainPath, keyPath, directive, upstreamPort))
-	startProgram(t, server.Port, "nginx", "-e", "stderr", "-p", t.TempDir(), "-c", configPath)
+	configPath := testserver.WriteFile(t, "nginx.conf", fmt.Sprintf(nginxConfig, server.Port, chainPath, keyPath, directive, upstreamPort))
+	testserver.StartProgram(t, server.Port, "nginx", "-e", "stderr", "-p", t.TempDir(), "-c", configPath)
 	return server
 }
 

@@ -6,9 +6,7 @@ import (
 
 	"homeport/core/internal/contract"
 	"homeport/core/internal/outbound"
-	"homeport/core/internal/outbound/sshproxy"
-	"homeport/core/internal/outbound/transport"
-	"homeport/core/internal/outbound/xray"
+	"homeport/core/internal/outbound/serverconn"
 	"homeport/core/internal/underlay"
 )
 
@@ -16,30 +14,26 @@ import (
 // *contract.Failure. A Proxy serves one network, and does not repeat an SSH or
 // Hysteria2 login that was refused: create a new one to try again.
 func New(server contract.Server, network *underlay.Network) (outbound.Proxy, error) {
-	if feature := getUnsupportedFeature(server); feature != "" {
-		return nil, &contract.Failure{Code: contract.FailureUnsupportedFeature, Feature: feature}
-	}
-	if server.Host == "" {
-		return nil, transport.NewInvalidFieldError("host")
-	}
-	if server.Port < 1 || server.Port > math.MaxUint16 {
-		return nil, transport.NewInvalidFieldError("port")
-	}
-	created, err := newProtocolProxy(server, transport.NewConnector(network))
-	if err != nil && transport.GetFailureCode(err) == "" {
-		return nil, transport.WrapFailure(&contract.Failure{Code: contract.FailureInvalidConfiguration}, err)
-	}
-	return created, err
+	return NewWithDialer(server, network.NewServerDialer(underlay.DialPlan{}))
 }
 
-func newProtocolProxy(server contract.Server, connector *transport.Connector) (_ outbound.Proxy, err error) {
-	defer outbound.RecoverPanic(&err)
-	if server.Protocol != "ssh" {
-		return xray.New(server, connector)
+// NewWithDialer is New for a Proxy that reaches server as dialer was planned to.
+func NewWithDialer(server contract.Server, dialer *underlay.ServerDialer) (outbound.Proxy, error) {
+	construct, isKnown := constructors[server.Protocol]
+	if !isKnown {
+		return nil, serverconn.NewInvalidFieldError("protocol")
 	}
-	dial, err := xray.NewSecureDialer(server, connector)
-	if err != nil {
-		return nil, err
+	if server.Host == "" {
+		return nil, serverconn.NewInvalidFieldError("host")
 	}
-	return sshproxy.New(server, connector, dial)
+	if server.Port < 1 || server.Port > math.MaxUint16 {
+		return nil, serverconn.NewInvalidFieldError("port")
+	}
+	connector := serverconn.NewConnector(dialer.GetNetwork())
+	connector.ServerDialer = dialer
+	created, err := construct(server, connector)
+	if err != nil && serverconn.GetFailureCode(err) == "" {
+		return nil, serverconn.WrapFailure(&contract.Failure{Code: contract.FailureInvalidConfiguration}, err)
+	}
+	return created, err
 }

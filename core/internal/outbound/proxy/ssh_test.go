@@ -1,6 +1,7 @@
 package proxy_test
 
 import (
+	"context"
 	"crypto"
 	"crypto/ecdsa"
 	"crypto/ed25519"
@@ -19,6 +20,7 @@ import (
 	"golang.org/x/crypto/ssh"
 
 	"homeport/core/internal/contract"
+	"homeport/core/internal/outbound"
 	"homeport/core/internal/testserver"
 )
 
@@ -189,4 +191,14 @@ func TestSSHUsesOneLoginWithoutPool(t *testing.T) {
 
 		require.EqualValues(t, 1, relay.connectionCount.Load())
 	})
+}
+
+func TestSSHSendsNoCredentialWhenItsLoginGateFails(t *testing.T) {
+	var credentialCount atomic.Int64
+	client := newProxy(t, startSSH(t, testserver.SSHOptions{OnCredential: func() { credentialCount.Add(1) }}))
+	client.(outbound.GatedProxy).SetLoginGate(func(context.Context) error { return context.DeadlineExceeded })
+
+	require.Error(t, client.Connect(t.Context()))
+
+	require.Zero(t, credentialCount.Load())
 }

@@ -44,14 +44,18 @@ func getTemplatesExcept(names ...string) map[string]contract.Server {
 func requireWholeUploadAfterClose(t *testing.T, dialer outbound.Dialer) {
 	payload := testserver.GenerateBytes(2 << 20)
 	uploads := make(chan []byte, 1)
-	stream := dialStream(t, dialer, testserver.StartTCP(t, func(conn net.Conn) {
+	stream := dialFromApp(t, dialer, testserver.StartTCP(t, func(conn net.Conn) {
 		_ = conn.SetDeadline(time.Now().Add(testTimeout))
-		_, _ = conn.Write([]byte("a greeting that the client never reads"))
+		_, _ = conn.Write([]byte("banner"))
 		received, _ := io.ReadAll(io.LimitReader(conn, int64(len(payload))))
 		uploads <- received
 	}))
 
-	_, err := stream.Write(payload)
+	// TCP resets a connection that is closed with unread data.
+	_, err := io.ReadFull(stream, make([]byte, len("banner")))
+	require.NoError(t, err)
+
+	_, err = stream.Write(payload)
 	require.NoError(t, err)
 	require.NoError(t, stream.Close())
 
@@ -59,7 +63,7 @@ func requireWholeUploadAfterClose(t *testing.T, dialer outbound.Dialer) {
 }
 
 func requireLateReplyAfterHalfClose(t *testing.T, dialer outbound.Dialer) {
-	stream := dialStream(t, dialer, testserver.StartTCP(t, func(conn net.Conn) {
+	stream := dialFromApp(t, dialer, testserver.StartTCP(t, func(conn net.Conn) {
 		_, _ = io.ReadFull(conn, make([]byte, len("request")))
 		time.Sleep(10 * time.Second)
 		_, _ = conn.Write([]byte("reply"))
@@ -92,7 +96,7 @@ func TestHalfCloseReachesDestination(t *testing.T) {
 	// Xray's Shadowsocks 2022 server does not pass a half-close on.
 	runConcurrently(t, getTemplatesExcept("Shadowsocks 2022"), func(t *testing.T, template contract.Server) {
 		readErrors := make(chan error, 1)
-		stream := dialStream(t, newProxy(t, testserver.Start(t, template)), testserver.StartTCP(t, func(conn net.Conn) {
+		stream := dialFromApp(t, newProxy(t, testserver.Start(t, template)), testserver.StartTCP(t, func(conn net.Conn) {
 			_ = conn.SetDeadline(time.Now().Add(testTimeout))
 			_, err := io.ReadAll(conn)
 			readErrors <- err

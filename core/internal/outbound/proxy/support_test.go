@@ -129,7 +129,7 @@ func getFailure(t *testing.T, client outbound.Proxy, timeout time.Duration) *con
 	err := attemptEcho(ctx, client, destination)
 	require.Error(t, err)
 	require.NotContains(t, err.Error(), "127.0.0.1")
-	return client.ExplainFailure(err)
+	return client.ClassifyFailure(err)
 }
 
 func attemptEcho(ctx context.Context, dialer outbound.Dialer, destination netip.AddrPort) error {

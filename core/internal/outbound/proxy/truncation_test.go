@@ -20,7 +20,7 @@ func TestReplyLostToAHalfCloseIsAnError(t *testing.T) {
 	t.Parallel()
 	// These two servers keep the flow open after a half-close.
 	runConcurrently(t, getTemplatesExcept("SSH", "Shadowsocks 2022"), func(t *testing.T, template contract.Server) {
-		stream := dialStream(t, newProxy(t, testserver.Start(t, template)), testserver.StartTCP(t, func(conn net.Conn) {
+		stream := dialFromApp(t, newProxy(t, testserver.Start(t, template)), testserver.StartTCP(t, func(conn net.Conn) {
 			testserver.EchoStream(conn)
 			<-t.Context().Done()
 		}))

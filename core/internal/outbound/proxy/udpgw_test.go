@@ -11,6 +11,7 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"homeport/core/internal/contract"
+	"homeport/core/internal/testapp"
 	"homeport/core/internal/testserver"
 )
 
@@ -64,4 +65,11 @@ func TestUDPGWKeepsAssociationsApart(t *testing.T) {
 	response := exchangeDatagram(t, listenUDP(t, client, destination), []byte("second"), destination)
 
 	require.Equal(t, "second", string(response))
+}
+
+func TestFullUDPGWRefusesTheUDPOfApps(t *testing.T) {
+	closingGateway := testserver.StartTCP(t, func(net.Conn) {})
+	app := startApp(t, newProxy(t, testserver.Start(t, contract.Server{Protocol: "ssh", UDPGWPort: int(closingGateway.Port())})))
+
+	testapp.RequireUDPRefusal(t, app.ConnectUDP(t, netip.AddrPortFrom(testapp.PublicIPv4Address, 443)))
 }

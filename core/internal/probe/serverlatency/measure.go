@@ -6,55 +6,58 @@ import (
 	"slices"
 	"time"
 
+	"github.com/jonboulle/clockwork"
+
 	"homeport/core/internal/contract"
 	"homeport/core/internal/dns"
+	"homeport/core/internal/health"
 	"homeport/core/internal/statistics"
+	"homeport/core/internal/strategy"
+	"homeport/core/internal/underlay"
 )
 
 const (
 	// stepTimeout bounds the login, and then the first answer.
-	stepTimeout = 5 * time.Second
-	// resolverAttemptDelay is long, since each further attempt costs a handshake.
-	resolverAttemptDelay = 2 * time.Second
-	roundTripCount       = 3
+	stepTimeout    = 5 * time.Second
+	roundTripCount = 3
 )
 
-// silenceCodes are the failures that the device's own network can cause.
-var silenceCodes = []contract.FailureCode{
+// inconclusiveCodes are the failures that the device's own network can cause.
+var inconclusiveCodes = []contract.FailureCode{
 	contract.FailureNoNetwork,
 	contract.FailureNameNotFound,
 	contract.FailureTimeout,
+	// Servers close a connection whose handshake is slow.
+	contract.FailureHandshakeReset,
 	contract.FailureNoResponse,
 	contract.FailureServerOffline,
+	contract.FailureTunnelDNSFailed,
 	contract.FailureConnectionLost,
 }
 
-// probeFlow is a verified flow and the proxy that carries it.
+// probeFlow is the connection to the tunnel DNS through a verified server.
 type probeFlow struct {
-	proxy     Proxy
-	flow      *dns.Flow
+	// flow is nil for a home-only server, whose latency is that of its handshake.
+	flow      *dns.Path
 	latencyMs float64
-}
-
-func (probe probeFlow) close() {
-	probe.flow.Close()
-	probe.proxy.Close()
+	close     func()
 }
 
 // measureServer reports isConclusive unless the device's own network could have
 // caused the failure or inflated the latency.
 func (pass *pass) measureServer(ctx context.Context, server contract.Server) (result Result, isConclusive bool) {
-	proxy, err := pass.OpenServer(server)
-	if err != nil {
-		failure := &contract.Failure{Code: contract.FailureInvalidConfiguration}
-		errors.As(err, &failure)
-		return Result{ServerID: server.ID, Failure: failure}, true
+	search := pass.Searcher.NewSearch(strategy.Request{Server: server, Setting: pass.Strategy, Resolvers: pass.Resolvers})
+	openCandidate := func(attemptCtx context.Context, candidate strategy.Candidate) (probeFlow, *contract.Failure) {
+		return pass.openProbeFlow(attemptCtx, ctx, candidate)
 	}
-	probe, err := pass.openProbeFlow(ctx, proxy)
-	if err != nil {
-		defer proxy.Close()
-		failure := proxy.ExplainFailure(err)
-		return Result{ServerID: server.ID, Failure: failure}, !slices.Contains(silenceCodes, failure.Code)
+	found := strategy.Connect(ctx, search, openCandidate, func(unused probeFlow) { unused.close() })
+	if found.Failure != nil {
+		return Result{ServerID: server.ID, Failure: found.Failure}, !slices.Contains(inconclusiveCodes, found.Failure.Code)
+	}
+	probe := found.Connection
+	if probe.flow == nil {
+		probe.close()
+		return Result{ServerID: server.ID, LatencyMs: &probe.latencyMs}, true
 	}
 	isConclusive = pass.refineLatency(ctx, &probe)
 	if !isConclusive || !pass.pacer.offerFlow(probe) {
@@ -63,18 +66,44 @@ func (pass *pass) measureServer(ctx context.Context, server contract.Server) (re
 	return Result{ServerID: server.ID, LatencyMs: &probe.latencyMs}, isConclusive
 }
 
-// openProbeFlow returns a latency that includes the handshakes.
-func (pass *pass) openProbeFlow(ctx context.Context, proxy Proxy) (probeFlow, error) {
+// openProbeFlow returns a latency that includes the handshakes. ctx bounds the
+// verification, and lifetime the flow.
+func (pass *pass) openProbeFlow(ctx, lifetime context.Context, candidate strategy.Candidate) (probe probeFlow, failure *contract.Failure) {
+	proxy, err := pass.OpenServer(candidate)
+	if err != nil {
+		failure = &contract.Failure{Code: contract.FailureInvalidConfiguration}
+		errors.As(err, &failure)
+		return probe, failure
+	}
+	lifetime, cancel := context.WithCancel(underlay.WithPacing(lifetime))
+	probe.close = func() {
+		cancel()
+		proxy.Close()
+	}
+	defer func() {
+		if failure != nil {
+			probe.close()
+		}
+	}()
 	connectCtx, cancelConnect := context.WithTimeout(ctx, stepTimeout)
 	defer cancelConnect()
-	if err := proxy.Connect(connectCtx); err != nil {
-		return probeFlow{}, err
-	}
-	openCtx, cancelOpen := context.WithTimeout(ctx, stepTimeout)
-	defer cancelOpen()
 	startTime := time.Now()
-	flow, err := dns.OpenFlow(openCtx, proxy, pass.Resolvers, resolverAttemptDelay)
-	return probeFlow{proxy, flow, statistics.ToMilliseconds(time.Since(startTime))}, err
+	if err := proxy.Connect(connectCtx); err != nil {
+		return probe, proxy.ClassifyFailure(err)
+	}
+	if candidate.Server.GetHomeRanges() != nil {
+		probe.latencyMs = statistics.ToMilliseconds(time.Since(startTime))
+		return probe, nil
+	}
+	startTime = time.Now()
+	result := health.Verifier{
+		Clock:      clockwork.NewRealClock(),
+		Proxy:      proxy,
+		ProbeHosts: pass.ProbeHosts,
+		DNS:        dns.NewClient(lifetime, proxy, candidate.Server.GetResolvers(pass.Resolvers)),
+	}.Verify(ctx, stepTimeout)
+	probe.flow, probe.latencyMs = result.DNSPath, statistics.ToMilliseconds(time.Since(startTime))
+	return probe, result.Failure
 }
 
 // refineLatency lowers the latency to the fastest of several queries on the

@@ -2,8 +2,10 @@ package serverlatency
 
 import (
 	"context"
-	"net"
+	"errors"
+	"net/netip"
 	"slices"
+	"strings"
 	"sync"
 	"sync/atomic"
 	"testing"
@@ -14,29 +16,43 @@ import (
 	"github.com/stretchr/testify/assert"
 
 	"homeport/core/internal/contract"
+	"homeport/core/internal/dns/dnstest"
 	"homeport/core/internal/outbound"
+	"homeport/core/internal/strategy"
 	"homeport/core/internal/testplatform"
+	"homeport/core/internal/underlay"
 )
 
-const linkRTT = 150 * time.Millisecond
+const (
+	linkRTT             = 150 * time.Millisecond
+	retransmissionDelay = 200 * time.Millisecond
+)
 
 var (
 	workingServer = contract.Server{ID: "working"}
 	silentServer  = contract.Server{ID: "silent"}
 )
 
+func TestMain(m *testing.M) {
+	dnstest.TrustCertificate()
+	m.Run()
+}
+
 // simulatedLink has one queue, and runs on a fake clock.
 type simulatedLink struct {
 	// handshakeDuration is how long one handshake occupies the link.
 	handshakeDuration time.Duration
+	// Above this many handshakes at once, servers reset further ones. 0 is no limit.
+	maxHandshakeCount int64
 	// Nothing that is sent from outageStart to outageEnd is answered.
 	outageStart, outageEnd time.Duration
 
-	startTime    time.Time
-	mutex        sync.Mutex
-	queueEndTime time.Time
-	openCount    atomic.Int64
-	closeCount   atomic.Int64
+	startTime      time.Time
+	mutex          sync.Mutex
+	queueEndTime   time.Time
+	openCount      atomic.Int64
+	closeCount     atomic.Int64
+	handshakeCount atomic.Int64
 }
 
 func (link *simulatedLink) completeRoundTrip(ctx context.Context, transferDuration time.Duration) error {
@@ -48,6 +64,9 @@ func (link *simulatedLink) completeRoundTrip(ctx context.Context, transferDurati
 	queueDelay := max(0, time.Until(link.queueEndTime)) + transferDuration
 	link.queueEndTime = time.Now().Add(queueDelay)
 	link.mutex.Unlock()
+	if link.maxHandshakeCount > 0 && link.handshakeCount.Load() > link.maxHandshakeCount {
+		queueDelay += retransmissionDelay
+	}
 	waitForDuration(ctx, linkRTT+queueDelay)
 	return ctx.Err()
 }
@@ -59,34 +78,46 @@ type simulatedProxy struct {
 	cancel   context.CancelFunc
 }
 
-type pipeStream struct{ net.Conn }
-
-func (pipeStream) CloseWrite() error { return nil }
-
 func (proxy simulatedProxy) Connect(ctx context.Context) error {
 	if proxy.server.ID == silentServer.ID {
 		<-ctx.Done()
 		return ctx.Err()
 	}
+	defer proxy.link.handshakeCount.Add(-1)
+	if limit := proxy.link.maxHandshakeCount; proxy.link.handshakeCount.Add(1) > limit && limit > 0 {
+		waitForDuration(ctx, time.Second)
+		return &contract.Failure{Code: contract.FailureHandshakeReset, Stage: contract.StageTLS}
+	}
 	return proxy.link.completeRoundTrip(ctx, proxy.link.handshakeDuration)
 }
 
-func (proxy simulatedProxy) DialTCP(context.Context, string) (outbound.Stream, error) {
-	clientEnd, serverEnd := net.Pipe()
-	go func() {
-		defer serverEnd.Close()
-		conn := &wire.Conn{Conn: serverEnd}
-		for {
-			query, err := conn.ReadMsg()
-			if err != nil || proxy.link.completeRoundTrip(proxy.lifetime, 0) != nil || conn.WriteMsg(query.SetReply(query)) != nil {
-				return
-			}
-		}
-	}()
-	return pipeStream{clientEnd}, nil
+func (proxy simulatedProxy) DialTCP(ctx context.Context, address string) (outbound.Stream, error) {
+	if strings.HasSuffix(address, ":53") {
+		return dnstest.OpenResolverPipe(proxy.answerQuery), nil
+	}
+	if err := proxy.link.completeRoundTrip(ctx, 0); err != nil {
+		return nil, err
+	}
+	return dnstest.OpenTLSPipe(), nil
 }
 
-func (simulatedProxy) ExplainFailure(error) *contract.Failure {
+func (proxy simulatedProxy) answerQuery(query dnstest.Query) *wire.Msg {
+	if proxy.link.completeRoundTrip(proxy.lifetime, 0) != nil {
+		return nil
+	}
+	return dnstest.AnswerAddress(query)
+}
+
+func (simulatedProxy) ListenUDP(context.Context, netip.AddrPort) (outbound.PacketConn, error) {
+	return nil, outbound.ErrUDPRefused
+}
+
+func (simulatedProxy) GetRoundTripTime() time.Duration { return 0 }
+
+func (simulatedProxy) ClassifyFailure(cause error) *contract.Failure {
+	if failure, isFailure := errors.AsType[*contract.Failure](cause); isFailure {
+		return failure
+	}
 	return &contract.Failure{Code: contract.FailureTimeout, Stage: contract.StageLogin}
 }
 
@@ -104,12 +135,15 @@ type passOutcome struct {
 }
 
 func (link *simulatedLink) runPass(t *testing.T, servers []contract.Server) (outcome passOutcome) {
+	platform := &testplatform.Platform{}
 	options := Options{
-		Resolvers: []contract.Resolver{{Addresses: []string{"192.0.2.53"}}},
-		OpenServer: func(server contract.Server) (Proxy, error) {
+		Searcher:   strategy.NewSearcher(underlay.New(platform), platform),
+		Resolvers:  []contract.Resolver{{Addresses: []string{"192.0.2.53"}}},
+		ProbeHosts: []contract.ProbeHost{{Hostname: dnstest.CertificateName}},
+		OpenServer: func(candidate strategy.Candidate) (Proxy, error) {
 			link.openCount.Add(1)
 			lifetime, cancel := context.WithCancel(context.Background())
-			return simulatedProxy{link, server, lifetime, cancel}, nil
+			return simulatedProxy{link, candidate.Server, lifetime, cancel}, nil
 		},
 		ExchangeSystemDNS: func(ctx context.Context, query []byte) ([]byte, error) {
 			if err := link.completeRoundTrip(ctx, 0); err != nil {
@@ -158,6 +192,12 @@ func TestASlowLinkIsNotOverloaded(t *testing.T) {
 
 	assert.Len(t, outcome.latenciesMs, 300)
 	assert.Less(t, slices.Sorted(slices.Values(outcome.latenciesMs))[150], 300.0)
+}
+
+func TestHandshakesThatAnOverloadResetAreRetriedSlowly(t *testing.T) {
+	outcome := (&simulatedLink{maxHandshakeCount: 16}).runPass(t, repeatServers(150, workingServer))
+
+	assert.Zero(t, outcome.failureCount)
 }
 
 func TestEveryProxyIsClosed(t *testing.T) {

@@ -1,9 +1,0 @@
-package panics
-
-// Run runs task and returns normally when it panics.
-func Run(task func()) {
-	_ = Catch(func() error {
-		task()
-		return nil
-	})
-}

@@ -1,0 +1,76 @@
+package tunnel
+
+import (
+	"slices"
+	"time"
+
+	"homeport/core/internal/contract"
+)
+
+// The handshakes of the races that apps' traffic causes must not use up a data plan.
+const (
+	minRaceInterval       = 30 * time.Second
+	raceIntervalPerServer = 3 * time.Second
+	shortRaceSize         = int(minRaceInterval / raceIntervalPerServer)
+)
+
+func (t *Tunnel) isRaceDue() bool {
+	return t.config.Clock.Since(t.lastRaceTime) >= minRaceInterval
+}
+
+// limitRaceSize returns only the best of a large group that has raced recently.
+func (t *Tunnel) limitRaceSize(servers []contract.Server) []contract.Server {
+	if t.config.Clock.Since(t.lastLongRaceTime) >= time.Duration(len(servers))*raceIntervalPerServer {
+		return servers
+	}
+	return servers[:min(len(servers), shortRaceSize)]
+}
+
+// hasChosenServer is false until a race of Automatic has a winner.
+func (t *Tunnel) hasChosenServer() bool {
+	return t.status.ActiveServer.ID != "" && !t.status.HasGroupFailed
+}
+
+// selectActiveServer makes the server that Automatic has chosen the Server of
+// profile. It returns false when Automatic has to choose one from profile.
+func (t *Tunnel) selectActiveServer(profile *contract.TunnelProfile) bool {
+	if !profile.IsAutomatic {
+		return true
+	}
+	group := listGroup(*profile)
+	index := slices.IndexFunc(group, func(server contract.Server) bool { return server.ID == t.status.ActiveServer.ID })
+	if index < 0 || !t.hasChosenServer() {
+		return false
+	}
+	profile.Server = group[index]
+	profile.FailoverServers = slices.Delete(group, index, index+1)
+	return true
+}
+
+// refreshGroup adopts the servers of profile, which lack the active one.
+func (t *Tunnel) refreshGroup(profile contract.TunnelProfile) {
+	isKnown := map[contract.Server]bool{}
+	for _, server := range listGroup(t.profile) {
+		isKnown[getConnectionFields(server)] = true
+	}
+	hasNewServer := slices.ContainsFunc(listGroup(profile), func(server contract.Server) bool { return !isKnown[getConnectionFields(server)] })
+	t.profile.Server, t.profile.FailoverServers = profile.Server, profile.FailoverServers
+	if hasNewServer && !t.hasChosenServer() {
+		t.handleEvent(serverRefreshed{})
+	}
+}
+
+// listGroup returns a new slice, best server first.
+func listGroup(profile contract.TunnelProfile) []contract.Server {
+	return append([]contract.Server{profile.Server}, profile.FailoverServers...)
+}
+
+// getConnectionFields clears the fields that do not affect a connection.
+func getConnectionFields(server contract.Server) contract.Server {
+	server.Name, server.SubscriptionID, server.CreatedAt, server.ExpiresAt = "", "", "", ""
+	return server
+}
+
+func isSameServer(first, second contract.Server) bool {
+	return getConnectionFields(first) == getConnectionFields(second)
+}
