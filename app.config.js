@@ -1,17 +1,15 @@
-const path = require('node:path');
-const { pathToFileURL } = require('node:url');
+const tsx = require('tsx/cjs/api');
 
 const logo = require('./assets/logo.json');
 const { version } = require('./package.json');
 const target = require('./scripts/androidTarget.json');
-const serverLinkSchemes = require('./src/services/device/serverLinkSchemes.json');
+
+const { REGISTERED_SCHEMES } = tsx.require(
+  './src/lib/import/links/schemes.ts',
+  __filename,
+);
 
 const [major, minor, patch] = version.split('.').map(Number);
-
-/** Absolute, because Gradle resolves a relative URL against each module's directory. */
-const NOTIFEE_REPOSITORY_URL = pathToFileURL(
-  path.join(__dirname, 'node_modules/@notifee/react-native/android/libs'),
-).href;
 
 const INTER_STYLES = ['400Regular', '600SemiBold', '700Bold'];
 
@@ -34,7 +32,7 @@ const appConfig = {
   platforms: ['android'],
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  scheme: ['homeport', ...serverLinkSchemes],
+  scheme: ['homeport', ...REGISTERED_SCHEMES],
   android: {
     package: 'app.homeport.vpn',
     versionCode: major * 1_000_000 + minor * 1000 + patch,
@@ -61,7 +59,6 @@ const appConfig = {
           useLegacyPackaging: true,
           // For http:// subscriptions that the user has confirmed.
           usesCleartextTraffic: true,
-          extraMavenRepos: [NOTIFEE_REPOSITORY_URL],
         },
       },
     ],
@@ -96,9 +93,11 @@ const appConfig = {
       },
     ],
     './plugins/withGradleSettings',
+    './plugins/withNotifeeRepository',
     './plugins/withoutLinkReplay',
     './plugins/withoutScannerMetrics',
     './plugins/withReleaseSigning',
+    './plugins/withTextSharing',
   ],
 };
 

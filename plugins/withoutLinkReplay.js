@@ -7,7 +7,8 @@ const CLEAR_INTENT_DATA = `\
     }`;
 
 /**
- * Clears the link that Android delivers again when it recreates MainActivity. A
+ * Clears the link or the shared text that Android delivers again when it recreates
+ * MainActivity: setData also clears the type, by which a share is recognised. A
  * lifecycle listener cannot, because the template hides savedInstanceState from it.
  *
  * @type {import('expo/config-plugins').ConfigPlugin}

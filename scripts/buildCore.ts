@@ -50,6 +50,7 @@ function runGoProgram(program: string, programArguments: string[]): void {
 checkAndroidSdk();
 mkdirSync(path.dirname(LIBRARY_PATH), { recursive: true });
 runGoProgram('go', ['install', 'tool']);
+runGoProgram('go', ['generate', './internal/routing/countries']);
 const platforms = Object.values(target.goArchitectures).map(
   architecture => `android/${architecture}`,
 );
