@@ -34,8 +34,8 @@ export function App({ services, children }: AppProps): ReactNode {
                     <StartupGate />
                     {children}
                   </ConfirmProvider>
+                  <ToastHost />
                 </ErrorBoundary>
-                <ToastHost />
                 <StatusBar style="auto" />
               </KeyboardProvider>
             </SafeAreaProvider>

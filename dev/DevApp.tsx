@@ -7,6 +7,7 @@ import type { Services } from '../src/services/services';
 import type { AppDispatch } from '../src/store';
 import { setUpBrowserPreview } from './browserPreview';
 import { createDevServices } from './devServices';
+import { devStorage } from './devStorage';
 import { createFakePlatform, type FakePlatform } from './fakes/fakePlatform';
 import { createSimulation, type Simulation } from './fakes/simulation';
 import { addSampleData } from './sampleData';
@@ -32,7 +33,7 @@ function createRuntime(): DevRuntime {
     setUpBrowserPreview();
   }
   const simulation = createSimulation();
-  const platform = createFakePlatform(simulation);
+  const platform = { ...createFakePlatform(simulation), ...devStorage };
   const services = createDevServices(platform, simulation);
   return { simulation, platform, services };
 }

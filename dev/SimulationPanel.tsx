@@ -13,6 +13,7 @@ import { useSave } from '../src/hooks/useSave';
 import { useTheme } from '../src/hooks/useTheme';
 import { RADII, SPACING } from '../src/theme/tokens';
 import type { ConnectionFailure } from '../src/types/session';
+import { eraseDevStorage } from './devStorage';
 import type { FakeSession } from './fakes/fakeSession';
 import type { Simulation } from './fakes/simulation';
 import { addSampleData } from './sampleData';
@@ -24,6 +25,8 @@ const SWITCHES = [
   ['isLockdownOn', 'System kill switch'],
   ['isCameraDenied', 'Deny camera'],
   ['areNotificationsDenied', 'Deny notifications'],
+  ['areExactAlarmsDenied', 'Deny exact alarms'],
+  ['isAppListDenied', 'Deny the app list'],
 ] as const;
 
 const BACKEND_OPTIONS = [
@@ -41,6 +44,7 @@ const FAILURE_OPTIONS: Option<ConnectionFailure | null>[] = [
     label: 'Expired certificate',
   },
   { value: { code: 'no_response', stage: 'login' }, label: 'Wrong password' },
+  { value: { code: 'server_offline', stage: 'traffic' }, label: 'No internet' },
 ];
 
 interface SimulationPanelProps {
@@ -86,8 +90,7 @@ export function SimulationPanel({
       {isOpen && (
         <Sheet title="Simulation" onClose={() => setIsOpen(false)}>
           <AppText variant="bodySmall" color="textSecondary">
-            No traffic is tunneled and nothing is encrypted. Data lasts until
-            the next reload.
+            No traffic is tunneled and nothing is encrypted.
           </AppText>
           <ButtonRow>
             <Button
@@ -122,6 +125,11 @@ export function SimulationPanel({
               />
             ))}
           </ListGroup>
+          <Button
+            variant="destructive"
+            label="Erase all data"
+            onPress={eraseDevStorage}
+          />
         </Sheet>
       )}
     </>

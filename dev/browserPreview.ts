@@ -13,6 +13,22 @@ const FONTS_BY_WEIGHT = {
   700: Inter_700Bold,
 };
 
+const DIRECTION_KEY = 'preview.isRightToLeft';
+
+/**
+ * Makes `forceRTL` apply from the next start, as on Android. Returns whether
+ * this start is right to left.
+ */
+function emulateLayoutDirection(systemLanguage: string): boolean {
+  const forcedValue = localStorage.getItem(DIRECTION_KEY);
+  I18nManager.isRTL = forcedValue
+    ? forcedValue === 'true'
+    : isRightToLeftLanguage(systemLanguage);
+  I18nManager.forceRTL = isRightToLeft =>
+    localStorage.setItem(DIRECTION_KEY, String(isRightToLeft));
+  return I18nManager.isRTL;
+}
+
 /**
  * Gives the page what Android gives the app: the embedded font, the layout
  * direction, text that aligns with that direction, and the font scale, which
@@ -27,8 +43,7 @@ export function setUpBrowserPreview(): void {
     Number(new URLSearchParams(location.search).get('fontScale') ?? 1),
   );
   const language = resolveLanguage([...navigator.languages]);
-  const isRightToLeft = isRightToLeftLanguage(language);
-  I18nManager.isRTL = isRightToLeft;
+  const isRightToLeft = emulateLayoutDirection(language);
   document.documentElement.lang = language;
   document.dir = isRightToLeft ? 'rtl' : 'ltr';
   const style = document.createElement('style');

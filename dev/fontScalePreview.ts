@@ -7,6 +7,8 @@ import {
   type TextProps,
 } from 'react-native';
 
+import { emulateTextLayout } from './textLayoutPreview';
+
 /** The shape of react-native-web's Text and TextInput, both `forwardRef`s. */
 interface ForwardRefComponent {
   render: (props: TextProps, ref: unknown) => ReactNode;
@@ -36,6 +38,6 @@ export function emulateFontScale(fontScale: number): void {
   for (const component of components) {
     const { render } = component;
     component.render = (props, ref) =>
-      render(scaleTextProps(props, fontScale), ref);
+      render(emulateTextLayout(scaleTextProps(props, fontScale)), ref);
   }
 }

@@ -1,13 +1,17 @@
 import {
+  type Action,
   combineSlices,
   configureStore,
+  createListenerMiddleware,
   type Store,
   type ThunkAction,
   type ThunkDispatch,
   type UnknownAction,
+  type UnsubscribeListener,
 } from '@reduxjs/toolkit';
 
 import { historySlice } from './reducers/history/historySlice';
+import { routingSlice } from './reducers/routing/routingSlice';
 import { serversSlice } from './reducers/servers/serversSlice';
 import { serverTestsSlice } from './reducers/serverTests/serverTestsSlice';
 import { sessionSlice } from './reducers/session/sessionSlice';
@@ -18,6 +22,7 @@ import type { Services } from './services/services';
 
 const rootReducer = combineSlices(
   historySlice,
+  routingSlice,
   serversSlice,
   serverTestsSlice,
   subscriptionsSlice,
@@ -35,8 +40,12 @@ const LARGE_STATE_PATHS = [
 ];
 
 export type RootState = ReturnType<typeof rootReducer>;
-export type AppDispatch = ThunkDispatch<RootState, Services, UnknownAction>;
-export type AppStore = Store<RootState> & { dispatch: AppDispatch };
+type ListenerDispatch = (
+  action: Action<'listenerMiddleware/add'>,
+) => UnsubscribeListener;
+export type AppDispatch = ListenerDispatch &
+  ThunkDispatch<RootState, Services, UnknownAction>;
+export type AppStore = { dispatch: AppDispatch } & Store<RootState>;
 export type AppThunk<Result = Promise<void>> = ThunkAction<
   Result,
   RootState,
@@ -57,6 +66,6 @@ export function createStore(services: Services): AppStore {
           ignoredPaths: LARGE_STATE_PATHS,
           ignoredActionPaths: ['payload.groups'],
         },
-      }),
+      }).prepend(createListenerMiddleware().middleware),
   });
 }

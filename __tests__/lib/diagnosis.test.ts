@@ -48,6 +48,14 @@ test('the report names the cause without an address or a credential', () => {
   expect(report).not.toMatch(/secret|48213/);
 });
 
+test('the report lists the frames of a recovered panic', () => {
+  const frames = ['relay.copyStream (tcpflow.go:54)'];
+
+  const report = formatFailureReport(NO_RESPONSE, SERVER, '1.0.0', frames);
+
+  expect(report).toContain('panic at relay.copyStream (tcpflow.go:54)');
+});
+
 test.each([
   ['vmess', true],
   ['trojan', false],
@@ -65,4 +73,16 @@ test('an HTML banner loses its tags and keeps other angle brackets', () => {
   expect(
     getBannerText('<font color="red">Hi</font><br>Mail <ops@example.com>'),
   ).toBe('Hi\nMail <ops@example.com>');
+});
+
+test.each([
+  [407, /proxy rejected the login/],
+  [401, /proxy rejected the login/],
+  [403, /proxy didn’t connect to the server \(HTTP 403\)/],
+])('status %i from an HTTP proxy names the proxy', (httpStatus, expected) => {
+  const server = { protocol: 'ssh', network: 'httpconnect' };
+
+  expect(
+    describeFailure({ code: 'http_status', httpStatus }, server, i18n.t),
+  ).toMatch(expected);
 });

@@ -17,6 +17,19 @@ test.each([
   expect((await getFormatter('en')).formatBytes(byteCount)).toBe(expected);
 });
 
+test.each([
+  [100 * 2 ** 30, '100 GB'],
+  [100e9, '100 GB'],
+  [500 * 2 ** 20, '500 MB'],
+  [1000 * 2 ** 30, '1,000 GB'],
+  [2000 * 2 ** 30, '2,000 GB'],
+  [2 ** 40, '1 TB'],
+])('a plan of %i bytes reads as %s', async (totalBytes, expected) => {
+  expect((await getFormatter('en')).formatQuota(totalBytes, totalBytes)).toBe(
+    expected,
+  );
+});
+
 test('a missing measurement is a dash, not zero', async () => {
   expect((await getFormatter('en')).formatMs(null)).toBe('—');
 });
@@ -44,4 +57,10 @@ test.each([
   expect(
     (await getFormatter(language)).formatRelativeTime(3 * 86_400_000, 0),
   ).toBe(expected);
+});
+
+test('a relative time in Arabic has the digits of the other numbers', async () => {
+  const { formatNumber, formatRelativeTime } = await getFormatter('ar');
+
+  expect(formatRelativeTime(3 * 86_400_000, 0)).toContain(formatNumber(3));
 });

@@ -83,7 +83,7 @@ test('every JSON key in Kotlin is a key of the core contract', () => {
   expect(keys.filter(key => !contractKeys.includes(key))).toEqual([]);
 });
 
-test('Kotlin and Notifee share one reminder ID', () => {
+test('Kotlin and Notifee share the reminder channel', () => {
   const [id] = findMatches(readModuleFiles('.kt'), /REMINDER_ID = "(.+)"/g);
 
   expect(readText('src/services/device/notifications.ts')).toContain(
@@ -110,5 +110,22 @@ test('AndroidPlatform implements each method of CorePlatform', () => {
 
   expect(findMatches(readModuleFiles('/AndroidPlatform.kt'), pattern)).toEqual(
     findMatches(readModuleFiles('/Core.kt'), pattern),
+  );
+});
+
+test('no receiver finishes its broadcast before its task has run', () => {
+  expect(
+    findMatches(readModuleFiles('Receiver.kt'), /\b(post\w*Task)\b/g),
+  ).toEqual(['postBroadcastTask']);
+});
+
+test("Kotlin's recovery actions are those of the core", () => {
+  const actions = findMatches(readModuleFiles('.kt'), /RECOVERY_\w+ = "(.+)"/g);
+
+  expect(['none', ...actions]).toEqual(
+    findMatches(
+      readText('core/internal/contract/recovery.go'),
+      /RecoveryAction = "(.+)"/g,
+    ),
   );
 });

@@ -16,6 +16,7 @@ import {
   selectSession,
   selectTunnelState,
 } from '../../src/selectors/sessionSelectors';
+import { settingsSchema } from '../../src/types/settings';
 import version1Backup from '../fixtures/format-1/backup.json';
 import version1State from '../fixtures/format-1/expected.json';
 import version1Storage from '../fixtures/format-1/storage.json';
@@ -148,7 +149,8 @@ describe('restore', () => {
 
   test('an interruption after any write leaves the old or the new data whole', async () => {
     const oldState = await readStoredState(app.storage);
-    const newState = { ...oldState, ...BACKUP_CONTENT };
+    const settings = settingsSchema.parse(BACKUP_CONTENT.settings);
+    const newState = { ...oldState, ...BACKUP_CONTENT, settings };
 
     const states = await readStatesAfterEachWrite(
       app,

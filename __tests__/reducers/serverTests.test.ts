@@ -14,6 +14,7 @@ import {
   selectSelectedServer,
 } from '../../src/selectors/serverSelectors';
 import { selectTestProgress } from '../../src/selectors/serverTestSelectors';
+import { selectNetwork } from '../../src/selectors/sessionSelectors';
 import { ProbeError } from '../../src/services/probeRunner';
 import { createConfigs, getNames } from '../support/serverFixtures';
 import { readStoredState, startStore } from '../support/startStore';
@@ -45,14 +46,20 @@ async function startWithServers(serverCount, options) {
 
 function storeMeasurements(...values) {
   const measurements = Object.fromEntries(
-    values.map((value, index) => [servers[index].id, value]),
+    values.map((value, index) => [
+      servers[index].id,
+      { networkId: app.select(selectNetwork).id, ...value },
+    ]),
   );
   return app.dispatch(commitCatalog({ measurements }));
 }
 
 async function readMeasurements() {
   const { measurements } = await readStoredState(app.storage);
-  return servers.map(({ id }) => measurements[id]);
+  return servers.map(
+    ({ id }) =>
+      measurements[id] && { ...measurements[id], networkId: undefined },
+  );
 }
 
 function getSpeedRequests() {
@@ -183,21 +190,65 @@ test('a failed download clears the earlier speed when the backend works', async 
 
   expect(await readMeasurements()).toEqual([
     { latencyMs: 100, speedMbps: 40 },
-    { latencyMs: 99 },
+    { latencyMs: 99, hasDownloadFailed: true },
   ]);
 });
 
-test('an unreachable backend ends the test after five downloads and keeps the latencies', async () => {
-  await startWithServers(8);
+test('an unreachable backend is attributed to no server', async () => {
+  await storeMeasurements(EARLIER_MEASUREMENT);
   probeMocks.speedTest.mockRejectedValue(new ProbeError('refused'));
 
   expect(await app.dispatch(testServers(servers))).toBe('speed_unavailable');
 
-  expect(getSpeedRequests()).toHaveLength(5);
+  expect(await readMeasurements()).toEqual([
+    { latencyMs: 100, speedMbps: 7 },
+    { latencyMs: 99 },
+  ]);
+});
+
+test.each([{ isMetered: false }, { isMetered: true }])(
+  'twelve failed downloads do not end the test with %j',
+  async options => {
+    await startWithServers(13, options);
+    probeMocks.speedTest.mockImplementation(async ({ server }) =>
+      server.id === servers[0].id
+        ? SPEED_RESULT
+        : Promise.reject(new ProbeError('timeout')),
+    );
+
+    expect(await app.dispatch(testServers(servers))).toBe('completed');
+
+    expect((await readMeasurements())[0].speedMbps).toBe(40);
+  },
+);
+
+test('a new latency drops the speed from another network', async () => {
+  await storeMeasurements({ ...EARLIER_MEASUREMENT, networkId: 'other' });
+  probeMocks.speedTest.mockRejectedValue(new ProbeError('cancelled'));
+
+  await app.dispatch(testServers(servers));
+
   expect((await readMeasurements())[0]).toEqual({ latencyMs: 100 });
 });
 
 describe('selectFastestServer', () => {
+  test.each([
+    [
+      'a speed from another network',
+      { latencyMs: 10, speedMbps: 900, networkId: 'other' },
+    ],
+    [
+      'a server whose download failed',
+      { latencyMs: 10, hasDownloadFailed: true },
+    ],
+  ])('prefers a latency from this network to %s', async (_, other) => {
+    await storeMeasurements(other, { latencyMs: 90 });
+
+    expect(await app.dispatch(selectFastestServer(servers))).toEqual(
+      servers[1],
+    );
+  });
+
   test.each([
     [
       'speed',

@@ -84,19 +84,47 @@ test.each([{ killSwitchHint: false }, { reminderMinutes: 30 }])(
 );
 
 test('the start profile is not rewritten before its failover servers have loaded', async () => {
-  const { dispatch, storage } = await startStore();
+  const { dispatch, services, storage } = await startStore();
   await dispatch(addServer(createConfig('Oslo')));
   await dispatch(addServer(createConfig('Riga')));
   await dispatch(updateSettings('vpn', { failover: true }));
-  const restarted = await startStore({ storage });
-  const { getStartProfile } = restarted.services.nativeCore;
-  await setImmediate();
-  expect(getStartProfile()).toBeNull();
+  const saveStartProfile = jest.fn(async () => {});
+  const tunnel = { ...services.tunnel, saveStartProfile };
 
+  const restarted = await startStore({ storage, services: { tunnel } });
   await restarted.dispatch(loadServers());
   await setImmediate();
 
-  expect(getStartProfile().tunnel.failoverServers).toHaveLength(1);
+  expect(saveStartProfile.mock.calls[0][0].tunnel.failoverServers).toHaveLength(
+    1,
+  );
+});
+
+test('Connect with failover starts before the list has loaded, and the group follows', async () => {
+  const { dispatch, services, storage } = await startStore();
+  await dispatch(addServer(createConfig('Oslo')));
+  await dispatch(addServer(createConfig('Riga')));
+  await dispatch(updateSettings('vpn', { failover: true }));
+  const calls = [];
+  const recordCall = name => async profile => {
+    calls.push([name, profile.tunnel.failoverServers.length]);
+  };
+  const tunnel = {
+    ...services.tunnel,
+    prepare: async () => true,
+    start: recordCall('start'),
+    saveStartProfile: recordCall('save'),
+  };
+  const restarted = await startStore({ storage, services: { tunnel } });
+
+  await restarted.dispatch(startSession('tunnel'));
+  await restarted.dispatch(loadServers());
+  await setImmediate();
+
+  expect(calls.slice(0, 2)).toEqual([
+    ['start', 0],
+    ['save', 1],
+  ]);
 });
 
 test('a due subscription is refreshed once the tunnel is verified', async () => {
@@ -120,4 +148,15 @@ test('startup never sets the direction of a phone language that the user replace
   await startStore({ storage, services: { system } });
 
   expect(system.setRightToLeft.mock.calls).toEqual([[true]]);
+});
+
+test('the start profile names the feature that the selected server lacks', async () => {
+  const { dispatch, services } = await startStore();
+  await dispatch(addServer(createConfig('Oslo', { flow: 'xtls-rprx-vision' })));
+
+  await dispatch(startSession('tunnel'));
+
+  expect(services.nativeCore.getStartProfile().tunnel.server).toMatchObject({
+    unsupportedFeature: 'Trojan flow',
+  });
 });

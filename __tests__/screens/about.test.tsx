@@ -16,7 +16,7 @@ async function chooseLanguage(name) {
 
 async function saveBackendAddress(address, options) {
   const backend = createFakeBackend(createSimulation(options));
-  const app = await renderApp({ services: { backend } });
+  const app = await renderApp({ options, services: { backend } });
   await app.press(/About/, 'tab');
   await app.press(/App server/);
   await app.enterText('Address of your own app server', address);
@@ -80,3 +80,25 @@ test('a backend that refuses is not saved', async () => {
   expect(await screen.findByText(/No Homeport app server/)).toBeOnTheScreen();
   expect(store.getState().settings.preferences.backendUrl).toBeNull();
 });
+
+test('offline, the backend address is not named as the cause', async () => {
+  await saveBackendAddress('api.example.com', { isOffline: true });
+
+  expect(
+    await screen.findByText(/^No internet connection, so/),
+  ).toBeOnTheScreen();
+});
+
+test.each([
+  ['https://api.example.com:99999', 'The port must be from 1 to 65535'],
+  ['https://api..example.com', 'This isn’t a valid hostname or IP address'],
+  ['https://api.example.com/?a=1', /^Enter only the address/],
+  ['http://api.example.com', 'Enter an address that starts with https://'],
+])(
+  'the backend address %s is refused with its cause',
+  async (address, expectedText) => {
+    await saveBackendAddress(address);
+
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);

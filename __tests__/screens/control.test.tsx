@@ -145,7 +145,7 @@ test('an empty allow list from always-on or a restore asks for an app', async ()
   expect(screen.getByText('Select at least one app')).toBeOnTheScreen();
 });
 
-test('a running block list does not become the allow list before Save', async () => {
+test('a running mode changes only after Save, and starts from its own list', async () => {
   const { press, store } = await renderRunningControl({
     appMode: 'block',
     apps: ['com.example.video'],
@@ -154,7 +154,9 @@ test('a running block list does not become the allow list before Save', async ()
   await press('Allow only selected', 'radio');
 
   expect(store.getState().settings.control.appMode).toBe('block');
-  expect(await screen.findByRole('checkbox', { name: /Video/ })).toBeChecked();
+  expect(
+    await screen.findByRole('checkbox', { name: /Video/ }),
+  ).not.toBeChecked();
 });
 
 test('the custom resolver sheet says that its test bypasses a running VPN', async () => {
@@ -165,4 +167,21 @@ test('the custom resolver sheet says that its test bypasses a running VPN', asyn
   await press('Custom IP/DoH', 'radio');
 
   expect(screen.getByText(/resolver outside the VPN/)).toBeOnTheScreen();
+});
+
+test('a resolver that is corrected during its check is not saved, and the correction stays', async () => {
+  const { press, enterText, store, simulation } = await renderApp();
+  await press(/Control/, 'tab');
+  await press(/DNS provider/);
+  await press('Custom IP/DoH', 'radio');
+  await enterText('IP addresses or a DoH URL', '192.0.2.53');
+  simulation.setOptions({ delayScale: 10 });
+  await press('Save');
+
+  await enterText('IP addresses or a DoH URL', '192.0.2.54');
+  await act(() => jest.advanceTimersByTimeAsync(10_000));
+
+  expect(store.getState().settings.control.customDns).toBe('');
+  expect(screen.getByDisplayValue('192.0.2.54')).toBeOnTheScreen();
+  expect(screen.getByRole('button', { name: 'Save' })).toBeEnabled();
 });

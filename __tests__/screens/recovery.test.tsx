@@ -1,6 +1,7 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { createFakeSecureStore } from '../../dev/fakes/fakeStorage';
+import * as badgeModule from '../../src/components/Badge';
 import { renderApp } from '../support/renderApp';
 import { renderConnected, renderWithServer } from '../support/sessionFixtures';
 
@@ -37,7 +38,10 @@ test('a rendering error offers a restart', async () => {
   const { platform, press } = await renderConnected();
   const restartApp = jest.spyOn(platform.system, 'restartApp');
   jest.spyOn(console, 'error').mockImplementation(() => {});
-  act(() => platform.nativeCore.session.update({ state: 'undeclared' }));
+  jest.spyOn(badgeModule, 'Badge').mockImplementation(() => {
+    throw new Error('rendering failed');
+  });
+  act(() => platform.nativeCore.session.update({ state: 'reconnecting' }));
 
   await press('Restart');
 

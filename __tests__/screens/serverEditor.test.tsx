@@ -197,12 +197,34 @@ test('a failed write is shown and keeps the form', async () => {
   expect(screen.getByLabelText('Name')).toHaveDisplayValue('Renamed');
 });
 
-test('a subscription’s server says that a refresh overwrites changes', async () => {
-  await renderEditor(
+test('a subscription’s server says that a refresh keeps changes', async () => {
+  const app = await renderApp();
+  await app.dispatch(
     addSubscription({ url: SAMPLE_SUBSCRIPTION_URL, name: '' }),
   );
+  await app.press(/Automatic/);
+  await app.press('Options for Amsterdam');
+
+  await app.press('Edit');
 
   expect(
-    await screen.findByText(/The next refresh overwrites your changes/),
+    await screen.findByText(/A refresh keeps your changes/),
   ).toBeOnTheScreen();
 });
+
+test.each([
+  ['', 'new.example.com:443'],
+  ['#Oslo', 'Oslo'],
+])(
+  'after a host edit, a link with the name "%s" is labelled %s',
+  async (fragment, expectedName) => {
+    const { config } = parseLink(
+      `trojan://secret@old.example.com:443${fragment}`,
+    );
+    const app = await renderEditor(addServer(config));
+
+    await app.enterText('Host', 'new.example.com');
+
+    expect((await saveServer(app)).name).toBe(expectedName);
+  },
+);

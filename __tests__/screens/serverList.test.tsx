@@ -10,7 +10,10 @@ import { UNREACHABLE_HOST } from '../../dev/fakes/probeScripts';
 import * as appTextModule from '../../src/components/AppText';
 import { parseLink } from '../../src/lib/import/parseLink';
 import { importServers } from '../../src/reducers/servers/serverThunks';
-import { addTestResults } from '../../src/reducers/serverTests/serverTestsSlice';
+import {
+  addTestResults,
+  stopTest,
+} from '../../src/reducers/serverTests/serverTestsSlice';
 import { startSession } from '../../src/reducers/session/sessionThunks';
 import { selectAllServers } from '../../src/selectors/serverSelectors';
 import { selectTunnelState } from '../../src/selectors/sessionSelectors';
@@ -99,19 +102,35 @@ test('Test all marks an unreachable server, and Select fastest leaves it', async
   await waitFor(() => expect(getRow(/Oslo/)).toBeChecked());
 });
 
-test.each(['Stop', 'Back'])('%s cancels a running test', async buttonName => {
-  const app = await renderServerList();
-  jest.spyOn(app.simulation, 'waitFor').mockReturnValue(new Promise(() => {}));
-  const cancelProbe = jest.spyOn(app.platform.nativeCore, 'cancelProbe');
-  await app.press('Test all');
-  await screen.findByText('Testing latency: 0 of 2');
+describe('a running test', () => {
+  let app;
+  beforeEach(async () => {
+    app = await renderServerList();
+    jest
+      .spyOn(app.simulation, 'waitFor')
+      .mockReturnValue(new Promise(() => {}));
+    jest.spyOn(app.platform.nativeCore, 'cancelProbe');
+    await app.press('Test all');
+    await screen.findByText('Testing latency: 0 of 2');
+  });
 
-  await app.press(buttonName);
+  afterEach(() => app.dispatch(stopTest()));
 
-  await waitFor(() =>
-    expect(app.store.getState().serverTests.progress).toBeNull(),
-  );
-  expect(cancelProbe).toHaveBeenCalledTimes(1);
+  test('is cancelled by Stop', async () => {
+    await app.press('Stop');
+
+    await waitFor(() =>
+      expect(app.store.getState().serverTests.progress).toBeNull(),
+    );
+    expect(app.platform.nativeCore.cancelProbe).toHaveBeenCalledTimes(1);
+  });
+
+  test('continues on VPN home after the list closes', async () => {
+    await app.press('Back');
+
+    expect(await screen.findByText('Testing latency: 0 of 2')).toBeVisible();
+    expect(app.platform.nativeCore.cancelProbe).not.toHaveBeenCalled();
+  });
 });
 
 test('one test result re-renders only its own row', async () => {

@@ -36,6 +36,28 @@ describe('Add subscription', () => {
     ).toHaveTextContent(/10 servers/);
   });
 
+  test('names an invalid port', async () => {
+    await submitUrl('https://provider.example.com:99999/sub');
+
+    expect(screen.getByText(/^The port must be/)).toBeOnTheScreen();
+  });
+
+  test('cancels the request when the URL is corrected', async () => {
+    const sendRequest = jest
+      .spyOn(app.services.http, 'get')
+      .mockImplementation(
+        (_url, { signal }) =>
+          new Promise((_resolve, reject) =>
+            signal.addEventListener('abort', reject),
+          ),
+      );
+    await submitUrl('https://provider.example.com/sbu');
+
+    await app.enterText('Subscription URL', 'https://provider.example.com/sub');
+
+    expect(sendRequest.mock.lastCall[1].signal.aborted).toBe(true);
+  });
+
   test('requests an http:// URL only after confirmation', async () => {
     const sendRequest = mockResponse(
       app.services.http,

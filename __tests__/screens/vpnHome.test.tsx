@@ -1,4 +1,5 @@
-import { act, screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor, within } from '@testing-library/react-native';
+import { ScrollView } from 'react-native';
 
 import * as appTextModule from '../../src/components/AppText';
 import { addServer } from '../../src/reducers/servers/serverThunks';
@@ -13,6 +14,7 @@ import {
 jest.useFakeTimers();
 
 const TIMEOUT = { code: 'timeout', stage: 'port' };
+const LOGIN_REJECTED = { code: 'login_rejected', stage: 'login' };
 
 test('acceptance 1: a fresh install shows the empty prompt and disables Connect', async () => {
   await renderApp();
@@ -44,7 +46,9 @@ test('an unanswered notification prompt does not delay connecting', async () => 
 });
 
 test('an error says that traffic is blocked', async () => {
-  const { press } = await renderWithServer({ options: { failure: TIMEOUT } });
+  const { press } = await renderWithServer({
+    options: { failure: LOGIN_REJECTED },
+  });
 
   await press('Connect');
 
@@ -53,7 +57,7 @@ test('an error says that traffic is blocked', async () => {
 
 test('Retry leaves the error once the server answers', async () => {
   const { press, simulation } = await renderWithServer({
-    options: { failure: TIMEOUT },
+    options: { failure: LOGIN_REJECTED },
   });
   await press('Connect');
   await screen.findByText('Error');
@@ -182,4 +186,36 @@ test('a start profile that cannot be stored is reported', async () => {
   await dispatch(addServer(TROJAN_SERVER));
 
   expect(await screen.findByText(/Couldn’t update the tile/)).toBeOnTheScreen();
+});
+
+test('a fingerprint is set in a monospace font', async () => {
+  const { press } = await renderWithServer({
+    server: { protocol: 'ssh', user: 'test', security: 'none' },
+  });
+
+  await press('Connect');
+
+  expect(await screen.findByText(/^SHA256:/)).toHaveStyle({
+    fontFamily: 'monospace',
+  });
+});
+
+test('the failover notice can be dismissed', async () => {
+  const { platform, press } = await renderConnected({
+    options: { isLockdownOn: true },
+  });
+  act(() => platform.nativeCore.session.update({ failedServerId: 'failed' }));
+  await screen.findByText(/switched to Oslo/);
+
+  await press('Dismiss');
+
+  expect(screen.queryByText(/switched to Oslo/)).toBeNull();
+});
+
+test('on first launch, Add is pinned outside the scrolling content', async () => {
+  await renderApp();
+
+  const [, footer] = screen.UNSAFE_getAllByType(ScrollView);
+
+  expect(within(footer).getByRole('button', { name: 'Add' })).toBeOnTheScreen();
 });

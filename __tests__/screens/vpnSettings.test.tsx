@@ -107,7 +107,7 @@ test('the kill switch row shows the state that Android reports', async () => {
   );
 });
 
-test('excluded apps do not become the only tunneled ones before Save', async () => {
+test('excluded apps do not become the only tunneled ones', async () => {
   const { dispatch, press, store } = await renderConnected();
   const splitApps = ['com.example.bank'];
   await dispatch(updateSettings('vpn', { splitMode: 'exclude', splitApps }));
@@ -116,5 +116,7 @@ test('excluded apps do not become the only tunneled ones before Save', async () 
   await press('Only selected apps', 'radio');
 
   expect(store.getState().settings.vpn.splitMode).toBe('exclude');
-  expect(await screen.findByRole('checkbox', { name: /Bank/ })).toBeChecked();
+  expect(
+    await screen.findByRole('checkbox', { name: /Bank/ }),
+  ).not.toBeChecked();
 });

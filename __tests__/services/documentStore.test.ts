@@ -188,3 +188,32 @@ test('a document whose parser rejects cannot be overwritten', async () => {
     code: 'corrupt_data',
   });
 });
+
+describe('while the Keystore fails', () => {
+  async function createFailingStore() {
+    const { keyValueStore, openStore } = createDevice();
+    await openStore().writeDocuments({ note: 1 });
+    const failingStore = createDocumentStore({
+      keyValueStore,
+      secureStore: { get: () => Promise.reject(new Error('busy')) },
+      cipher: nodeCipher,
+    });
+    return { failingStore, openStore };
+  }
+
+  test('a read reports read_failed', async () => {
+    const { failingStore } = await createFailingStore();
+
+    await expect(readDocument(failingStore, 'note')).rejects.toMatchObject({
+      code: 'read_failed',
+    });
+  });
+
+  test('erasing deletes nothing', async () => {
+    const { failingStore, openStore } = await createFailingStore();
+
+    await failingStore.eraseUnreadableDocuments().catch(ignoreError);
+
+    expect(await readDocument(openStore(), 'note')).toBe(1);
+  });
+});

@@ -13,6 +13,7 @@ import { App } from '../../App';
 import { createFakePlatform } from '../../dev/fakes/fakePlatform';
 import { createSimulation } from '../../dev/fakes/simulation';
 import { createServices } from '../../src/services/services';
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/theme/tokens';
 import { nodeCipher } from './nodeCipher';
 
 function StoreReporter({ onStore }) {
@@ -49,6 +50,21 @@ export async function renderApp({
   await waitFor(() => expect(store.getState().startup).not.toBe('loading'));
 
   const user = userEvent.setup();
+  const pressTimesMs = new WeakMap();
+
+  /** Presses `control` late enough not to complete a double tap. */
+  async function pressSeparately(control) {
+    if (pressTimesMs.has(control)) {
+      await waitFor(() =>
+        expect(performance.now() - pressTimesMs.get(control)).toBeGreaterThan(
+          DOUBLE_TAP_INTERVAL_MS,
+        ),
+      );
+    }
+    await user.press(control);
+    pressTimesMs.set(control, performance.now());
+  }
+
   return {
     platform,
     services,
@@ -60,7 +76,7 @@ export async function renderApp({
     dispatch: action => act(async () => store.dispatch(action)),
     /** Waits for the control with the accessible `name` and presses it. */
     press: async (name, role = 'button') =>
-      user.press(await screen.findByRole(role, { name })),
+      pressSeparately(await screen.findByRole(role, { name })),
     pressInDialog: async name =>
       user.press(
         within(await screen.findByTestId('dialog')).getByRole('button', {

@@ -23,9 +23,16 @@ function createApp(name: string, isSystem: boolean): InstalledApp {
 }
 
 export function createFakeApps(simulation: Simulation): InstalledApps {
+  const hasAccess = (): Promise<boolean> =>
+    Promise.resolve(!simulation.getOptions().isAppListDenied);
   return {
+    hasAccess,
+    requestAccess: hasAccess,
     listApps: async () => {
       await simulation.waitFor(400);
+      if (simulation.getOptions().isAppListDenied) {
+        return [];
+      }
       return [
         ...USER_APP_NAMES.map(name => createApp(name, false)),
         ...SYSTEM_APP_NAMES.map(name => createApp(name, true)),

@@ -67,9 +67,5 @@ export function createFakeBackend(
       sendResponse(createSampleWhoisRecord(domain), () =>
         realBackend.lookupWhois(domain, options),
       ),
-    checkBackend: backendUrl =>
-      sendResponse(true, () => realBackend.checkBackend(backendUrl)).catch(
-        () => false,
-      ),
   };
 }

@@ -7,7 +7,7 @@ import type { Camera, ScannerViewProps } from '../../src/types/platform';
 import { SAMPLE_LINKS } from '../sampleLinks';
 import type { Simulation } from './simulation';
 
-/** Returns a camera that reads `codeText` when its preview is tapped. */
+/** Returns a camera that reads `codeText` in any image, and when its preview is tapped. */
 export function createFakeCamera(
   simulation: Simulation,
   codeText = SAMPLE_LINKS[0] ?? '',
@@ -28,6 +28,7 @@ export function createFakeCamera(
     requestPermission: () =>
       Promise.resolve(!simulation.getOptions().isCameraDenied),
     ScannerView,
+    scanImage: () => Promise.resolve([codeText]),
   };
 }
 

@@ -9,11 +9,17 @@ function createPickedFile(name: string, text: string): PickedFile {
   };
 }
 
+const SAMPLE_IMAGE: PickedFile = {
+  ...createPickedFile('code.png', ''),
+  imageUri: 'content://sample/code.png',
+};
+
 /** `pickFile` returns the file that was shared last, or else the sample links. */
 export function createFakeFiles(): FileExchange {
   let file = createPickedFile('servers.txt', SAMPLE_LINKS.join('\n'));
   return {
-    pickFile: () => Promise.resolve(file),
+    pickFile: mimeType =>
+      Promise.resolve(mimeType === 'image/*' ? SAMPLE_IMAGE : file),
     shareFile: (name, text) => {
       file = createPickedFile(name, text);
       return Promise.resolve();

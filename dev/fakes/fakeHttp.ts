@@ -5,6 +5,7 @@ import axios, {
   type InternalAxiosRequestConfig,
 } from 'axios';
 
+import { SAMPLE_ROUTING_HEADER } from './sampleRouting';
 import type { Simulation } from './simulation';
 
 export const SAMPLE_SUBSCRIPTION_URL = 'https://provider.example.com/sub/demo';
@@ -17,11 +18,16 @@ const SECONDS_PER_DAY = 86_400;
 interface SamplePlan {
   usedBytes: number;
   remainingDays: number;
+  announcement?: string;
 }
 
 const SAMPLE_PLANS: Record<string, SamplePlan> = {
   [SAMPLE_SUBSCRIPTION_URL]: { usedBytes: 38e9, remainingDays: 45 },
-  [EXPIRING_SUBSCRIPTION_URL]: { usedBytes: 93e9, remainingDays: 2 },
+  [EXPIRING_SUBSCRIPTION_URL]: {
+    usedBytes: 93e9,
+    remainingDays: 2,
+    announcement: 'The Tokyo server is under maintenance on Friday night.',
+  },
 };
 
 const CITIES = [
@@ -48,11 +54,15 @@ function createLink(city: string, index: number): string {
 function createHeaders({
   usedBytes,
   remainingDays,
+  announcement = '',
 }: SamplePlan): Record<string, string> {
   const expire =
     Math.round(Date.now() / 1000) + remainingDays * SECONDS_PER_DAY;
   return {
     'profile-title': 'Example Provider',
+    announce: announcement,
+    'support-url': 'https://provider.example.com/support',
+    routing: SAMPLE_ROUTING_HEADER,
     'profile-update-interval': '12',
     'subscription-userinfo': `upload=0; download=${usedBytes}; total=100e9; expire=${expire}`,
   };

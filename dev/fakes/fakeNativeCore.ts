@@ -11,6 +11,8 @@ const STATISTICS_INTERVAL_MS = 1000;
 export interface FakeNativeCore extends NativeCore {
   session: FakeSession;
   getStartProfile: () => SessionProfile | null;
+  /** Returns an empty string when no blob has `name`. */
+  readBlob: (name: string) => string;
 }
 
 export function createFakeNativeCore(simulation: Simulation): FakeNativeCore {
@@ -20,6 +22,7 @@ export function createFakeNativeCore(simulation: Simulation): FakeNativeCore {
   const session = createFakeSession(simulation, snapshot =>
     emitEvent({ type: 'state', session: snapshot }),
   );
+  const blobs = new Map<string, string>();
   let startProfile: SessionProfile | null = null;
   let statisticsTimer: ReturnType<typeof setInterval> | undefined;
 
@@ -62,6 +65,13 @@ export function createFakeNativeCore(simulation: Simulation): FakeNativeCore {
       startProfile = JSON.parse(profileJson) as SessionProfile;
       return Promise.resolve();
     },
+    readBlob: name => blobs.get(name) ?? '',
+    writeBlob: (name, text) => {
+      blobs.set(name, text);
+      return Promise.resolve();
+    },
+    takeKillReport: () =>
+      Promise.resolve(simulation.getOptions().wasSessionKilled),
     getLockdownState: () => Promise.resolve(getLockdownState()),
     addEventListener: events.subscribe,
   };

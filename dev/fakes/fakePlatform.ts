@@ -36,8 +36,9 @@ function createFakeNotifications(simulation: Simulation): Notifications {
   return {
     hasPermission,
     requestPermission: hasPermission,
-    scheduleReminder: () => Promise.resolve(),
-    cancelReminder: () => Promise.resolve(),
+    hasExactAlarmPermission: () =>
+      Promise.resolve(!simulation.getOptions().areExactAlarmsDenied),
+    openExactAlarmSettings: () => Promise.resolve(),
   };
 }
 
@@ -53,6 +54,8 @@ function createFakeSystem(): System {
     pickDateTime: initialTimeMs => Promise.resolve(initialTimeMs),
     getInitialUrl: () => Promise.resolve(null),
     addUrlListener: () => () => {},
+    addSharedTextListener: () => () => {},
+    addFatalErrorListener: () => () => {},
   };
 }
 

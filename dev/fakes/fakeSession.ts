@@ -5,13 +5,18 @@ import type {
   SessionSnapshot,
   TrafficStatistics,
 } from '../../src/types/session';
+import {
+  getAttemptScript,
+  getDropScript,
+  getRaceScript,
+  type ScriptInput,
+  type SessionScript,
+} from './sessionScripts';
 import type { Simulation } from './simulation';
 
 const ATTEMPT_DURATION_MS = 1200;
 const RATE_IN = 2_400_000;
 const RATE_OUT = 180_000;
-
-const TUN_FAILURE_CODES = ['tun_failed', 'no_installed_app'];
 
 const UNCONFIRMED_HOST_KEY: ConnectionFailure = {
   code: 'fingerprint_unconfirmed',
@@ -40,7 +45,7 @@ function getConnectionKey(profile: SessionProfile | null): string {
   return JSON.stringify({ ...server, name: '', expiresAt: '', resolvers });
 }
 
-/** Imitates the core's state machine. No traffic passes through it. */
+/** Plays the scripts of sessionScripts.ts. No traffic passes through it. */
 export function createFakeSession(
   simulation: Simulation,
   onChange: (session: SessionSnapshot) => void,
@@ -48,7 +53,7 @@ export function createFakeSession(
   let session = DISCONNECTED_SESSION;
   let profile: SessionProfile | null = null;
   let connectedAtMs: number | null = null;
-  let attemptCount = 0;
+  let scriptCount = 0;
 
   function getStatistics(): TrafficStatistics {
     const elapsedMs = connectedAtMs === null ? 0 : Date.now() - connectedAtMs;
@@ -94,34 +99,37 @@ export function createFakeSession(
     return failure ?? (isUnconfirmed ? UNCONFIRMED_HOST_KEY : null);
   }
 
-  async function attemptConnection(): Promise<void> {
-    const attemptNumber = ++attemptCount;
-    update({
-      state: connectedAtMs === null ? 'connecting' : 'reconnecting',
-      mode: 'tunnel',
-      activeServerId: profile?.tunnel?.server.id,
-      isTunOpen: true,
-      failedServerId: undefined,
-      failure: undefined,
-    });
-    await simulation.waitFor(ATTEMPT_DURATION_MS);
-    if (attemptNumber !== attemptCount || session.mode !== 'tunnel') {
-      return;
+  function getScriptInput(): ScriptInput {
+    return {
+      hasConnected: connectedAtMs !== null,
+      autoReconnect: Boolean(profile?.tunnel?.autoReconnect),
+    };
+  }
+
+  /** Emits the steps of `script` one attempt apart, until another script starts. */
+  async function playScript(script: SessionScript): Promise<void> {
+    const scriptNumber = ++scriptCount;
+    for (const [index, step] of script.entries()) {
+      if (index > 0) {
+        await simulation.waitFor(ATTEMPT_DURATION_MS);
+      }
+      if (scriptNumber !== scriptCount || session.mode !== 'tunnel') {
+        return;
+      }
+      if (step.state === 'connected') {
+        connectedAtMs ??= Date.now();
+      }
+      update(step);
     }
-    const failure = getFailure();
-    if (failure) {
-      // The backoff is skipped, so only a missing network stays in `reconnecting`.
-      const isRetried =
-        failure.code === 'no_network' && profile?.tunnel?.autoReconnect;
-      update({
-        state: isRetried ? 'reconnecting' : 'error',
-        isTunOpen: !TUN_FAILURE_CODES.includes(failure.code),
-        failure,
-      });
-    } else {
-      connectedAtMs ??= Date.now();
-      update({ state: 'connected' });
-    }
+  }
+
+  function retry(): void {
+    const tunnel = profile?.tunnel;
+    void playScript(
+      tunnel?.isAutomatic
+        ? getRaceScript(getFailure(), getScriptInput(), tunnel.server.id)
+        : getAttemptScript(getFailure(), getScriptInput()),
+    );
   }
 
   function start(nextProfile: SessionProfile): void {
@@ -146,13 +154,13 @@ export function createFakeSession(
         },
       });
     } else if (!isSameConnection || !session.isTunOpen) {
-      void attemptConnection();
-    }
-  }
-
-  function retry(): void {
-    if (session.mode === 'tunnel') {
-      void attemptConnection();
+      session = {
+        ...session,
+        mode: 'tunnel',
+        activeServerId: profile.tunnel?.server.id,
+        failedServerId: undefined,
+      };
+      retry();
     }
   }
 
@@ -174,15 +182,6 @@ export function createFakeSession(
       connectedAtMs = null;
       update({});
     },
-    drop: () => {
-      if (profile?.tunnel?.autoReconnect) {
-        retry();
-      } else if (session.mode === 'tunnel') {
-        update({
-          state: 'error',
-          failure: { code: 'connection_lost', stage: 'traffic' },
-        });
-      }
-    },
+    drop: () => void playScript(getDropScript(getFailure(), getScriptInput())),
   };
 }

@@ -8,10 +8,14 @@ import type {
   SpeedPhase,
   SpeedSample,
   TracerouteHop,
+  ServerLatency,
 } from '../../src/types/probes';
+import type { Server } from '../../src/types/server';
 import { createSampleDnsAnswer } from './sampleDns';
+import { createSampleRouteCheck } from './sampleRouting';
 
 /** The simulated host that never answers. */
+export const UNREACHABLE_RESOLVER = '192.0.2.66';
 export const UNREACHABLE_HOST = '192.0.2.1';
 
 const MILLISECONDS_PER_DAY = 86_400_000;
@@ -186,20 +190,22 @@ function createSpeedTestScript({
   };
 }
 
+function measureServer({ id, host, name, tunnelDns }: Server): ServerLatency {
+  const failed = { serverId: id, latencyMs: null };
+  if (host === UNREACHABLE_HOST) {
+    return { ...failed, failure: { code: 'timeout', stage: 'port' } };
+  }
+  return tunnelDns === UNREACHABLE_RESOLVER
+    ? { ...failed, failure: { code: 'tunnel_dns_failed', stage: 'traffic' } }
+    : { serverId: id, latencyMs: 30 + 3 * hashText(name) };
+}
+
 function createServerLatencyScript({
   servers,
 }: ProbeRequest<'serverLatency'>): ProbeScript<'serverLatency'> {
   return {
     intervalMs: Math.min(200, 3000 / servers.length),
-    samples: servers.map(({ id, host, name }) =>
-      host === UNREACHABLE_HOST
-        ? {
-            serverId: id,
-            latencyMs: null,
-            failure: { code: 'timeout', stage: 'port' },
-          }
-        : { serverId: id, latencyMs: 30 + 3 * hashText(name) },
-    ),
+    samples: servers.map(measureServer),
     outcome: { testedCount: servers.length },
   };
 }
@@ -231,5 +237,9 @@ export const PROBE_SCRIPTS: {
     return { intervalMs: 2000, outcome: { method, latencyMs: 24, lossPct: 0 } };
   },
   serverLatency: createServerLatencyScript,
+  routeCheck: ({ url }) => ({
+    intervalMs: 600,
+    outcome: createSampleRouteCheck(url),
+  }),
   directRequest: () => ({ intervalMs: 400, outcome: 'unreachable' }),
 };

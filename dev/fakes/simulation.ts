@@ -11,6 +11,9 @@ export interface SimulationOptions {
   isOffline: boolean;
   isMetered: boolean;
   isLockdownOn: boolean;
+  wasSessionKilled: boolean;
+  areExactAlarmsDenied: boolean;
+  isAppListDenied: boolean;
   isCameraDenied: boolean;
   areNotificationsDenied: boolean;
   locationAccess: LocationAccess;
@@ -35,6 +38,9 @@ const DEFAULT_OPTIONS: SimulationOptions = {
   isOffline: false,
   isMetered: false,
   isLockdownOn: false,
+  wasSessionKilled: false,
+  areExactAlarmsDenied: false,
+  isAppListDenied: false,
   isCameraDenied: false,
   areNotificationsDenied: false,
   locationAccess: 'denied',

@@ -1,6 +1,7 @@
 import path from 'node:path';
 import type { Page } from 'playwright-core';
 
+import { DOUBLE_TAP_INTERVAL_MS } from '../../src/theme/tokens';
 import { auditPage } from './audit';
 import type { Driver } from './scene';
 
@@ -56,6 +57,7 @@ export function createDriver(page: Page, outputDirectory: string): Driver {
     await page.evaluate(scrollToPage, 0);
   }
 
+  let lastPressMs = 0;
   const visible = { visible: true };
   return {
     page,
@@ -67,7 +69,12 @@ export function createDriver(page: Page, outputDirectory: string): Driver {
       const byTitle = page
         .getByRole(role)
         .filter({ has: page.getByText(name, { exact: true }) });
+      // A quicker press could count as the second half of a double tap.
+      await page.waitForTimeout(
+        Math.max(0, lastPressMs + DOUBLE_TAP_INTERVAL_MS - Date.now()),
+      );
       await byLabel.or(byTitle).last().click();
+      lastPressMs = Date.now();
     },
     pressText: text => page.getByText(text).filter(visible).last().click(),
     enterText: async (labelKey, text) =>

@@ -21,13 +21,19 @@ async function captureScene(
   const { runScene } = (await import(
     path.join(SCENE_DIRECTORY, `${sceneName}.ts`)
   )) as { runScene: Scene };
-  const { fontScale = 1, ...contextOptions } = getVariant(variantName);
+  const {
+    fontScale = 1,
+    insets = {},
+    ...contextOptions
+  } = getVariant(variantName);
   const page = await browser.newPage(contextOptions);
   const driver = createDriver(page, path.join(OUTPUT_DIRECTORY, variantName));
   page.on('pageerror', error =>
     console.error(`${sceneName}: ${error.message}`),
   );
   try {
+    const devTools = await page.context().newCDPSession(page);
+    await devTools.send('Emulation.setSafeAreaInsetsOverride', { insets });
     // An unanswered socket keeps Fast Refresh from changing a scene midway.
     await page.routeWebSocket(/./, () => {});
     await page.goto(`${METRO_URL}/?fontScale=${fontScale}`, {

@@ -3,6 +3,7 @@ import { StyleSheet, Text, type TextProps } from 'react-native';
 
 import { useServices } from '../contexts/ServicesContext';
 import { useTheme } from '../hooks/useTheme';
+import { useWordFit } from '../hooks/useWordFit';
 import type { ColorName } from '../theme/colors';
 import { TYPOGRAPHY } from '../theme/tokens';
 
@@ -19,6 +20,11 @@ interface AppTextProps extends TextProps {
   isTabular?: boolean;
   /** Keeps an address or a link in order inside a right-to-left layout. */
   isLeftToRight?: boolean;
+}
+
+/** Does for a part of a text, or a title, what `isLeftToRight` does. */
+export function isolateLeftToRight(text: string): string {
+  return LEFT_TO_RIGHT_ISOLATE + text + POP_DIRECTIONAL_ISOLATE;
 }
 
 /** Android takes a paragraph's direction from its first letter, not the layout. */
@@ -46,9 +52,14 @@ export function AppText({
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
   const { system } = useServices();
+  const wordFit = useWordFit(children, textProps.maxFontSizeMultiplier);
   return (
     <Text
+      // Android 14 scales non-linearly, so a step may leave the lines unchanged.
+      // Only a new Text reports them again.
+      key={wordFit.maxFontSizeMultiplier}
       {...textProps}
+      {...wordFit}
       style={[
         TYPOGRAPHY[variant],
         { color: colors[color] },

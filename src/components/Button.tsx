@@ -118,5 +118,5 @@ const styles = StyleSheet.create({
     gap: SPACING.sm,
   },
   hidden: { opacity: 0 },
-  label: { flexShrink: 1 },
+  label: { flexShrink: 1, minWidth: 0 },
 });

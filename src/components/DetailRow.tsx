@@ -15,6 +15,8 @@ interface DetailRowProps {
   label: string;
   value: string;
   isLeftToRight?: boolean;
+  /** For a value that is compared character by character. */
+  isMonospace?: boolean;
   /** A separate control at the end of the row. */
   trailing?: ReactNode;
 }
@@ -24,6 +26,7 @@ export function DetailRow({
   label,
   value,
   isLeftToRight,
+  isMonospace,
   trailing,
 }: DetailRowProps): ReactNode {
   const { t } = useTranslation();
@@ -50,7 +53,7 @@ export function DetailRow({
         <AppText
           variant="chip"
           isLeftToRight={isLeftToRight}
-          style={styles.text}
+          style={[styles.text, isMonospace && styles.monospace]}
         >
           {value}
         </AppText>
@@ -78,4 +81,6 @@ const styles = StyleSheet.create({
     columnGap: SPACING.md,
   },
   text: { maxWidth: '100%' },
+  // Inter draws a lower-case L and a capital I alike.
+  monospace: { fontFamily: 'monospace', fontWeight: '400' },
 });

@@ -10,7 +10,7 @@ import { Icon, type IconName } from './Icon';
 
 export interface EmptyStateProps {
   icon: IconName;
-  title: string;
+  title?: string;
   message?: string;
   action?: ButtonAction;
 }
@@ -29,9 +29,11 @@ export function EmptyState({
       >
         <Icon name={icon} size={28} color="primary" />
       </View>
-      <AppText variant="rowTitle" isCentered>
-        {title}
-      </AppText>
+      {title !== undefined && (
+        <AppText variant="rowTitle" isCentered>
+          {title}
+        </AppText>
+      )}
       {message !== undefined && (
         <AppText variant="bodySmall" color="textSecondary" isCentered>
           {message}

@@ -1,4 +1,10 @@
-import { Component, type PropsWithChildren, type ReactNode } from 'react';
+import {
+  Component,
+  type PropsWithChildren,
+  type ReactNode,
+  useEffect,
+  useState,
+} from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { useServices } from '../contexts/ServicesContext';
@@ -24,7 +30,7 @@ interface ErrorBoundaryState {
   hasError: boolean;
 }
 
-export class ErrorBoundary extends Component<
+class RenderErrorBoundary extends Component<
   PropsWithChildren,
   ErrorBoundaryState
 > {
@@ -37,4 +43,19 @@ export class ErrorBoundary extends Component<
   render(): ReactNode {
     return this.state.hasError ? <CrashPage /> : this.props.children;
   }
+}
+
+/** Shows the crash page after an error in rendering, in a handler or in a timer. */
+export function ErrorBoundary({ children }: PropsWithChildren): ReactNode {
+  const { system } = useServices();
+  const [hasError, setHasError] = useState(false);
+  useEffect(
+    () => system.addFatalErrorListener(() => setHasError(true)),
+    [system],
+  );
+  return hasError ? (
+    <CrashPage />
+  ) : (
+    <RenderErrorBoundary>{children}</RenderErrorBoundary>
+  );
 }

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { Modal, Pressable, StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -30,29 +31,31 @@ export function Overlay({
       animationType="fade"
       onRequestClose={onClose}
     >
-      <Pressable
-        accessible={false}
-        importantForAccessibility="no"
-        onPress={onClose}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
-      />
-      <KeyboardAvoidingView behavior="padding" style={styles.fill}>
-        <View
-          style={[
-            styles.fill,
-            styles.content,
-            {
-              justifyContent: alignment,
-              marginTop: insets.top,
-              marginBottom: insets.bottom,
-            },
-          ]}
-        >
-          {children}
-        </View>
-      </KeyboardAvoidingView>
-      {/* A Modal is a separate window, which covers the app's ToastHost. */}
-      <ToastHost />
+      {/* A Modal is a separate window, outside the app's gesture root and ToastHost. */}
+      <GestureHandlerRootView>
+        <Pressable
+          accessible={false}
+          importantForAccessibility="no"
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, { backgroundColor: colors.scrim }]}
+        />
+        <KeyboardAvoidingView behavior="padding" style={styles.fill}>
+          <View
+            style={[
+              styles.fill,
+              styles.content,
+              {
+                justifyContent: alignment,
+                marginTop: insets.top,
+                marginBottom: insets.bottom,
+              },
+            ]}
+          >
+            {children}
+          </View>
+        </KeyboardAvoidingView>
+        <ToastHost />
+      </GestureHandlerRootView>
     </Modal>
   );
 }

@@ -1,6 +1,7 @@
 import { type ReactNode, useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -20,6 +21,9 @@ import { IconButton } from './IconButton';
 import { Overlay } from './Overlay';
 
 const ENTRANCE_OFFSET = 60;
+/** A drag closes the sheet from this distance in dp, or this speed in dp/s. */
+const CLOSING_DISTANCE = 96;
+const CLOSING_VELOCITY = 800;
 
 interface SheetProps {
   title: string;
@@ -40,9 +44,24 @@ export function Sheet({
   const { colors, floatingEdge } = useTheme();
   const offset = useSharedValue(ENTRANCE_OFFSET);
   useEffect(() => offset.set(withSpring(0, SPRINGS.sheet)), [offset]);
-  const entranceStyle = useAnimatedStyle(() => ({
+  const offsetStyle = useAnimatedStyle(() => ({
     transform: [{ translateY: offset.get() }],
   }));
+  const dragGesture = Gesture.Pan()
+    .withTestId('sheet-drag')
+    .runOnJS(true)
+    .activeOffsetY(SPACING.sm)
+    .onUpdate(({ translationY }) => offset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY, velocityY }, isCompleted) => {
+      // onClose may ask about unsaved text, and keep the sheet open.
+      offset.set(withSpring(0, SPRINGS.sheet));
+      if (
+        isCompleted &&
+        (translationY > CLOSING_DISTANCE || velocityY > CLOSING_VELOCITY)
+      ) {
+        onClose();
+      }
+    });
   return (
     <Overlay alignment="flex-end" onClose={onClose}>
       <Animated.View
@@ -51,27 +70,33 @@ export function Sheet({
           styles.sheet,
           floatingEdge,
           { backgroundColor: colors.sheet },
-          entranceStyle,
+          offsetStyle,
         ]}
       >
-        <View style={[styles.handle, { backgroundColor: colors.outline }]} />
-        <View style={styles.header}>
-          <AppText
-            role="heading"
-            variant="heading"
-            numberOfLines={2}
-            maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
-            style={styles.title}
-          >
-            {title}
-          </AppText>
-          <IconButton
-            isPlain
-            icon="close"
-            label={t('common.close')}
-            onPress={onClose}
-          />
-        </View>
+        <GestureDetector gesture={dragGesture}>
+          <View collapsable={false}>
+            <View
+              style={[styles.handle, { backgroundColor: colors.outline }]}
+            />
+            <View style={styles.header}>
+              <AppText
+                role="heading"
+                variant="heading"
+                numberOfLines={2}
+                maxFontSizeMultiplier={MAX_TITLE_FONT_SCALE}
+                style={styles.title}
+              >
+                {title}
+              </AppText>
+              <IconButton
+                isPlain
+                icon="close"
+                label={t('common.close')}
+                onPress={onClose}
+              />
+            </View>
+          </View>
+        </GestureDetector>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           contentContainerStyle={styles.content}
@@ -105,7 +130,7 @@ const styles = StyleSheet.create({
     paddingStart: 22,
     paddingEnd: SPACING.sm,
   },
-  title: { flex: 1 },
+  title: { flex: 1, minWidth: 0, marginVertical: SPACING.sm },
   content: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.xs },
   footer: { gap: SPACING.md, padding: SPACING.lg, paddingTop: SPACING.sm },
 });

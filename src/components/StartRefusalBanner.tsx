@@ -14,10 +14,16 @@ export function StartRefusalBanner({ mode }: { mode: SessionMode }): ReactNode {
   if (refusal?.mode !== mode) {
     return null;
   }
+  const isDenied = refusal.code === 'consent_denied';
   return (
     <Banner
       tone="warning"
-      message={t(`startRefusal.${refusal.code}`)}
+      title={isDenied ? t('startRefusal.consent_denied') : undefined}
+      message={
+        isDenied
+          ? t('startRefusal.alwaysOnCause')
+          : t('startRefusal.start_failed')
+      }
       actions={[
         {
           label: t('startRefusal.openVpnSettings'),

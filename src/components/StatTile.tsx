@@ -8,13 +8,16 @@ import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 
 const MIN_TILE_WIDTH = 100;
-/** With a separate unit, three tiles fit in a card on a 320 dp screen. */
-const MIN_UNIT_TILE_WIDTH = 78;
+/** Three compact tiles fit in a card on a 320 dp screen. */
+const MIN_COMPACT_TILE_WIDTH = 78;
+const NO_BREAK_SPACE = '\u00a0';
 
 interface StatTileProps {
   label: string;
   value: string;
-  /** Shown below `value`, for a tile too narrow to hold both on one line. */
+  /** Centres the content, and reserves a line below `value` for `unit`. */
+  isCompact?: boolean;
+  /** Shown only with `isCompact`. */
   unit?: string;
   note?: string;
   icon?: IconName;
@@ -25,6 +28,7 @@ interface StatTileProps {
 export function StatTile({
   label,
   value,
+  isCompact,
   unit,
   note,
   icon,
@@ -33,14 +37,14 @@ export function StatTile({
 }: StatTileProps): ReactNode {
   const { colors } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const minWidth = unit === undefined ? MIN_TILE_WIDTH : MIN_UNIT_TILE_WIDTH;
+  const minWidth = isCompact ? MIN_COMPACT_TILE_WIDTH : MIN_TILE_WIDTH;
   return (
     <View
       accessible
       accessibilityLabel={[label, value, unit, note].filter(Boolean).join(', ')}
       style={[
         styles.tile,
-        unit !== undefined && styles.unitTile,
+        isCompact && styles.compactTile,
         {
           flexBasis: minWidth * fontScale,
           backgroundColor: colors.field,
@@ -49,10 +53,19 @@ export function StatTile({
       ]}
     >
       {icon && <Icon name={icon} size={18} color={iconColor} />}
-      <AppText variant="value" isTabular>
+      <AppText
+        variant="value"
+        isTabular
+        isCentered={isCompact}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        style={styles.value}
+      >
         {value}
       </AppText>
-      {unit !== undefined && <AppText variant="caption">{unit}</AppText>}
+      {isCompact && (
+        <AppText variant="caption">{unit ?? NO_BREAK_SPACE}</AppText>
+      )}
       <AppText variant="caption" color="textSecondary">
         {label}
       </AppText>
@@ -79,5 +92,6 @@ const styles = StyleSheet.create({
     borderWidth: 2,
     borderRadius: RADII.innerTile,
   },
-  unitTile: { alignItems: 'center', paddingHorizontal: 2 },
+  compactTile: { alignItems: 'center', paddingHorizontal: 2 },
+  value: { alignSelf: 'stretch' },
 });

@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import { type ReactNode, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { KeyboardTypeOptions } from 'react-native';
 
@@ -36,20 +36,39 @@ export function TextSettingSheet({
   const [text, setText] = useState(initialText);
   const [error, setError] = useState<string | null>(null);
   const [isSaving, setIsSaving] = useState(false);
+  /** The check whose outcome still counts. An edit or closing abandons it. */
+  const activeCheck = useRef<Promise<TextCheck> | null>(null);
+
+  function abandonCheck(): void {
+    activeCheck.current = null;
+    setIsSaving(false);
+  }
+
+  function editText(newText: string): void {
+    abandonCheck();
+    setText(newText);
+    setError(null);
+  }
 
   async function submitText(): Promise<void> {
+    const pendingCheck = Promise.resolve(checkText(text));
+    activeCheck.current = pendingCheck;
     setIsSaving(true);
-    const check = await checkText(text);
+    const check = await pendingCheck;
+    if (activeCheck.current !== pendingCheck) {
+      return;
+    }
     setError('error' in check ? check.error : null);
     const isSaved = 'saveValue' in check && (await save(check.saveValue));
     setIsSaving(false);
-    if (isSaved) {
+    if (isSaved && activeCheck.current === pendingCheck) {
       onClose();
     }
   }
 
   async function requestClose(): Promise<void> {
-    if (!isSaving && (text === initialText || (await confirmDiscard()))) {
+    abandonCheck();
+    if (text === initialText || (await confirmDiscard())) {
       onClose();
     }
   }
@@ -72,7 +91,7 @@ export function TextSettingSheet({
         value={text}
         error={error}
         returnKeyType="go"
-        onChangeText={setText}
+        onChangeText={editText}
         onSubmitEditing={submitText}
       />
     </Sheet>

@@ -6,18 +6,35 @@ import ToastMessage, {
   type ToastShowParams,
 } from 'react-native-toast-message';
 
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useTheme } from '../hooks/useTheme';
 import { getTint } from '../theme/colors';
 import { RADII, SPACING } from '../theme/tokens';
 import { AppText } from './AppText';
+import { Button, type ButtonAction } from './Button';
 import { Icon, TONE_ICONS } from './Icon';
 
 type ToastTone = 'success' | 'error';
 
+interface ToastProps {
+  action?: ButtonAction;
+}
+
+const ACTION_VISIBILITY_MS = 10_000;
+
 let latestToast: ToastShowParams = {};
 
-export function showToast(tone: ToastTone, message: string): void {
-  latestToast = { type: tone, text1: message };
+export function showToast(
+  tone: ToastTone,
+  message: string,
+  action?: ButtonAction,
+): void {
+  latestToast = {
+    type: tone,
+    text1: message,
+    props: { action },
+    ...(action && { visibilityTime: ACTION_VISIBILITY_MS }),
+  };
   ToastMessage.show(latestToast);
   AccessibilityInfo.announceForAccessibility(message);
 }
@@ -25,32 +42,59 @@ export function showToast(tone: ToastTone, message: string): void {
 function ToastCapsule({
   tone,
   message,
-}: {
+  action,
+}: ToastProps & {
   tone: ToastTone;
   message?: string;
 }): ReactNode {
   const { colors, floatingEdge } = useTheme();
+  const isStacked = useIsLargeText() && action !== undefined;
   return (
     <View
       style={[
         styles.capsule,
         floatingEdge,
         { backgroundColor: colors.control },
+        action && styles.actionCapsule,
+        isStacked && styles.stacked,
       ]}
     >
-      <View style={[styles.circle, { backgroundColor: getTint(colors[tone]) }]}>
-        <Icon name={TONE_ICONS[tone]} size={20} color={tone} />
-      </View>
-      <AppText variant="chip" style={styles.message}>
+      {!isStacked && (
+        <View
+          style={[styles.circle, { backgroundColor: getTint(colors[tone]) }]}
+        >
+          <Icon name={TONE_ICONS[tone]} size={20} color={tone} />
+        </View>
+      )}
+      <AppText
+        variant="chip"
+        numberOfLines={action && 3}
+        style={styles.message}
+      >
         {message}
       </AppText>
+      {action && (
+        <Button
+          variant="text"
+          label={action.label}
+          style={styles.action}
+          onPress={() => {
+            ToastMessage.hide();
+            action.onPress();
+          }}
+        />
+      )}
     </View>
   );
 }
 
 const TOAST_CONFIG: ToastConfig = {
-  success: ({ text1 }) => <ToastCapsule tone="success" message={text1} />,
-  error: ({ text1 }) => <ToastCapsule tone="error" message={text1} />,
+  success: ({ text1, props }) => (
+    <ToastCapsule tone="success" message={text1} {...(props as ToastProps)} />
+  ),
+  error: ({ text1, props }) => (
+    <ToastCapsule tone="error" message={text1} {...(props as ToastProps)} />
+  ),
 };
 
 /**
@@ -90,6 +134,16 @@ const styles = StyleSheet.create({
     paddingEnd: 20,
     borderRadius: RADII.card,
   },
+  actionCapsule: { paddingVertical: SPACING.xs, paddingEnd: SPACING.xs },
+  stacked: {
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    gap: 0,
+    paddingTop: SPACING.md,
+    paddingStart: SPACING.lg,
+    paddingEnd: SPACING.lg,
+  },
+  action: { marginStart: 'auto' },
   circle: { padding: 6, borderRadius: RADII.capsule },
   message: { flexShrink: 1 },
 });

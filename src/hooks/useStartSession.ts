@@ -2,8 +2,10 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../contexts/ConfirmContext';
 import { startSession } from '../reducers/session/sessionThunks';
+import { selectSelectedServer } from '../selectors/serverSelectors';
 import { selectSession } from '../selectors/sessionSelectors';
 import type { SessionMode } from '../types/session';
+import { useConfirmServer } from './useConfirmServer';
 import { useSave } from './useSave';
 import { useAppSelector } from './useStore';
 
@@ -17,10 +19,15 @@ export function useStartSession(mode: SessionMode): SessionStarter {
   const { t } = useTranslation();
   const requestConfirmation = useConfirm();
   const save = useSave();
+  const confirmServer = useConfirmServer();
+  const server = useAppSelector(selectSelectedServer);
   const runningMode = useAppSelector(state => selectSession(state).mode);
   const isOtherModeOn = runningMode !== undefined && runningMode !== mode;
 
   async function requestStart(): Promise<void> {
+    if (mode === 'tunnel' && server && !(await confirmServer(server))) {
+      return;
+    }
     const isConfirmed =
       !isOtherModeOn ||
       (await requestConfirmation({

@@ -33,3 +33,11 @@ export function resolveLanguage(languageTags: string[]): Language {
 export function isRightToLeftLanguage(languageTag: string): boolean {
   return RIGHT_TO_LEFT_LANGUAGES.includes(resolveLanguage([languageTag]));
 }
+
+/**
+ * Returns the locale that formats numbers and dates in `language`. The Arabic
+ * text has Western digits, and ICU's default depends on the Android version.
+ */
+export function getIntlLocale(language: string): string {
+  return language === 'ar' ? 'ar-u-nu-latn' : language;
+}

@@ -1,4 +1,5 @@
 const MAX_BMP_CODE_POINT = 0xffff;
+const CHUNK_LENGTH = 65_536;
 
 /**
  * Splits `text` into parts of at most `maxLength` code units (2 or more). No part
@@ -15,4 +16,17 @@ export function splitText(text: string, maxLength: number): string[] {
     start = end;
   }
   return parts;
+}
+
+/**
+ * Converts a long `text` within a small heap. `mapChunk` should use `split` and
+ * `join`, because the result of `replace` can retain an object for each match.
+ */
+export function mapChunks(
+  text: string,
+  mapChunk: (chunk: string, nextChunk?: string) => string,
+): string {
+  return splitText(text, CHUNK_LENGTH)
+    .map((chunk, index, chunks) => mapChunk(chunk, chunks[index + 1]))
+    .join('');
 }

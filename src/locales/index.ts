@@ -45,6 +45,10 @@ export function loadLocale(language: Language): {
     // moment's own future form means "within", not "from now".
     moment.updateLocale('fa', { relativeTime: { future: '%s دیگر' } });
   }
+  if (language === 'ar') {
+    // Keeps Western digits, as getIntlLocale does.
+    moment.updateLocale('ar', { postformat: (text: string) => text });
+  }
   return {
     messages: messages as Messages,
     momentLocale: MOMENT_LOCALES[language] ?? language,

@@ -5,21 +5,37 @@ import {
   NavigationContainer,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import type { ReactNode } from 'react';
+import type { ComponentType, ReactNode } from 'react';
 
 import { useServices } from '../contexts/ServicesContext';
 import { useTheme } from '../hooks/useTheme';
 import { AboutScreen } from '../screens/about/AboutScreen';
+import { AppPickerScreen } from '../screens/appPicker/AppPickerScreen';
 import { ControlScreen } from '../screens/control/ControlScreen';
 import { DiagnoseScreen } from '../screens/diagnose/DiagnoseScreen';
-import { TOOL_SCREENS } from '../screens/tools/routes';
+import { DnsBenchmarkScreen } from '../screens/tools/dnsBenchmark/DnsBenchmarkScreen';
+import { DnsLookupScreen } from '../screens/tools/dnsLookup/DnsLookupScreen';
+import { HistoryScreen } from '../screens/tools/history/HistoryScreen';
+import { IpInfoScreen } from '../screens/tools/ipInfo/IpInfoScreen';
+import { PingScreen } from '../screens/tools/ping/PingScreen';
+import { SpeedTestScreen } from '../screens/tools/speedTest/SpeedTestScreen';
+import { SslCheckScreen } from '../screens/tools/sslCheck/SslCheckScreen';
 import { ToolsScreen } from '../screens/tools/ToolsScreen';
-import { ADD_SERVER_SCREENS } from '../screens/vpn/add/routes';
-import { AppPickerScreen } from '../screens/vpn/apps/AppPickerScreen';
+import { TracerouteScreen } from '../screens/tools/traceroute/TracerouteScreen';
+import { WhoisScreen } from '../screens/tools/whois/WhoisScreen';
+import { WifiScreen } from '../screens/tools/wifi/WifiScreen';
+import { AddServerScreen } from '../screens/vpn/add/AddServerScreen';
+import { BackupScreen } from '../screens/vpn/backup/BackupScreen';
+import { ServerEditorScreen } from '../screens/vpn/editor/ServerEditorScreen';
 import { VpnHomeScreen } from '../screens/vpn/home/VpnHomeScreen';
-import { SERVER_LIST_SCREENS } from '../screens/vpn/list/routes';
+import { ServerListScreen } from '../screens/vpn/list/ServerListScreen';
+import { CountryPickerScreen } from '../screens/vpn/routing/CountryPickerScreen';
+import { RouteCheckScreen } from '../screens/vpn/routing/RouteCheckScreen';
+import { RoutingScreen } from '../screens/vpn/routing/RoutingScreen';
+import { StrategyScreen } from '../screens/vpn/settings/StrategyScreen';
 import { VpnSettingsScreen } from '../screens/vpn/settings/VpnSettingsScreen';
-import type { ScreenTable, StackRoutes, TabRoutes } from './routes';
+import { SubscriptionDetailScreen } from '../screens/vpn/subscription/SubscriptionDetailScreen';
+import type { StackRoutes, TabRoutes } from './routes';
 import { TabBar } from './TabBar';
 import { useIncomingLinks } from './useIncomingLinks';
 
@@ -42,13 +58,29 @@ function TabNavigator(): ReactNode {
   );
 }
 
-const SCREENS: ScreenTable<StackRoutes> = {
+const SCREENS: Record<keyof StackRoutes, ComponentType> = {
   Tabs: TabNavigator,
+  ServerList: ServerListScreen,
+  AddServer: AddServerScreen,
+  ServerEditor: ServerEditorScreen,
+  SubscriptionDetail: SubscriptionDetailScreen,
   VpnSettings: VpnSettingsScreen,
+  Routing: RoutingScreen,
+  CountryPicker: CountryPickerScreen,
+  RouteCheck: RouteCheckScreen,
+  Strategy: StrategyScreen,
+  Backup: BackupScreen,
   AppPicker: AppPickerScreen,
-  ...SERVER_LIST_SCREENS,
-  ...ADD_SERVER_SCREENS,
-  ...TOOL_SCREENS,
+  SpeedTest: SpeedTestScreen,
+  Ping: PingScreen,
+  DnsBenchmark: DnsBenchmarkScreen,
+  DnsLookup: DnsLookupScreen,
+  Whois: WhoisScreen,
+  SslCheck: SslCheckScreen,
+  Traceroute: TracerouteScreen,
+  Wifi: WifiScreen,
+  IpInfo: IpInfoScreen,
+  History: HistoryScreen,
 };
 
 export function RootNavigator(): ReactNode {

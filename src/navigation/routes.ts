@@ -5,12 +5,10 @@ import {
   useRoute,
 } from '@react-navigation/native';
 import type { NativeStackNavigationProp } from '@react-navigation/native-stack';
-import type { ComponentType } from 'react';
 
-import type { ToolRoutes } from '../screens/tools/routes';
-import type { AddServerRoutes } from '../screens/vpn/add/routes';
-import type { ServerListRoutes } from '../screens/vpn/list/routes';
-import type { AppMode, SplitMode } from '../types/settings';
+import type { ServerConfig } from '../types/server';
+import type { AppRule } from '../types/settings';
+import type { Tool } from '../types/toolResult';
 
 export type TabRoutes = {
   Vpn: undefined;
@@ -20,19 +18,33 @@ export type TabRoutes = {
   About: undefined;
 };
 
-/** The rule that the app picker saves together with the selection. */
-export type AppRule =
-  { section: 'vpn'; mode: SplitMode } | { section: 'control'; mode: AppMode };
-
-export type StackRoutes = AddServerRoutes &
-  ServerListRoutes &
-  ToolRoutes & {
-    Tabs: NavigatorScreenParams<TabRoutes> | undefined;
-    VpnSettings: undefined;
-    AppPicker: AppRule;
-  };
-
-export type ScreenTable<Routes> = Record<keyof Routes, ComponentType>;
+/** The parameters of each route. RootNavigator maps the routes to screens. */
+export type StackRoutes = {
+  Tabs: NavigatorScreenParams<TabRoutes> | undefined;
+  ServerList: undefined;
+  /** `text` is a link from another app that the editor cannot open. */
+  AddServer: { text?: string } | undefined;
+  ServerEditor: { serverId: string } | { config: ServerConfig } | undefined;
+  SubscriptionDetail: { subscriptionId: string };
+  VpnSettings: undefined;
+  Routing: undefined;
+  CountryPicker: undefined;
+  RouteCheck: undefined;
+  Strategy: undefined;
+  Backup: undefined;
+  AppPicker: AppRule;
+  SpeedTest: undefined;
+  Ping: undefined;
+  DnsBenchmark: undefined;
+  DnsLookup: undefined;
+  Whois: undefined;
+  SslCheck: undefined;
+  Traceroute: undefined;
+  Wifi: undefined;
+  IpInfo: undefined;
+  /** `tool` is the initial filter. */
+  History: { tool: Tool } | undefined;
+};
 
 export function useAppNavigation(): NativeStackNavigationProp<StackRoutes> {
   return useNavigation();

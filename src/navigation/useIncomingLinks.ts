@@ -4,13 +4,15 @@ import { APP_LINKS } from '../constants/app';
 import { useServices } from '../contexts/ServicesContext';
 import { useStartSession } from '../hooks/useStartSession';
 import { useOpenServerLink } from '../screens/vpn/add/useOpenServerLink';
+import { useOpenSharedText } from '../screens/vpn/add/useOpenSharedText';
 import { useAppNavigation } from './routes';
 
-/** Handles links from the notification, the tile and other apps. */
+/** Handles links from the notification, the tile, other apps and the share sheet. */
 export function useIncomingLinks(): void {
   const { system } = useServices();
   const navigation = useAppNavigation();
   const openServerLink = useOpenServerLink();
+  const openSharedText = useEffectEvent(useOpenSharedText());
   const { isOtherModeOn, requestStart } = useStartSession('tunnel');
 
   const openUrl = useEffectEvent((url: string) => {
@@ -31,4 +33,9 @@ export function useIncomingLinks(): void {
     void system.getInitialUrl().then(url => url && openUrl(url));
     return system.addUrlListener(url => openUrl(url));
   }, [system]);
+
+  useEffect(
+    () => system.addSharedTextListener(text => void openSharedText(text)),
+    [system],
+  );
 }

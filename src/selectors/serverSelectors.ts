@@ -1,15 +1,12 @@
 import { createSelector } from '@reduxjs/toolkit';
 
-import { type Catalog, getGroupId } from '../lib/servers/catalog';
-import { canRunUnattended } from '../lib/servers/eligibility';
+import type { Catalog } from '../lib/servers/catalog';
 import type { ListOptions } from '../lib/servers/listOptions';
-import { type Measurements, sortBySpeed } from '../lib/servers/measurements';
+import type { Measurements } from '../lib/servers/measurements';
 import type { CatalogStatus } from '../reducers/servers/serversSlice';
 import type { RootState } from '../store';
 import type { Server } from '../types/server';
 import { selectSession } from './sessionSelectors';
-
-const MAX_FAILOVER_SERVER_COUNT = 10;
 
 export function selectCatalog(state: RootState): Catalog {
   return state.servers.catalog;
@@ -65,12 +62,16 @@ export function selectHasServers(state: RootState): boolean {
   );
 }
 
-/** Returns whether the tunnel, in any of its states, runs through the server. */
+/**
+ * Returns whether the tunnel, in any of its states, runs through the server. A
+ * race counts as running through the selected one.
+ */
 export function selectIsActiveServer(
   state: RootState,
   serverId: string,
 ): boolean {
-  const { mode, activeServerId } = selectSession(state);
+  const { mode, activeServerId = selectSelectedServer(state)?.id } =
+    selectSession(state);
   return mode === 'tunnel' && activeServerId === serverId;
 }
 
@@ -90,33 +91,3 @@ export function selectIsActiveServerRemoved(state: RootState): boolean {
     selectCurrentServer(state) === null
   );
 }
-
-function selectSelectedGroup(state: RootState): Server[] | undefined {
-  const server = selectSelectedServer(state);
-  return server ? selectGroups(state)[getGroupId(server)] : undefined;
-}
-
-const selectRankedGroup = createSelector(
-  [selectSelectedGroup, selectStoredMeasurements],
-  (servers = [], measurements) => sortBySpeed(servers, measurements),
-);
-
-/** The other servers of the selected server's group, best first. */
-export const selectFailoverServers = createSelector(
-  [selectRankedGroup, selectSelectedServer, selectStoredMeasurements],
-  (servers, selectedServer, measurements) => {
-    const candidates: Server[] = [];
-    for (const server of servers) {
-      if (candidates.length === MAX_FAILOVER_SERVER_COUNT) {
-        break;
-      }
-      if (
-        server.id !== selectedServer?.id &&
-        canRunUnattended(server, measurements[server.id])
-      ) {
-        candidates.push(server);
-      }
-    }
-    return candidates;
-  },
-);

@@ -1,9 +1,10 @@
+import { findSubscription } from '../lib/servers/catalog';
 import type { RootState } from '../store';
 import type { Subscription } from '../types/subscription';
 import {
   selectCatalog,
+  selectCurrentServer,
   selectGroups,
-  selectServerById,
 } from './serverSelectors';
 import { selectSession } from './sessionSelectors';
 
@@ -15,7 +16,7 @@ export function selectSubscriptionById(
   state: RootState,
   subscriptionId: string,
 ): Subscription | undefined {
-  return selectSubscriptions(state).find(({ id }) => id === subscriptionId);
+  return findSubscription(selectCatalog(state), subscriptionId);
 }
 
 export function selectSubscriptionServerCount(
@@ -32,15 +33,14 @@ export function selectIsRefreshing(
   return state.subscriptions.refreshingIds.includes(subscriptionId);
 }
 
-/** Returns whether the tunnel runs through one of the subscription's servers. */
+/** Returns whether the tunnel runs through, or races, the subscription's servers. */
 export function selectIsActiveSubscription(
   state: RootState,
   subscriptionId: string,
 ): boolean {
-  const { mode, activeServerId = '' } = selectSession(state);
   return (
-    mode === 'tunnel' &&
-    selectServerById(state, activeServerId)?.subscriptionId === subscriptionId
+    selectSession(state).mode === 'tunnel' &&
+    selectCurrentServer(state)?.subscriptionId === subscriptionId
   );
 }
 

@@ -1,4 +1,4 @@
-import { type AxiosInstance, isAxiosError } from 'axios';
+import { type AxiosInstance, type AxiosResponse, isAxiosError } from 'axios';
 import { z } from 'zod';
 
 import {
@@ -15,13 +15,14 @@ import { convertBackendErrorCode, ToolError } from './tools/toolError';
 
 export const BACKEND_TIMEOUT_MS = 5000;
 const MAX_RESPONSE_BYTES = 1_000_000;
+const TOO_MANY_REQUESTS_STATUS = 429;
+const MIN_SERVER_ERROR_STATUS = 500;
 
 const errorBodySchema = z.object({ error: z.object({ code: z.string() }) });
 
 const API_ERROR_CODES = new Map<string | undefined, ToolErrorCode>([
   ['invalid_input', 'invalid_domain'],
   ['unsupported_tld', 'unsupported_tld'],
-  ['rate_limited', 'rate_limited'],
   ['upstream_failure', 'upstream_failure'],
   ['upstream_timeout', 'upstream_failure'],
 ]);
@@ -45,8 +46,23 @@ export interface BackendClient {
     domain: string,
     options: BackendOptions,
   ) => Promise<WhoisRecord>;
-  /** Resolves to whether a Homeport backend answers at `backendUrl`. */
-  checkBackend: (backendUrl: string) => Promise<boolean>;
+}
+
+/** A load balancer in front of the backend sends a status without an error body. */
+function classifyResponse({
+  status,
+  data,
+}: AxiosResponse<unknown>): ToolErrorCode {
+  if (status === TOO_MANY_REQUESTS_STATUS) {
+    return 'rate_limited';
+  }
+  const body = errorBodySchema.safeParse(data).data;
+  return (
+    API_ERROR_CODES.get(body?.error.code) ??
+    (status >= MIN_SERVER_ERROR_STATUS
+      ? 'backend_error'
+      : 'backend_bad_response')
+  );
 }
 
 function classifyError(error: unknown): ToolErrorCode {
@@ -54,8 +70,7 @@ function classifyError(error: unknown): ToolErrorCode {
     return convertBackendErrorCode(error.code);
   }
   if (isAxiosError(error) && error.response) {
-    const body = errorBodySchema.safeParse(error.response.data).data;
-    return API_ERROR_CODES.get(body?.error.code) ?? 'backend_bad_response';
+    return classifyResponse(error.response);
   }
   return error instanceof z.ZodError
     ? 'backend_bad_response'
@@ -97,19 +112,11 @@ export function createBackendClient(
     }
   }
 
-  const getIpInfo: BackendClient['getIpInfo'] = options =>
-    getJson('/ip', {}, ipInfoSchema, options);
-
   return {
-    getIpInfo,
+    getIpInfo: options => getJson('/ip', {}, ipInfoSchema, options),
     lookupDns: (name, type, options) =>
       getJson('/dns', { name, type }, dnsAnswerSchema, options),
     lookupWhois: (domain, options) =>
       getJson('/whois', { domain }, whoisRecordSchema, options),
-    checkBackend: backendUrl =>
-      getIpInfo({ backendUrl }).then(
-        () => true,
-        () => false,
-      ),
   };
 }

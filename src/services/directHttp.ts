@@ -1,11 +1,17 @@
 import axios, {
   AxiosError,
   type AxiosInstance,
+  type AxiosRequestConfig,
   type AxiosResponse,
   type InternalAxiosRequestConfig,
 } from 'axios';
 
+import type { SearchOptions } from '../types/probes';
 import type { ProbeRunner } from './probeRunner';
+
+export interface DirectRequestConfig extends AxiosRequestConfig {
+  search?: SearchOptions;
+}
 
 const DEFAULT_TIMEOUT_MS = 5000;
 const DEFAULT_MAX_BYTES = 1_000_000;
@@ -25,6 +31,7 @@ export function createDirectHttp(probes: ProbeRunner): AxiosInstance {
         headers: config.headers.toJSON(true),
         timeoutMs: config.timeout ?? DEFAULT_TIMEOUT_MS,
         maxBytes: config.maxContentLength ?? DEFAULT_MAX_BYTES,
+        search: (config as DirectRequestConfig).search,
       },
       { signal: config.signal as AbortSignal | undefined },
     );

@@ -5,6 +5,7 @@ import { createInstance, type i18n as I18n } from 'i18next';
 import moment from 'moment';
 
 import type { Language } from '../constants/languages';
+import { getIntlLocale } from '../lib/language';
 import { loadLocale } from '../locales';
 
 /** Returns an instance without messages. `activateLanguage` loads them. */
@@ -19,6 +20,16 @@ export function createI18n(): I18n {
     interpolation: { escapeValue: false },
     react: { useSuspense: false },
   });
+  i18n.services.formatter?.addCached(
+    'number',
+    (language = 'en', options: Intl.NumberFormatOptions) => {
+      const numberFormat = new Intl.NumberFormat(
+        getIntlLocale(language),
+        options,
+      );
+      return (value: number) => numberFormat.format(value);
+    },
+  );
   return i18n;
 }
 

@@ -8,6 +8,7 @@ import { createCoreEvents } from './coreEvents';
 import { createDirectHttp } from './directHttp';
 import { createI18n } from './i18n';
 import { createProbeRunner, type ProbeRunner } from './probeRunner';
+import { validateDocument } from './storage/documentFormats';
 import {
   createDocumentStore,
   type DocumentStore,
@@ -32,20 +33,13 @@ export function createServices(platform: Platform): Services {
   const probes = createProbeRunner(nativeCore, events, cipher.generateUuid);
   const directHttp = createDirectHttp(probes);
   const tunnel = createTunnelEngine(nativeCore, events);
-  // Services outlive the screens, so this also covers a disconnect from the
-  // notification or the tile after the user has closed the app.
-  tunnel.onState(({ mode }) => {
-    if (mode !== 'tunnel') {
-      void platform.notifications.cancelReminder();
-    }
-  });
   return {
     ...platform,
     tunnel,
     probes,
     directHttp,
     backend: createBackendClient(platform.http, directHttp),
-    documents: createDocumentStore(platform),
+    documents: createDocumentStore(platform, validateDocument),
     runTransaction: createSerialQueue(),
     i18n: createI18n(),
   };

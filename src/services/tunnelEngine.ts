@@ -18,7 +18,9 @@ export interface TunnelEngine {
   retry: () => Promise<void>;
   stop: () => Promise<void>;
   saveStartProfile: (profile: SessionProfile) => Promise<void>;
+  writeBlob: NativeCore['writeBlob'];
   getSession: () => Promise<SessionSnapshot>;
+  takeKillReport: NativeCore['takeKillReport'];
   getLockdownState: () => Promise<LockdownState>;
   onState: (listener: (session: SessionSnapshot) => void) => Unsubscribe;
   /** The core emits statistics only while there is a listener. */
@@ -60,7 +62,10 @@ export function createTunnelEngine(
     stop: () => enqueueCall(() => nativeCore.stopSession()),
     saveStartProfile: profile =>
       enqueueCall(() => nativeCore.saveStartProfile(JSON.stringify(profile))),
+    writeBlob: (name, text) =>
+      enqueueCall(() => nativeCore.writeBlob(name, text)),
     getSession,
+    takeKillReport: () => nativeCore.takeKillReport(),
     getLockdownState: () => nativeCore.getLockdownState(),
     onState: listener =>
       events.subscribe(event => {

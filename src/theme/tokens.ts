@@ -23,6 +23,9 @@ export const LARGE_FONT_SCALE = 1.3;
 /** Pinned titles do not scroll, so their size is taken from the content. */
 export const MAX_TITLE_FONT_SCALE = 1.4;
 
+/** Android's double-tap timeout of 300 ms, plus the duration of the second tap. */
+export const DOUBLE_TAP_INTERVAL_MS = 500;
+
 export const SPRINGS = {
   press: { mass: 1, stiffness: 940, damping: 42 },
   indicator: { mass: 1, stiffness: 470, damping: 29 },

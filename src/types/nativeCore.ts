@@ -31,6 +31,10 @@ export interface NativeCore {
   requestVpnConsent: () => Promise<boolean>;
   /** Stores the SessionProfile that a start without JavaScript uses. */
   saveStartProfile: (profileJson: string) => Promise<void>;
+  /** Replaces the encrypted blob that the core reads as `name`. Empty `text` deletes it. */
+  writeBlob: (name: string, text: string) => Promise<void>;
+  /** Resolves to true, once, after Android has killed a running session. */
+  takeKillReport: () => Promise<boolean>;
   getLockdownState: () => Promise<LockdownState>;
   /** `listener` receives each CoreEvent, in order. */
   addEventListener: (listener: (eventJson: string) => void) => Unsubscribe;

@@ -2,7 +2,7 @@ import type { AxiosInstance } from 'axios';
 import type { ComponentType } from 'react';
 
 import type { NativeCore, Unsubscribe } from './nativeCore';
-import type { DnsProvider, ExpiryReminder } from './profile';
+import type { DnsProvider, ProbeHost } from './profile';
 
 /** The subset of async-storage that the app uses. */
 export interface KeyValueStore {
@@ -23,6 +23,8 @@ export interface SecureStore {
 export interface Cipher {
   generateKey: () => string;
   generateUuid: () => string;
+  /** HMAC-SHA-256 in hex. */
+  computeHmac: (key: string, text: string) => string;
   deriveKey: (passphrase: string, salt: string) => Promise<string>;
   encryptText: (key: string, plaintext: string) => string;
   /** Throws when `key` is wrong or `ciphertext` was modified. */
@@ -37,12 +39,14 @@ export interface Clipboard {
 export interface PickedFile {
   name: string;
   sizeBytes: number;
+  /** Present when the file is an image. */
+  imageUri?: string;
   readText: () => Promise<string>;
 }
 
 export interface FileExchange {
   /** Resolves to null when the user cancels. */
-  pickFile: () => Promise<PickedFile | null>;
+  pickFile: (mimeType?: string) => Promise<PickedFile | null>;
   shareFile: (name: string, text: string) => Promise<void>;
   shareText: (text: string) => Promise<void>;
 }
@@ -56,14 +60,16 @@ export interface Camera {
   requestPermission: () => Promise<boolean>;
   /** Fills its parent. Calls `onScan` for every frame that holds a QR code. */
   ScannerView: ComponentType<ScannerViewProps>;
+  /** Resolves to the text of each QR code in the image. It needs no permission. */
+  scanImage: (imageUri: string) => Promise<string[]>;
 }
 
 export interface Notifications {
   hasPermission: () => Promise<boolean>;
   requestPermission: () => Promise<boolean>;
-  /** Replaces any scheduled reminder. One that is already due shows at once. */
-  scheduleReminder: (reminder: ExpiryReminder) => Promise<void>;
-  cancelReminder: () => Promise<void>;
+  /** Without this permission, Android can delay the expiry reminder. */
+  hasExactAlarmPermission: () => Promise<boolean>;
+  openExactAlarmSettings: () => Promise<void>;
 }
 
 export interface InstalledApp {
@@ -73,6 +79,9 @@ export interface InstalledApp {
 }
 
 export interface InstalledApps {
+  /** False while the system has a permission for listing apps, and it is not granted. */
+  hasAccess: () => Promise<boolean>;
+  requestAccess: () => Promise<boolean>;
   /** Lists the apps that may use the network, without Homeport itself. */
   listApps: () => Promise<InstalledApp[]>;
   getIconUri: (packageName: string) => Promise<string | null>;
@@ -100,7 +109,8 @@ export interface Wifi {
   addChangeListener: (listener: () => void) => Unsubscribe;
 }
 
-export type SettingsPage = 'vpn' | 'network' | 'location' | 'app';
+export type SettingsPage =
+  'vpn' | 'network' | 'location' | 'battery' | 'date' | 'app';
 
 export interface System {
   appVersion: string;
@@ -118,6 +128,10 @@ export interface System {
   /** The link that launched the app. */
   getInitialUrl: () => Promise<string | null>;
   addUrlListener: (listener: (url: string) => void) => Unsubscribe;
+  /** `listener` also receives the text that launched the app, if any. */
+  addSharedTextListener: (listener: (text: string) => void) => Unsubscribe;
+  /** `listener` is called after an uncaught error in a handler or a timer. */
+  addFatalErrorListener: (listener: () => void) => Unsubscribe;
 }
 
 /** What an entry point supplies: the phone's own services, or stand-ins. */
@@ -130,6 +144,8 @@ export interface Platform {
   http: AxiosInstance;
   defaultBackendUrl: string;
   dnsProviders: DnsProvider[];
+  /** Replaces the core's default probe hosts. */
+  probeHosts?: ProbeHost[];
   clipboard: Clipboard;
   files: FileExchange;
   camera: Camera;

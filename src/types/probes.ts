@@ -1,6 +1,8 @@
-import type { Resolver } from './profile';
+import type { ProbeHost, Resolver } from './profile';
+import type { RouteDecision } from './routing';
 import type { Server } from './server';
 import type { ConnectionFailure } from './session';
+import type { StrategySetting } from './strategy';
 
 export type Route = 'direct' | 'tunnel';
 
@@ -11,6 +13,8 @@ export type ProbeErrorCode =
   // The request names the tunnel route, and the tunnel is not verified.
   | 'tunnel_unavailable'
   | 'name_not_found'
+  // The resolver failed or did not answer, which says nothing about the name.
+  | 'dns_failure'
   | 'timeout'
   | 'refused'
   | 'unreachable'
@@ -127,12 +131,23 @@ export interface ServerLatency {
   failure?: ConnectionFailure;
 }
 
+export interface SearchOptions {
+  /** Those with a DoH URL are asked for the host's name after a failure. */
+  resolvers: Resolver[];
+  strategy: StrategySetting;
+}
+
 /** The request, streamed sample and final result of each probe. */
 export interface ProbeMessages {
   ping: {
-    request: { host: string; count: number };
+    /** Only a WireGuard server can serve the route `tunnel`. The default is `direct`. */
+    request: { host: string; count: number; route?: Route };
     /** `summary` covers the requests that have ended, for a run that is stopped. */
-    sample: PingReply & { summary?: LatencySummary };
+    sample: PingReply & {
+      summary?: LatencySummary;
+      /** A home-only server does not cover the host. */
+      isOutsideTunnel?: boolean;
+    };
     result: { address: string; replies: PingReply[]; summary: LatencySummary };
   };
   traceroute: {
@@ -168,6 +183,7 @@ export interface ProbeMessages {
       maxUploadBytes?: number;
       /** Measures download only, through this server; `route` is ignored. */
       server?: Server;
+      strategy?: StrategySetting;
     };
     sample: SpeedSample;
     result: {
@@ -196,9 +212,25 @@ export interface ProbeMessages {
   };
   /** Times a DNS query to `resolvers` on a verified flow through each server. */
   serverLatency: {
-    request: { servers: Server[]; resolvers: Resolver[] };
+    request: {
+      servers: Server[];
+      resolvers: Resolver[];
+      probeHosts?: ProbeHost[];
+      strategy?: StrategySetting;
+    };
     sample: ServerLatency;
     result: { testedCount: number };
+  };
+  /** Resolves and loads `url` by the route that the tunnel's policy gives it. */
+  routeCheck: {
+    request: { url: string };
+    sample: never;
+    /** Without `address`, only the name was matched against the rules. */
+    result: RouteDecision & {
+      address?: string;
+      httpStatus?: number;
+      error?: ProbeErrorCode;
+    };
   };
   /** One GET on the underlying network. It never follows a redirect. */
   directRequest: {
@@ -207,6 +239,8 @@ export interface ProbeMessages {
       headers: Record<string, string>;
       timeoutMs: number;
       maxBytes: number;
+      /** Reaches the host as the tunnel reaches a server on a filtered network. */
+      search?: SearchOptions;
     };
     sample: never;
     /** Header names are lower case. */

@@ -1,12 +1,13 @@
 import type { Server } from './server';
-import type { SessionMode } from './session';
+import type { FailureCode, SessionMode } from './session';
 import type { AppMode, DnsProviderId, SplitMode } from './settings';
+import type { StrategySetting } from './strategy';
 
 export interface Resolver {
   id: string;
   /**
    * IP addresses, each with an optional port (`192.0.2.1:5353`). With `dohUrl`
-   * they are dialed in place of its hostname, and are Control's port 53 fallback.
+   * they are dialed in place of its hostname, and port 53 is the alternative to DoH.
    */
   addresses: string[];
   /** Without `addresses`, the hostname is resolved and nothing downgrades. */
@@ -18,6 +19,16 @@ export interface DnsProvider extends Resolver {
   name: string;
 }
 
+/** A TLS server whose verified handshake proves internet access. */
+export interface ProbeHost {
+  /** The name in its certificate. */
+  hostname: string;
+  /** 443 when absent. */
+  port?: number;
+  /** IP addresses. Without any, the user's server resolves `hostname`. */
+  addresses: string[];
+}
+
 export interface ExpiryReminder {
   /** Epoch time at which to notify. */
   timeMs: number;
@@ -27,16 +38,23 @@ export interface ExpiryReminder {
 }
 
 export interface TunnelProfile {
-  server: Server;
-  /** At most 10, best first. Empty while failover is off. */
+  /** The core refuses a server with `unsupportedFeature`, and reports that name. */
+  server: Server & { unsupportedFeature?: string };
+  /** The rest of the group, best first. Empty unless Automatic or Failover is on. */
   failoverServers: Server[];
+  /** The whole group is raced from the start, with `server` as the best known. */
+  isAutomatic?: boolean;
   autoReconnect: boolean;
   lanBypass: boolean;
   splitMode: SplitMode;
   splitApps: string[];
-  /** Tunnel DNS. Any one of them answering verifies the connection. */
+  /** Tunnel DNS. The addresses of a single resolver without DoH are used in order. */
   resolvers: Resolver[];
+  /** Replaces the core's default hosts. */
+  probeHosts?: ProbeHost[];
   reminder: ExpiryReminder | null;
+  /** Absent means `automatic`. */
+  strategy?: StrategySetting;
 }
 
 export interface ControlProfile {
@@ -56,6 +74,12 @@ export interface SystemText {
   reconnecting: string;
   error: string;
   trafficBlocked: string;
+  /** Follows a failed attempt that will be repeated. */
+  trafficHeld?: string;
+  limited?: string;
+  controlLimited?: string;
+  /** The cause of a limited session, and the next step. */
+  limitedCauses?: Partial<Record<FailureCode, string>>;
   connectionFrozen: string;
   confirmFingerprint: string;
   /** Precedes the name of the server that failover moved to. */
@@ -77,6 +101,10 @@ export interface SessionProfile {
   /** Null while no server is selected. */
   tunnel: TunnelProfile | null;
   control: ControlProfile;
+  /** The core reads ROUTING_RULES_BLOB when this changes. Absent means no rules. */
+  routingRevision?: string;
+  /** Whether a session that was running at a reboot starts again. */
+  connectAfterRestart?: boolean;
   /** Always tunneled in include mode, and never blocked by Control. */
   appPackageName: string;
   backendUrl: string;

@@ -1,3 +1,5 @@
+import type { FailureInterference, Workaround } from './strategy';
+
 export type SessionState =
   'disconnected' | 'connecting' | 'connected' | 'reconnecting' | 'error';
 
@@ -16,6 +18,8 @@ export type ConnectionStage = (typeof CONNECTION_STAGES)[number];
 export const FAILURE_CODES = [
   'no_network',
   'captive_portal',
+  // The network works again, and auto-reconnect is off.
+  'network_restored',
   'name_not_found',
   'port_refused',
   'timeout',
@@ -32,6 +36,10 @@ export const FAILURE_CODES = [
   'http_status',
   // The peer does not speak the configured protocol.
   'protocol_mismatch',
+  // An SSH server offers only obsolete or unknown algorithms.
+  'algorithm_unsupported',
+  // An SSH server refuses connections for a while.
+  'server_throttled',
   // An explicit refusal of the credential.
   'login_rejected',
   'private_key_invalid',
@@ -40,8 +48,14 @@ export const FAILURE_CODES = [
   // Silence or a close after the credential was sent. The protocol cannot tell a
   // wrong credential from a wrong clock or a server without internet access.
   'no_response',
-  // The login is proven, and no tunnel resolver is reachable from the server.
+  // The login is proven, and no probe host is reachable from the server.
   'server_offline',
+  // The internet is reachable through the server, and the tunnel DNS is not.
+  'tunnel_dns_failed',
+  // The certificates of the probe hosts are not valid at the phone's time.
+  'clock_incorrect',
+  // The resolver of Control does not answer.
+  'resolver_failed',
   // A verified connection stopped answering.
   'connection_lost',
   // The network stalls each connection after about 16 KB.
@@ -74,6 +88,8 @@ export interface ConnectionFailure {
   /** The unsupported feature, or the ServerConfig field that is invalid. */
   feature?: string;
   fingerprint?: ObservedFingerprint;
+  /** What the network did to every way of connecting that was tried. */
+  interference?: FailureInterference;
 }
 
 /** The underlying network, never the VPN interface. */
@@ -87,6 +103,9 @@ export interface NetworkState {
   searchDomains: string[];
   /** Hostname of strict Private DNS. Empty in the off and automatic modes. */
   privateDnsName: string;
+  gateways?: string[];
+  /** The MCC and MNC of a mobile network. */
+  operatorCode?: string;
 }
 
 export interface TrafficStatistics {
@@ -105,12 +124,23 @@ export interface SessionSnapshot {
   mode?: SessionMode;
   /** The mode that always-on would start. */
   lastMode: SessionMode;
+  /** Absent while Automatic looks for a server. */
   activeServerId?: string;
+  /** Automatic found no server. `activeServerId` is then the one of `failure`. */
+  hasGroupFailed?: boolean;
   /** Set once failover has moved the session away from this server. */
   failedServerId?: string;
-  /** In `connected`, only ever `connection_frozen`. */
+  /** In `connected`, it means that the connection is limited. */
   failure?: ConnectionFailure;
+  /** With a `failure`, the stack of the latest panic that the core recovered from. */
+  panicFrames?: string[];
+  /** True while the core tries other addresses or strategies. */
+  isSearching?: boolean;
+  /** In `connected`, when the server's own settings did not get through. */
+  workaround?: Workaround;
   isTunOpen: boolean;
+  /** The tunnel runs without the routing rules, which could not be read. */
+  hasRoutingFailure?: boolean;
   /** True in `disconnected` when Android gave the VPN to another app. */
   isRevoked: boolean;
   sshBanner?: string;

@@ -29,6 +29,7 @@ export const TOOL_ERROR_CODES = [
   'no_network',
   'network_changed',
   'name_not_found',
+  'dns_failure',
   'timeout',
   'refused',
   'unreachable',
@@ -38,6 +39,7 @@ export const TOOL_ERROR_CODES = [
   // The remaining codes concern the backend.
   'backend_timeout',
   'backend_unreachable',
+  'backend_error',
   'backend_bad_response',
   'rate_limited',
   'upstream_failure',
@@ -50,6 +52,15 @@ export type ToolErrorCode = (typeof TOOL_ERROR_CODES)[number];
 export const QUALITY_BANDS = ['good', 'fair', 'poor', 'offline'] as const;
 export type QualityBand = (typeof QUALITY_BANDS)[number];
 
+/** The causes of a missing public IP that do not show the phone to be offline. */
+export const UNSCORED_MESSAGES = [
+  'dns_outage',
+  'only_dns',
+  'backend_unreachable',
+  'backend_error',
+  'rate_limited',
+] as const;
+
 export const DIAGNOSE_MESSAGES = [
   'none',
   'dns_failure',
@@ -57,7 +68,7 @@ export const DIAGNOSE_MESSAGES = [
   'latency',
   'dns_slow',
   'offline',
-  'backend_unreachable',
+  ...UNSCORED_MESSAGES,
 ] as const;
 export type DiagnoseMessage = (typeof DIAGNOSE_MESSAGES)[number];
 
@@ -153,5 +164,7 @@ export interface ToolResult<T extends Tool = Tool> {
   route: Route;
   /** Whether the own-server VPN was on, which makes `route` worth showing. */
   wasVpnOn: boolean;
+  /** True unless the run finished. Such a result is never stored. */
+  isPartial?: boolean;
   payload: ToolPayloads[T];
 }

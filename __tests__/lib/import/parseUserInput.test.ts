@@ -154,3 +154,11 @@ test('a direction mark between a link and the prose after it is ignored', async 
     await parseUserInput(link),
   );
 });
+
+test("a proxy's link cannot set the Tunnel DNS", async () => {
+  const { servers } = await parseUserInput(
+    'trojan://password@vpn.example.com:443?tunnelDns=192.0.2.53',
+  );
+
+  expect(servers[0].tunnelDns).toBeUndefined();
+});

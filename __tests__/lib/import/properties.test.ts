@@ -7,7 +7,7 @@ import {
   parseServerList,
   parseSubscription,
 } from '../../../src/lib/import/parseSubscription';
-import { CONFIG_FIELDS } from '../../../src/lib/import/serverFields';
+import { CONFIG_FIELDS } from '../../../src/types/server';
 import linkCases from '../../fixtures/links.json';
 import subscriptionCases from '../../fixtures/subscriptions.json';
 import { PROPERTY_OPTIONS, serverArbitrary } from './serverArbitrary';

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 
-import { SHADOWSOCKS_METHODS } from '../../../src/lib/import/serverFields';
+import { SHADOWSOCKS_METHODS } from '../../../src/lib/protocols/shadowsocks';
 
 export const PROPERTY_OPTIONS = { seed: 20300101, numRuns: 500 };
 
@@ -69,16 +69,17 @@ const reality = createRecord(
 );
 
 const hostHeader = fc.domain();
+const upgrade = createRecord(
+  { network: constantFrom('ws', 'httpupgrade'), path: text },
+  { hostHeader, headers: constant('User-Agent: a b, c\nX-Token: a&b=#c') },
+);
 const network = oneof(
   constant({ network: 'tcp' }),
   createRecord(
     { network: constant('tcp'), headerType: constant('http') },
     { path: text, hostHeader },
   ),
-  createRecord(
-    { network: constantFrom('ws', 'httpupgrade'), path: text },
-    { hostHeader },
-  ),
+  upgrade,
   createRecord(
     { network: constant('grpc') },
     { serviceName: text, hostHeader, mode: constantFrom('gun', 'multi') },
@@ -124,6 +125,7 @@ const shadowsocks = oneof(
       prefix: fc.string({
         unit: fc.nat(255).map(code => String.fromCharCode(code)),
         minLength: 1,
+        maxLength: 8,
       }),
     },
   ),
@@ -167,19 +169,60 @@ const sshLogin = oneof(
   ),
 );
 
+const httpProxy = createRecord(
+  {
+    network: constant('httpconnect'),
+    httpProxyHost: fc.domain(),
+    httpProxyPort: port,
+  },
+  { httpProxyUser: constant('a@b'), httpProxyPassword: secret },
+);
+const anytls = createRecord({ protocol: constant('anytls'), password: secret });
+const customCipherTls = createRecord({
+  ...tlsFields,
+  clientHelloFingerprint: constant('unsafe'),
+  cipherSuites: constant('TLS_AES_128_GCM_SHA256:TLS_AES_256_GCM_SHA384'),
+});
+const wireguard = createRecord(
+  {
+    protocol: constant('wireguard'),
+    privateKey: createKey(32, 'base64'),
+    publicKey: createKey(32, 'base64'),
+    localAddresses: constantFrom('10.0.0.2', '10.0.0.2/24,fd00::2/64'),
+  },
+  {
+    presharedKey: createKey(32, 'base64'),
+    allowedIps: constant('192.168.1.0/24,::/0'),
+    mtu: constant(1420),
+    keepaliveSeconds: fc.nat(60),
+    reserved: constant('0,17,255'),
+    tunnelDns: constantFrom('10.0.0.1, fd00::1', 'https://dns.example.com/a'),
+  },
+);
+
 /** Generates valid ServerConfig values, with link syntax inside every free-text field. */
 export const serverArbitrary = mergeRecords(
-  createRecord({
-    name: text,
-    host: oneof(fc.domain(), fc.ipV4(), constant('2001:db8::10')),
-    port,
-  }),
+  createRecord(
+    {
+      name: text,
+      host: oneof(fc.domain(), fc.ipV4(), constant('2001:db8::10')),
+      port,
+    },
+    {},
+  ),
   oneof(
     mergeRecords(vless, stream),
     mergeRecords(vmess, stream),
     mergeRecords(trojan, stream),
     mergeRecords(shadowsocks, oneof(stream, plugin)),
     mergeRecords(hysteria2, obfuscation),
-    mergeRecords(ssh, sshLogin, oneof(noSecurity, tls)),
+    mergeRecords(
+      ssh,
+      sshLogin,
+      oneof(constant({}), upgrade, httpProxy),
+      oneof(noSecurity, tls),
+    ),
+    mergeRecords(anytls, oneof(tls, customCipherTls, reality)),
+    wireguard,
   ),
 );

@@ -7,8 +7,8 @@ import {
   changeField,
   changeProtocol,
   createDraft,
+  validateServer,
 } from '../../../src/lib/validation/serverDraft';
-import { validateServer } from '../../../src/lib/validation/validateServer';
 import linkCases from '../../fixtures/links.json';
 import {
   PROPERTY_OPTIONS,
@@ -22,6 +22,7 @@ const VALID_DRAFT = {
   uuid: 'aaaaaaaa-bbbb-4ccc-8ddd-000000000001',
   user: 'testuser',
   password: 'fake-password',
+  method: 'aes-256-gcm',
   publicKey: Buffer.alloc(32).toString('base64url'),
 };
 
@@ -87,7 +88,7 @@ test.each([
     { protocol: 'shadowsocks', method: '2022-blake3-aes-128-gcm' },
     { password: 'invalid_key' },
   ],
-  [{ protocol: 'shadowsocks', prefix: 'я' }, { prefix: 'invalid_value' }],
+  [{ protocol: 'shadowsocks', prefix: 'я' }, { prefix: 'invalid_prefix' }],
   [{ protocol: 'hysteria2', obfs: 'salamander' }, { obfsPassword: 'required' }],
   [
     { protocol: 'hysteria2', portRanges: '6000-5000' },
@@ -159,7 +160,7 @@ test('fields that do not apply are neither checked nor saved', () => {
   const { server } = validateChanges({
     protocol: 'ssh',
     security: 'none',
-    network: 'ws',
+    flow: 'xtls-rprx-vision',
     path: '/a',
     shortId: 'invalid',
   });

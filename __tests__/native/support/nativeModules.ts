@@ -23,14 +23,22 @@ export const expoModules = {
     saveStartProfile: createAsyncMock(),
     setStatisticsEnabled: createAsyncMock(),
     startProbe: createAsyncMock(),
+    takeKillReport: createAsyncMock(false),
+    writeBlob: createAsyncMock(),
   },
   HomeportDevice: {
     getIconUri: createAsyncMock(null),
+    isPermissionDefined: createAsyncMock(false),
+    scanImage: createAsyncMock([]),
     sendGetRequest: createAsyncMock(),
   },
   ExpoCamera: { requestCameraPermissionsAsync: createAsyncMock() },
   ExpoDocumentPicker: { getDocumentAsync: createAsyncMock() },
-  ExpoSharing: { shareAsync: createAsyncMock() },
+  ExpoSharing: {
+    clearSharedPayloads: jest.fn(),
+    getSharedPayloads: jest.fn(() => []),
+    shareAsync: createAsyncMock(),
+  },
   ExpoSecureStore: {
     getValueWithKeyAsync: async key => secrets.get(key) ?? null,
     setValueWithKeyAsync: async (value, key) => secrets.set(key, value),
@@ -42,10 +50,6 @@ export const reactNativeModules = {
   NotifeeApiModule: {
     ...eventEmitter,
     ANDROID_API_LEVEL: 36,
-    cancelAllNotificationsWithIds: createAsyncMock(),
-    createChannel: createAsyncMock(),
-    createTriggerNotification: createAsyncMock(),
-    displayNotification: createAsyncMock(),
     getNotificationSettings: createAsyncMock({
       authorizationStatus: 1,
       android: { alarm: 0 },

@@ -189,3 +189,26 @@ test('Inter is one font family with three weights', () => {
     '700',
   ]);
 });
+
+test("Notifee's artifact is looked up only in its own repository", () => {
+  const [directory] = findMatches(
+    readGeneratedFile('build.gradle'),
+    /allprojects \{.*exclusiveContent \{.*"\$rootDir\/(.+?)".*includeGroup 'app\.notifee'/gs,
+  );
+
+  expect(
+    listFiles(path.join(projectDirectory, 'android', directory), '.aar'),
+  ).toHaveLength(1);
+});
+
+test('MainActivity receives shared text', () => {
+  expect(readAppManifest()).toMatch(
+    /action\.SEND"\/>(?:(?!<\/intent-filter>).)*mimeType="text\/plain"/s,
+  );
+});
+
+test("a share is announced with the app's own scheme", () => {
+  expect(readGeneratedFile('app/src/main/res/values/strings.xml')).toMatch(
+    /name="share_into_scheme"[^>]*>homeport</,
+  );
+});

@@ -9,6 +9,7 @@ import {
   loadHistory,
 } from '../../../src/reducers/history/historyThunks';
 import { selectHistory } from '../../../src/selectors/historySelectors';
+import { validateDocument } from '../../../src/services/storage/documentFormats';
 import { createDocumentStore } from '../../../src/services/storage/documentStore';
 import { createStore } from '../../../src/store';
 import { nodeCipher } from '../../support/nodeCipher';
@@ -19,6 +20,7 @@ import {
 
 let keyValueStore;
 let documents;
+let unvalidatedDocuments;
 let store;
 
 const openStore = () =>
@@ -32,11 +34,13 @@ async function readAfterRestart() {
 
 beforeEach(() => {
   keyValueStore = createFakeKeyValueStore();
-  documents = createDocumentStore({
+  const platform = {
     keyValueStore,
     secureStore: createFakeSecureStore(),
     cipher: nodeCipher,
-  });
+  };
+  documents = createDocumentStore(platform, validateDocument);
+  unvalidatedDocuments = createDocumentStore(platform);
   store = openStore();
 });
 
@@ -102,7 +106,9 @@ test('a malformed result is refused and leaves its document readable', async () 
 });
 
 test('a save never overwrites an unreadable document', async () => {
-  await documents.writeDocuments({ 'history.traceroute': 'unknown' });
+  await unvalidatedDocuments.writeDocuments({
+    'history.traceroute': 'unknown',
+  });
 
   await expect(
     store.dispatch(addResult(createToolResult())),

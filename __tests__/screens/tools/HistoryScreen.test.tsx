@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import moment from 'moment';
 
 import { addResult } from '../../../src/reducers/history/historyThunks';
+import { createDocumentStore } from '../../../src/services/storage/documentStore';
 import { openFakeTool, openTool } from '../../support/openTool';
 import { renderApp } from '../../support/renderApp';
 import {
@@ -50,7 +51,9 @@ test('Clear all empties History after a confirmation', async () => {
 });
 
 test("deleting an unreadable document keeps the other tools' results", async () => {
-  await app.services.documents.writeDocuments({ 'history.ping': [{ id: 1 }] });
+  await createDocumentStore(app.platform).writeDocuments({
+    'history.ping': [{ id: 1 }],
+  });
   app.unmount();
   app = await openTool(await renderApp({ platform: app.platform }), 'History');
 

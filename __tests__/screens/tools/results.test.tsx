@@ -103,3 +103,18 @@ test('Speed Test marks a capped direction as approximate and a failed one as fai
   expect(screen.getByText('About 310')).toBeOnTheScreen();
   expect(screen.getByText(/^Too many requests/)).toBeOnTheScreen();
 });
+
+test('Speed Test shows the cause of a failed direction above the gauge', async () => {
+  const app = await openFakeTool('Speed Test');
+  const { result } = probeMessages.speedTest;
+  jest.spyOn(app.services.probes, 'runProbe').mockResolvedValue({
+    ...result,
+    upload: { ...result.download, mbps: null, error: 'rate_limited' },
+  });
+
+  await app.press('Start');
+
+  await screen.findByText('Copy result');
+  const [firstText] = screen.getAllByText(/^(Too many requests|Download)/);
+  expect(firstText).toHaveTextContent(/^Too many requests/);
+});

@@ -83,14 +83,27 @@ test("Diagnose does not take a captive portal's DNS answer for internet access",
   });
 });
 
-test("Diagnose takes the backend's rate limit for internet access", async () => {
-  const context = createContext({ dnsMs: 2, latencyMs: null, lossPct: 100 });
-  context.backend.getIpInfo.mockRejectedValue(new ToolError('rate_limited'));
+test.each([
+  ['backend_unreachable', 20, 30, 'backend_unreachable'],
+  ['backend_unreachable', null, 30, 'dns_outage'],
+  ['backend_timeout', 20, null, 'only_dns'],
+  ['backend_timeout', null, null, 'offline'],
+  ['backend_error', 20, null, 'backend_error'],
+  ['rate_limited', 20, null, 'rate_limited'],
+])(
+  'Diagnose reports %s with dnsMs %s and latencyMs %s as %s, and saves only offline',
+  async (errorCode, dnsMs, latencyMs, expectedMessage) => {
+    const context = createContext({ dnsMs, latencyMs, lossPct: 0 });
+    context.backend.getIpInfo.mockRejectedValue(new ToolError(errorCode));
 
-  const { verdict } = await runDiagnose(context);
+    const payload = await runDiagnose(context);
 
-  expect(verdict.message).toBe('backend_unreachable');
-});
+    expect(payload.verdict.message).toBe(expectedMessage);
+    expect(shouldSaveResult({ tool: 'diagnose', payload })).toBe(
+      expectedMessage === 'offline',
+    );
+  },
+);
 
 test.each(PRIVATE_NAMES)('DNS Lookup keeps %s from the backend', async name => {
   const context = createContext(ANSWER);

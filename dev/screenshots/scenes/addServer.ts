@@ -5,6 +5,8 @@ import type { Driver, Scene } from '../scene';
 const UNUSABLE_LINKS = [
   'tuic://sample@bern.example.net:443#Bern',
   'wireguard://sample@riga.example.net:51820#Riga',
+  'snell://sample@lima.example.net:443',
+  'happ://crypt/c2FtcGxl',
   'ss://rc4-md5:sample@oslo.example.net:8388#Oslo',
 ];
 
@@ -37,6 +39,18 @@ export const runScene: Scene = async driver => {
   await importFile(driver, [...SAMPLE_LINKS, ...UNUSABLE_LINKS].join('\n'));
   await driver.capture('add-server-result');
   await driver.press('common.close');
+
+  await importFile(
+    driver,
+    SAMPLE_LINKS.join('\n').replaceAll('sample-password', 'new-password'),
+  );
+  await driver.capture('add-server-replace');
+  await driver.press('common.close');
+
+  await driver.enterText('import.linkField', SAMPLE_LINKS[0] ?? '');
+  await driver.press('import.continue');
+  await driver.capture('add-server-already-saved');
+  await driver.press('common.back');
 
   await importFile(
     driver,

@@ -7,6 +7,15 @@ export const runScene: Scene = async driver => {
   await driver.press('control.off', 'switch');
   await driver.capture('control-refused');
 
+  await driver.press('appPicker.title');
+  await driver.pressText('com.example.video');
+  await driver.pressText('com.example.racinggame');
+  await driver.press('common.save');
+  await driver.capture('control-apps');
+  await driver.press('appPicker.title');
+  await driver.capture('control-picker');
+  await driver.press('common.back');
+
   await driver.press('control.provider');
   await driver.capture('control-providers');
   await driver.press('control.auto', 'radio');

@@ -20,7 +20,7 @@ export const runScene: Scene = async driver => {
   await driver.press('serverTest.testAll');
   await driver.waitForText('common.stop');
   await driver.page
-    .getByText(await driver.translate('common.stop'), { exact: true })
+    .getByRole('button', { name: await driver.translate('common.stop') })
     .waitFor({ state: 'hidden' });
   await driver.capture('readme-servers');
   await driver.press('common.back');

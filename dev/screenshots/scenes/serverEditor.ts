@@ -3,10 +3,17 @@ import type { Scene } from '../scene';
 
 const SAMPLE_KEY =
   '-----BEGIN EC PRIVATE KEY-----\nsample\n-----END EC PRIVATE KEY-----';
+const WIREGUARD_KEY = btoa('sample-wireguard-key-00000000001');
+
+const LINKS = [
+  ...SAMPLE_LINKS,
+  `wireguard://${WIREGUARD_KEY}@home.example.org?publickey=${WIREGUARD_KEY}&address=10.8.0.2/32&dns=10.8.0.1#Home`,
+  'anytls://sample-password@hkg.example.net#Hong%20Kong',
+];
 
 export const runScene: Scene = async driver => {
   await driver.press('common.add');
-  for (const link of SAMPLE_LINKS) {
+  for (const link of LINKS) {
     await driver.enterText('import.linkField', link);
     await driver.press('import.continue');
     await driver.waitForText('editor.newTitle');
@@ -22,6 +29,7 @@ export const runScene: Scene = async driver => {
   await driver.enterText('editor.fields.host', 'home.example.org');
   await driver.enterText('editor.fields.user', 'sam');
   await driver.enterText('editor.fields.privateKey', SAMPLE_KEY);
+  await driver.pressText('HTTP CONNECT');
   await driver.press('editor.noExpiry');
   await driver.press('editor.sections.advanced');
   await driver.capture('editor-advanced');

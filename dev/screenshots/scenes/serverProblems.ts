@@ -1,6 +1,6 @@
-import { SAMPLE_SUBSCRIPTION_URL } from '../../fakes/fakeHttp';
 import { UNREACHABLE_HOST } from '../../fakes/probeScripts';
 import type { Scene } from '../scene';
+import { subscribeToLinks } from '../subscribe';
 
 const LINKS = [
   'trojan://password@de.example.com#Germany | Frankfurt 02 | Premium route | 48.2 GB left',
@@ -9,18 +9,7 @@ const LINKS = [
 ];
 
 export const runScene: Scene = async driver => {
-  await driver.page.evaluate(
-    data =>
-      homeport.services.http.interceptors.response.use(response => ({
-        ...response,
-        data,
-      })),
-    LINKS.join('\n'),
-  );
-  await driver.press('common.add');
-  await driver.pressText(await driver.translate('subscription.add'));
-  await driver.enterText('subscription.url', SAMPLE_SUBSCRIPTION_URL);
-  await driver.press('common.add');
+  await subscribeToLinks(driver, LINKS);
   await driver.press('serverTest.testAll');
   await driver.capture('servers-problems');
 

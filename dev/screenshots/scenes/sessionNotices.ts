@@ -1,4 +1,4 @@
-import { SAMPLE_LINKS } from '../../sampleLinks';
+import { addExpiringServer } from '../addExpiringServer';
 import type { Scene } from '../scene';
 
 export const runScene: Scene = async driver => {
@@ -7,17 +7,7 @@ export const runScene: Scene = async driver => {
   await driver.press('common.close');
 
   await driver.setOptions({ areNotificationsDenied: true, isLockdownOn: true });
-  await driver.page.evaluate(() => {
-    homeport.services.system.pickDateTime = () =>
-      Promise.resolve(Date.now() + 4 * 60_000);
-  });
-  await driver.press('common.add');
-  await driver.enterText('import.linkField', SAMPLE_LINKS[0]!);
-  await driver.press('import.continue');
-  await driver.press('editor.noExpiry');
-  await driver.press('common.save');
-  await driver.waitForText('serverTest.testAll');
-  await driver.press('common.back');
+  await addExpiringServer(driver, 4);
   await driver.press('vpn.connect');
   await driver.waitForText('reminder.title');
   await driver.capture('session-reminder');

@@ -1,10 +1,12 @@
 import { z } from 'zod';
 
 import type { Cipher, PickedFile } from '../../types/platform';
+import { routingSchema } from '../../types/routing';
+import { serverSchema } from '../../types/server';
+import { settingsSchema } from '../../types/settings';
+import { subscriptionsSchema } from '../../types/subscription';
 import { measurementsSchema } from '../servers/measurements';
-import { parseServers, serverSchema } from '../servers/serverSchema';
-import { settingsSchema } from '../settings/settingsSchema';
-import { subscriptionsSchema } from '../subscriptions/subscriptionSchema';
+import { parseServers } from '../servers/parseServers';
 
 const FORMAT_NAME = 'homeport-backup';
 const FORMAT_VERSION = 1;
@@ -23,11 +25,15 @@ const contentSchema = z.object({
   createdAt: z.iso.datetime(),
   catalog: z.object({
     selectedServer: serverSchema.nullable(),
+    automaticGroupId: z.string().optional(),
     groups: z.record(z.string(), z.unknown().transform(parseServers)),
     subscriptions: subscriptionsSchema,
   }),
   measurements: measurementsSchema,
   settings: settingsSchema,
+  routing: routingSchema.optional(),
+  /** The rules of each of `routing.lists`, by id. */
+  ruleLists: z.record(z.string(), z.string()).optional(),
 });
 
 export type BackupEnvelope = z.infer<typeof envelopeSchema>;
@@ -89,6 +95,17 @@ export async function encryptBackup(
   });
   checkBackupSize(fileText.length);
   return fileText;
+}
+
+export function isBackupFileName(name: string): boolean {
+  return name.includes(FORMAT_NAME);
+}
+
+/** Looks only at the start of `fileText`, where a backup names its format. */
+export function isBackupText(fileText: string): boolean {
+  return new RegExp(`^\\s*\\{\\s*"format"\\s*:\\s*"${FORMAT_NAME}"`).test(
+    fileText,
+  );
 }
 
 /** Checks everything that needs no passphrase. Rejects with a BackupError. */

@@ -32,15 +32,27 @@ const TERRITORY_LOADERS: Record<Language, () => unknown> = {
   vi: (): unknown => require('cldr-localenames-full/main/vi/territories.json'),
 };
 
+/** The two-letter regions of CLDR that have no ISO 3166-1 assignment, except Kosovo. */
+const UNASSIGNED_CODE = /^(AC|CP|CQ|DG|EA|EU|EZ|IC|QO|TA|UN|XA|XB|ZZ)$/;
+
+function getTerritoryNames(language: Language): Record<string, string> {
+  const { main } = TERRITORY_LOADERS[language]() as CldrTerritories;
+  return Object.values(main)[0]?.localeDisplayNames.territories ?? {};
+}
+
+/** Returns the name of every country, by ISO 3166-1 code. */
+export function getCountryNames(language: Language): Map<string, string> {
+  return new Map(
+    Object.entries(getTerritoryNames(language)).filter(
+      ([code]) => /^[A-Z]{2}$/.test(code) && !UNASSIGNED_CODE.test(code),
+    ),
+  );
+}
+
 /** Returns the name of the ISO 3166-1 `countryCode`, or the code when it is unknown. */
 export function getCountryName(
   countryCode: string,
   language: Language,
 ): string {
-  const { main } = TERRITORY_LOADERS[language]() as CldrTerritories;
-  const [locale] = Object.values(main);
-  return (
-    locale?.localeDisplayNames.territories[countryCode.toUpperCase()] ??
-    countryCode
-  );
+  return getTerritoryNames(language)[countryCode.toUpperCase()] ?? countryCode;
 }

@@ -1,11 +1,11 @@
 import type { Tool, ToolPayloads, ToolResult } from '../../types/toolResult';
+import { getScoredVerdict } from './qualityScore';
 
 export const MAX_RESULTS_PER_TOOL = 200;
 
 const SAVE_CONDITIONS: { [T in Tool]?: (payload: ToolPayloads[T]) => boolean } =
   {
-    // That score of 0 describes the backend, not the user's connection.
-    diagnose: ({ verdict }) => verdict?.message !== 'backend_unreachable',
+    diagnose: payload => getScoredVerdict(payload) !== undefined,
     dnsLookup: ({ device, backend }) =>
       [device, backend].some(outcome => outcome && 'rcode' in outcome),
   };
@@ -16,4 +16,24 @@ export function shouldSaveResult<T extends Tool>({
   payload,
 }: ToolResult<T>): boolean {
   return SAVE_CONDITIONS[tool]?.(payload) ?? true;
+}
+
+/** These tools run on every visit, so only a change of this value is recorded. */
+const IDENTITY_GETTERS: {
+  [T in Tool]?: (payload: ToolPayloads[T]) => string | null;
+} = {
+  ipInfo: ({ ip }) => ip,
+  wifi: ({ ssid, gateway }) => ssid ?? gateway,
+};
+
+/** Returns whether `result` adds nothing to the `latestResult` of its tool. */
+export function isRepeatedResult<T extends Tool>(
+  result: ToolResult<T>,
+  latestResult: ToolResult<T>,
+): boolean {
+  const getIdentity = IDENTITY_GETTERS[result.tool];
+  return (
+    getIdentity !== undefined &&
+    getIdentity(result.payload) === getIdentity(latestResult.payload)
+  );
 }

@@ -9,6 +9,8 @@ const MAX_HOSTNAME_LENGTH = 253;
 
 const FULL_STOPS = /[\u3002\u066b]/g;
 const SCHEME_PATTERN = /^([^/?#]*):\/\//;
+/** A title without spaces can end directly before the scheme. */
+const WEB_SCHEME_PATTERN = /(^|[^a-z0-9+-])https?$/i;
 const BRACKETED_PATTERN = /^\[([^\]]*)\](?::(.*))?$/;
 const NUMERIC_LABEL_PATTERN = /^(\d+|0x[0-9a-f]*)$/;
 const ASCII_LABEL_PATTERN = /^[a-z0-9_-]{1,63}$/;
@@ -91,6 +93,13 @@ function splitAuthority(authority: string): {
     : { host: parseIpv6(authority) };
 }
 
+/** Browsers share a page as its title followed by its URL. */
+function removeTitle(text: string): string {
+  const words = text.split(/\s+/);
+  const urlIndex = words.findIndex(word => SCHEME_PATTERN.test(word));
+  return urlIndex > 0 ? words.slice(urlIndex).join(' ') : text;
+}
+
 /**
  * Reduces a typed host, URL or email address to its host and port. Schemes other
  * than http and https are refused, because a server link holds credentials.
@@ -98,15 +107,17 @@ function splitAuthority(authority: string): {
 export function parseHostInput(
   text: string,
 ): HostPort | { error: HostInputError } {
-  const input = removeInvisibleMarks(text)
-    .normalize('NFKC')
-    .replace(FULL_STOPS, '.')
-    .trim();
+  const input = removeTitle(
+    removeInvisibleMarks(text)
+      .normalize('NFKC')
+      .replace(FULL_STOPS, '.')
+      .trim(),
+  );
   if (input === '') {
     return { error: 'empty' };
   }
   const [prefix = '', scheme = 'https'] = SCHEME_PATTERN.exec(input) ?? [];
-  if (!/^https?$/i.test(scheme)) {
+  if (!WEB_SCHEME_PATTERN.test(scheme)) {
     return { error: 'unsupported_scheme' };
   }
   const [authority = ''] = input.slice(prefix.length).split(/[/?#]/, 1);

@@ -1,4 +1,9 @@
-import type { DiagnoseMessage, QualityBand } from '../../types/toolResult';
+import {
+  type DiagnoseMessage,
+  type DiagnosePayload,
+  type QualityBand,
+  UNSCORED_MESSAGES,
+} from '../../types/toolResult';
 
 export const MAX_SCORE = 100;
 const MIN_GOOD_SCORE = 80;
@@ -25,7 +30,7 @@ export interface Measurements {
 export interface Quality {
   score: number;
   band: QualityBand;
-  worstFactor: Exclude<DiagnoseMessage, 'backend_unreachable'>;
+  worstFactor: DiagnoseMessage;
 }
 
 export function getLatencyPenalty(latencyMs: number | null): number {
@@ -72,4 +77,13 @@ export function computeQuality({
     band,
     worstFactor: latencyMs === null ? 'loss' : largestFactor,
   };
+}
+
+/** Returns the verdict of `payload` if its score describes the connection. */
+export function getScoredVerdict({
+  verdict,
+}: DiagnosePayload): DiagnosePayload['verdict'] {
+  return UNSCORED_MESSAGES.some(message => message === verdict?.message)
+    ? undefined
+    : verdict;
 }

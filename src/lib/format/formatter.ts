@@ -1,6 +1,8 @@
 import type { TFunction } from 'i18next';
 import moment from 'moment';
 
+import { getIntlLocale } from '../language';
+
 /** Shown for a value that was not measured. */
 export const MISSING_VALUE = '—';
 
@@ -11,6 +13,7 @@ const BYTE_UNITS = [
   'gigabytes',
   'terabytes',
 ] as const;
+type ByteUnit = (typeof BYTE_UNITS)[number];
 
 /** Epoch milliseconds or ISO 8601 text. */
 type Time = number | string;
@@ -25,6 +28,8 @@ export interface Formatter {
   formatPercent: FormatMeasurement;
   /** Uses decimal units: 1 MB is 10^6 bytes. */
   formatBytes: (byteCount: number) => string;
+  /** Uses the provider's units, which the plan's `totalBytes` reveals. */
+  formatQuota: (byteCount: number, totalBytes?: number) => string;
   formatByteRate: (bytesPerSecond: number) => string;
   /** Returns hours, minutes and seconds, as in 01:02:03. */
   formatDuration: (durationMs: number) => string;
@@ -45,7 +50,7 @@ function getIntlFormat<Options, Format>(
 ): Format {
   const cacheKey = language + JSON.stringify(options);
   if (!intlFormats.has(cacheKey)) {
-    intlFormats.set(cacheKey, new IntlFormat(language, options));
+    intlFormats.set(cacheKey, new IntlFormat(getIntlLocale(language), options));
   }
   return intlFormats.get(cacheKey) as Format;
 }
@@ -55,6 +60,11 @@ function getFractionDigitCount(value: number): number {
     return 2;
   }
   return Math.abs(value) < 100 ? 1 : 0;
+}
+
+/** Panels call 2^30 bytes a GB. Outline and a few others sell round decimal amounts. */
+function getQuotaUnitBase(totalBytes = 0): number {
+  return totalBytes % 1e6 === 0 && totalBytes % 2 ** 30 !== 0 ? 1000 : 1024;
 }
 
 const DATE_OPTIONS = {
@@ -93,13 +103,31 @@ export function createFormatter(language: string, t: TFunction): Formatter {
         ? t(`units.${unit}`, { value: formatNumber(value) })
         : MISSING_VALUE;
 
-  function formatBytes(byteCount: number): string {
+  function formatSize(
+    byteCount: number,
+    base: number,
+    largestUnit: ByteUnit,
+  ): string {
     const unit =
-      BYTE_UNITS.find(
-        (_, index) => Math.round(byteCount / 1000 ** index) < 1000,
-      ) ?? 'terabytes';
-    const value = byteCount / 1000 ** BYTE_UNITS.indexOf(unit);
+      BYTE_UNITS.slice(0, BYTE_UNITS.indexOf(largestUnit)).find(
+        (_, index) => Math.round(byteCount / base ** index) < base,
+      ) ?? largestUnit;
+    const value = byteCount / base ** BYTE_UNITS.indexOf(unit);
     return t(`units.${unit}`, { value: formatNumber(value) });
+  }
+
+  const formatBytes = (byteCount: number): string =>
+    formatSize(byteCount, 1000, 'terabytes');
+
+  function formatQuota(byteCount: number, totalBytes?: number): string {
+    const base = getQuotaUnitBase(totalBytes);
+    // A plan sold as 2,000 GB must not be rounded to 2 TB.
+    const isWholeTerabytes = byteCount % base ** 4 === 0;
+    return formatSize(
+      byteCount,
+      base,
+      isWholeTerabytes ? 'terabytes' : 'gigabytes',
+    );
   }
 
   function formatDuration(durationMs: number): string {
@@ -121,6 +149,7 @@ export function createFormatter(language: string, t: TFunction): Formatter {
     formatMbps: createUnitFormat('mbps'),
     formatPercent: createUnitFormat('percent'),
     formatBytes,
+    formatQuota,
     formatByteRate: bytesPerSecond =>
       t('units.perSecond', { value: formatBytes(bytesPerSecond) }),
     formatDuration,

@@ -1,55 +1,37 @@
 import type { ServerConfig } from '../../types/server';
+import { encodeBase64Url, encodePercent } from '../encoding';
+import { DESCRIPTORS } from '../protocols/descriptors';
+import { getFieldValues } from '../protocols/fieldValues';
 import { formatHostPort } from '../settings/urlInput';
-import { encodeBase64, encodeBase64Url, encodePercent } from './encoding';
-import {
-  defineKey,
-  getUriKeys,
-  HYSTERIA_KEYS,
-  listQueryPairs,
-  type QueryKeys,
-  SSH_KEYS,
-  VMESS_JSON_KEYS,
-} from './links/queryKeys';
-import { getFieldValues } from './serverFields';
+import { listQueryPairs } from './links/queryKeys';
+import { formatVmessLink } from './links/vmessLink';
 
-function formatUri(
-  scheme: string,
-  userinfo: string,
-  config: ServerConfig,
-  queryKeys: QueryKeys,
-): string {
-  const query = listQueryPairs(getFieldValues(config), queryKeys)
-    .map(([key, value]) => `${key}=${encodePercent(value)}`)
-    .join('&');
-  // SIP002 and the Hysteria2 URI scheme put a slash before the query.
-  const querySeparator = scheme === 'ss' || scheme === 'hysteria2' ? '/?' : '?';
-  return [
-    `${scheme}://`,
-    userinfo && `${userinfo}@`,
-    formatHostPort(config.host, config.port),
-    query && `${querySeparator}${query}`,
-    `#${encodePercent(config.name)}`,
-  ].join('');
+function formatUserinfo(config: ServerConfig): string {
+  return DESCRIPTORS[config.protocol].userinfoFields
+    .map(field => encodePercent(String(config[field] ?? '')))
+    .join(':')
+    .replace(/:$/, '');
 }
 
-function formatVmessLink(config: ServerConfig): string {
-  const values = getFieldValues({
-    ...config,
-    headerType: config.headerType ?? config.mode ?? 'none',
-    path: config.serviceName ?? config.path,
-  });
-  const json = {
-    v: '2',
-    ...Object.fromEntries(listQueryPairs(values, VMESS_JSON_KEYS)),
-  };
-  return `vmess://${encodeBase64(JSON.stringify(json))}`;
+function formatUri(config: ServerConfig, userinfo: string): string {
+  const { schemes, hasSlashBeforeQuery } = DESCRIPTORS[config.protocol];
+  const query = listQueryPairs(config.protocol, getFieldValues(config))
+    .map(([key, value]) => `${key}=${encodePercent(value)}`)
+    .join('&');
+  return [
+    `${schemes[0]}://`,
+    userinfo && `${userinfo}@`,
+    formatHostPort(config.host, config.port),
+    query && `${hasSlashBeforeQuery ? '/?' : '?'}${query}`,
+    `#${encodePercent(config.name)}`,
+  ].join('');
 }
 
 function formatShadowsocksLink(config: ServerConfig): string {
   const { method = '', password = '' } = config;
   // SIP002 forbids base64 userinfo with the 2022 ciphers.
   const userinfo = method.startsWith('2022-')
-    ? `${method}:${encodePercent(password)}`
+    ? formatUserinfo(config)
     : encodeBase64Url(`${method}:${password}`);
   const plugin = [config.plugin, config.pluginOptions]
     .filter(Boolean)
@@ -57,51 +39,17 @@ function formatShadowsocksLink(config: ServerConfig): string {
   // `type` and `security` are not part of SIP002, so their defaults are left out.
   const network = config.network === 'tcp' ? undefined : config.network;
   const security = config.security === 'none' ? undefined : config.security;
-  return formatUri('ss', userinfo, { ...config, plugin, network, security }, [
-    defineKey('plugin', 'plugin'),
-    ...getUriKeys(config.network),
-  ]);
-}
-
-function formatSshLink(config: ServerConfig): string {
-  const user = encodePercent(config.user ?? '');
-  const userinfo = config.password
-    ? `${user}:${encodePercent(config.password)}`
-    : user;
-  const hostKeys = config.hostKeys?.replaceAll('\n', ',');
-  return formatUri('ssh', userinfo, { ...config, hostKeys }, SSH_KEYS);
+  return formatUri({ ...config, plugin, network, security }, userinfo);
 }
 
 /** Returns the link that `parseLink` reads back as `config`, credentials included. */
 export function formatLink(config: ServerConfig): string {
-  const { protocol, uuid = '', password = '', network } = config;
-  switch (protocol) {
-    case 'vless':
-      return formatUri(
-        protocol,
-        encodePercent(uuid),
-        config,
-        getUriKeys(network),
-      );
-    case 'trojan':
-      return formatUri(
-        protocol,
-        encodePercent(password),
-        config,
-        getUriKeys(network),
-      );
-    case 'hysteria2':
-      return formatUri(
-        protocol,
-        encodePercent(password),
-        config,
-        HYSTERIA_KEYS,
-      );
+  switch (config.protocol) {
     case 'vmess':
       return formatVmessLink(config);
     case 'shadowsocks':
       return formatShadowsocksLink(config);
-    case 'ssh':
-      return formatSshLink(config);
+    default:
+      return formatUri(config, formatUserinfo(config));
   }
 }

@@ -1,6 +1,6 @@
-import { decodeBase64, decodePercent } from './encoding';
-import { splitAtFirst } from './text';
-import type { PlanUsage, SubscriptionMetadata } from './types';
+import type { PlanUsage, SubscriptionMetadata } from '../../types/subscription';
+import { decodeBase64, decodePercent } from '../encoding';
+import { splitAtFirst } from '../text';
 
 export type HeaderList = [name: string, value: string][];
 
@@ -9,6 +9,8 @@ const MIN_MILLISECOND_TIMESTAMP = 1e11;
 /** ISO 8601 needs an extended format after the year 9999. */
 const MAX_EXPIRY_MS = Date.UTC(9999, 11, 31);
 const MAX_HEADER_LENGTH = 4096;
+/** A web page or a Telegram chat. Other schemes could start any app. */
+const SUPPORT_URL = /^(https?|tg):\/\/\S+$/;
 
 /** Returns undefined unless `text` is a finite, non-negative decimal number. */
 function parseDecimal(text = ''): number | undefined {
@@ -19,10 +21,12 @@ function parseDecimal(text = ''): number | undefined {
     : undefined;
 }
 
-/** Like `parseDecimal`, and truncates the value. */
+/** Like `parseDecimal`, for a value that truncates to a safe integer. */
 export function parseQuantity(text?: string): number | undefined {
   const value = parseDecimal(text);
-  return value === undefined ? undefined : Math.trunc(value);
+  return value === undefined || value > Number.MAX_SAFE_INTEGER
+    ? undefined
+    : Math.trunc(value);
 }
 
 function formatExpiry(timestamp = 0): string | undefined {
@@ -50,11 +54,11 @@ function parseUserinfo(header: string): PlanUsage {
   };
 }
 
-function parseTitle(header = ''): string {
-  const encodedTitle = /^base64:(.*)/i.exec(header)?.[1];
-  return encodedTitle === undefined
+function parseText(header = ''): string {
+  const encodedText = /^base64:(.*)/i.exec(header)?.[1];
+  return encodedText === undefined
     ? header
-    : (decodeBase64(encodedTitle) ?? '').trim();
+    : (decodeBase64(encodedText) ?? '').trim();
 }
 
 function parseFileName(contentDisposition = ''): string {
@@ -70,8 +74,8 @@ function parseFileName(contentDisposition = ''): string {
 }
 
 /**
- * Reads the plan and the title. Of two headers with the same name the later one
- * wins, and `subscription-userinfo` wins over `bodyUsage`.
+ * Reads the plan and the provider's texts. Of two headers with the same name the
+ * later one wins, and `subscription-userinfo` wins over `bodyUsage`.
  */
 export function parseMetadata(
   headerList: HeaderList,
@@ -80,15 +84,17 @@ export function parseMetadata(
   const headers = new Map(
     headerList
       .filter(([, value]) => value.length <= MAX_HEADER_LENGTH)
-      .map(([name, value]) => [name.toLowerCase(), value]),
+      .map(([name, value]) => [name.toLowerCase(), value.trim()]),
   );
   const userinfo = headers.get('subscription-userinfo');
   const title =
-    parseTitle(headers.get('profile-title')?.trim()) ||
+    parseText(headers.get('profile-title')) ||
     parseFileName(headers.get('content-disposition'));
   return {
     ...(userinfo ? parseUserinfo(userinfo) : bodyUsage),
     title: title || undefined,
+    announcement: parseText(headers.get('announce')) || undefined,
+    supportUrl: SUPPORT_URL.exec(headers.get('support-url') ?? '')?.[0],
     updateIntervalHours:
       parseDecimal(headers.get('profile-update-interval')) || undefined,
   };

@@ -5,6 +5,5 @@ import type { LinkResult } from './types';
 
 /** Parses one server link. It never throws. */
 export function parseLink(text: string): LinkResult {
-  const fields = readEntry(() => readLink(text));
-  return 'error' in fields ? fields : buildConfig(fields);
+  return buildConfig(readEntry(() => readLink(text)));
 }

@@ -1,33 +1,37 @@
 import type { ServerConfig } from '../../types/server';
-import { isLocalHost } from './address';
+import type { SkippedEntry, SkipReason } from '../../types/skippedEntry';
+import { processInBatches, type ProgressOptions } from '../batches';
+import { isLocalHost } from '../protocols/address';
+import { getConfigKey } from '../protocols/fieldValues';
+import type { FormField } from '../protocols/types';
+import { readHappRules } from '../routing/happProviderRules';
+import { buildRuleOffer } from '../routing/ruleOffer';
 import { type Body, readBody } from './bodies/readBody';
 import { buildConfig } from './buildConfig';
 import { MAX_LINK_BYTES } from './limits';
 import { parseMetadata } from './metadata';
+import { findNoticeEntries } from './noticeEntries';
 import { readEntry } from './readEntry';
-import { processInBatches, type ProgressOptions } from '../batches';
-import { getConfigKey } from './serverFields';
 import type {
   BodyContent,
+  Entry,
   EntryFields,
   ParsedSubscription,
-  SkippedEntry,
-  SkipReason,
 } from './types';
 
 const ENTRIES_PER_BATCH = 100;
-const BASE64_PROGRESS_SHARE = 0.5;
+const DECODING_PROGRESS_SHARE = 0.5;
 const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 const MAX_SKIPPED_NAME_LENGTH = 200;
 
 export type ParsedServerList = Pick<
   ParsedSubscription,
-  'error' | 'servers' | 'skipped'
+  'error' | 'servers' | 'skipped' | 'listUrls'
 >;
 
 type ConfigBuilder = (
   fields: EntryFields,
-) => { config: ServerConfig } | { error: SkipReason };
+) => { config: ServerConfig } | { error: SkipReason; field?: FormField };
 
 /** Panels send a notice as an entry that cannot be a server. Its name is the text. */
 const buildSubscriptionConfig: ConfigBuilder = fields =>
@@ -38,47 +42,46 @@ const buildSubscriptionConfig: ConfigBuilder = fields =>
     : buildConfig(fields);
 
 async function parseEntries(
-  { entries, error }: BodyContent,
+  { entries, listUrls, error }: BodyContent,
   buildEntryConfig: ConfigBuilder,
   options: ProgressOptions,
 ): Promise<ParsedServerList> {
   const serversByKey = new Map<string, ServerConfig>();
   const skipped: SkippedEntry[] = [];
+  let entryNumber = 0;
 
-  function addEntry(fields: EntryFields): void {
-    const name =
-      fields.name?.trim().slice(0, MAX_SKIPPED_NAME_LENGTH) || undefined;
+  function addEntry({ readFields, line }: Entry): void {
+    entryNumber += 1;
+    const fields = readEntry(readFields);
+    const skipEntry = (reason: SkipReason, field?: FormField): void => {
+      const name = fields.name?.trim().slice(0, MAX_SKIPPED_NAME_LENGTH);
+      const position = line ? { line } : { entryNumber };
+      skipped.push({ reason, field, ...(name ? { name } : position) });
+    };
     const result = buildEntryConfig(fields);
     if ('error' in result) {
-      skipped.push({ reason: result.error, name });
+      skipEntry(result.error, result.field);
       return;
     }
     const key = getConfigKey(result.config);
     if (key.length > MAX_LINK_BYTES) {
-      skipped.push({ reason: 'link_too_long', name });
+      skipEntry('link_too_long');
     } else {
       serversByKey.set(key, result.config);
     }
   }
 
-  await processInBatches(
-    entries,
-    ENTRIES_PER_BATCH,
-    reader => {
-      const fields = readEntry(reader);
-      return 'error' in fields
-        ? skipped.push({ reason: fields.error })
-        : addEntry(fields);
-    },
-    options,
-  );
+  await processInBatches(entries, ENTRIES_PER_BATCH, addEntry, options);
   if (options.signal?.aborted) {
     return { servers: [], skipped: [], error: 'cancelled' };
   }
   const servers = [...serversByKey.values()];
+  const emptyListError = skipped.every(({ reason }) => reason === 'placeholder')
+    ? 'empty_subscription'
+    : 'no_supported_servers';
   return servers.length > 0
     ? { servers, skipped }
-    : { servers, skipped, error: error ?? 'empty_subscription' };
+    : { servers, skipped, listUrls, error: error ?? emptyListError };
 }
 
 async function parseBody(
@@ -90,7 +93,7 @@ async function parseBody(
   const content = await readBody(text, {
     signal,
     onProgress: fraction => {
-      decodedFraction = fraction * BASE64_PROGRESS_SHARE;
+      decodedFraction = fraction * DECODING_PROGRESS_SHARE;
       onProgress?.(decodedFraction);
     },
   });
@@ -121,15 +124,21 @@ export async function parseSubscription(
     buildSubscriptionConfig,
     options,
   );
-  const messages = serverList.skipped.flatMap(({ reason, name }) =>
-    reason === 'placeholder' && name ? [name] : [],
+  const notices = await findNoticeEntries(serverList.servers);
+  const placeholders = serverList.skipped.filter(
+    ({ reason }) => reason === 'placeholder',
   );
+  const messages = [...notices, ...placeholders].flatMap(
+    ({ name }) => name ?? [],
+  );
+  const headerList = [...content.headers, ...Object.entries(headers)];
   return {
     ...serverList,
-    ...parseMetadata(
-      [...content.headers, ...Object.entries(headers)],
-      content.usage,
-    ),
-    providerMessages: [...new Set(messages)],
+    servers: serverList.servers.filter(config => !notices.has(config)),
+    ...parseMetadata(headerList, content.usage),
+    providerMessages: [...new Set(messages), ...(content.messages ?? [])],
+    ruleOffer:
+      buildRuleOffer((await content.readRules?.()) ?? []) ??
+      buildRuleOffer(readHappRules(headerList)),
   };
 }

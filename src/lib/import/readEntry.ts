@@ -1,12 +1,12 @@
-import type { EntryFields, EntryReader, LinkError } from './types';
+import type { EntryFields } from './types';
 
-/** Runs `reader`. JSON that is nested too deeply to serialise fails only its entry. */
-export function readEntry(reader: EntryReader): EntryFields | LinkError {
+/** JSON that is nested too deeply to serialise fails only its own entry. */
+export function readEntry(readFields: () => EntryFields): EntryFields {
   try {
-    return reader();
+    return readFields();
   } catch (error) {
     if ((error as Error).name === 'RangeError') {
-      return { error: 'link_too_long' };
+      return { refusal: 'link_too_long' };
     }
     throw error;
   }

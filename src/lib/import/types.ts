@@ -1,65 +1,52 @@
+import type { RuleOffer } from '../../types/routing';
 import type { ServerConfig } from '../../types/server';
-
-export type ConfigField = keyof ServerConfig;
-
-/** ServerConfig fields as unchecked text. An empty string means absent. */
-export type FieldValues = Partial<Record<ConfigField, string>>;
+import type { SkippedEntry, SkipReason } from '../../types/skippedEntry';
+import type { PlanUsage, SubscriptionMetadata } from '../../types/subscription';
+import type { FieldValues, FormField } from '../protocols/types';
+import type { ProviderRule } from '../routing/ruleOffer';
+import type { LimitErrorCode } from './limits';
 
 export interface EntryFields extends FieldValues {
   /** The entry depends on a wire-format option that ServerConfig cannot hold. */
   hasUnsupportedOption?: boolean;
+  /** Skips the entry, whatever its fields are. */
+  refusal?: LinkErrorCode;
 }
 
-export type LinkErrorCode =
-  | 'unrecognized_link'
-  | 'link_too_long'
-  | 'unsupported_protocol'
-  | 'invalid_host'
-  | 'invalid_port'
-  | 'missing_uuid'
-  | 'missing_password'
-  | 'unsupported_cipher'
-  | 'unsupported_transport';
+export type LinkErrorCode = Exclude<SkipReason, 'placeholder'>;
 
 export interface LinkError {
   error: LinkErrorCode;
+  /** Present with `invalid_field`. */
+  field?: FormField;
 }
 
 export type LinkResult = { config: ServerConfig } | LinkError;
 
-/** Reads one entry on demand, so that a long list can be read in batches. */
-export type EntryReader = () => EntryFields | LinkError;
-
-export type SkipReason = LinkErrorCode | 'placeholder';
-
-export interface SkippedEntry {
-  reason: SkipReason;
-  name?: string;
+export interface Entry {
+  /** Runs on demand, so that a long list can be read in batches. */
+  readFields: () => EntryFields;
+  /** Absent in JSON. */
+  line?: number;
 }
 
 export type BodyErrorCode =
+  | LimitErrorCode
   | 'empty_subscription'
+  | 'no_supported_servers'
   | 'not_a_subscription'
-  | 'body_too_large'
-  | 'too_many_servers'
   | 'cancelled';
-
-export interface PlanUsage {
-  usedBytes?: number;
-  totalBytes?: number;
-  /** ISO 8601 in UTC. */
-  expiresAt?: string;
-}
-
-export interface SubscriptionMetadata extends PlanUsage {
-  title?: string;
-  updateIntervalHours?: number;
-}
 
 /** A body whose format was detected, before its entries are read. */
 export interface BodyContent {
-  entries: EntryReader[];
+  entries: Entry[];
+  /** The URLs of further lists, each of which is also a `linked_list` entry. */
+  listUrls?: string[];
+  /** What the provider sent in place of entries. */
+  messages?: string[];
   usage?: PlanUsage;
+  /** Reads the routing rules of a format that has them. */
+  readRules?: () => Promise<ProviderRule[]>;
   error?: BodyErrorCode;
 }
 
@@ -69,6 +56,9 @@ export interface ParsedSubscription extends SubscriptionMetadata {
   /** In body order, without exact duplicates. */
   servers: ServerConfig[];
   skipped: SkippedEntry[];
-  /** The names of placeholder entries. */
+  /** The lists that a profile without servers of its own refers to. */
+  listUrls?: string[];
+  /** The names of placeholder entries, or the text of an error. */
   providerMessages: string[];
+  ruleOffer?: RuleOffer;
 }

@@ -1,39 +1,81 @@
-import type { Server, ServerConfig } from '../../types/server';
+import type { Server } from '../../types/server';
 import type { Subscription } from '../../types/subscription';
+import { canBeSelectedAutomatically } from './eligibility';
+import { numberDuplicateNames } from './uniqueNames';
 
 export const MANUAL_GROUP_ID = 'manual';
 
-/** The user's servers and subscriptions. Unchanged parts keep their identity. */
-export interface Catalog {
-  /** A copy of one server of `groups`, which is available before they load. */
+/** The part of the catalog that is available before the groups load. */
+export interface Selection {
+  /** A copy of one server of `groups`. Under Automatic, the one used last. */
   selectedServer: Server | null;
+  /** The group whose Automatic row the user selected. */
+  automaticGroupId?: string;
+}
+
+/** The user's servers and subscriptions. Unchanged parts keep their identity. */
+export interface Catalog extends Selection {
   /** Keyed by subscription id or MANUAL_GROUP_ID. */
   groups: Record<string, Server[]>;
   subscriptions: Subscription[];
 }
 
-/** What the user can state about a server. */
-export type ServerInput = ServerConfig & Pick<Server, 'expiresAt'>;
-
 export function getGroupId(server: Server): string {
   return server.subscriptionId ?? MANUAL_GROUP_ID;
 }
 
-/** The selection follows its server's new version, or ends with its removal. */
+export function isAutomaticSelected({
+  selectedServer,
+  automaticGroupId,
+}: Selection): boolean {
+  return (
+    selectedServer !== null && getGroupId(selectedServer) === automaticGroupId
+  );
+}
+
+/** Returns whether Automatic has a choice among `servers`. */
+export function hasAutomaticRow(servers: Server[]): boolean {
+  return servers.length > 1 && servers.some(canBeSelectedAutomatically);
+}
+
+export function getManualSelection(selectedServer: Server | null): Selection {
+  return { selectedServer, automaticGroupId: undefined };
+}
+
+/** `servers` belong to one group. */
+export function getAutomaticSelection(servers: Server[]): Selection {
+  const server = servers.find(canBeSelectedAutomatically);
+  return {
+    selectedServer: server ?? null,
+    automaticGroupId: server && getGroupId(server),
+  };
+}
+
+/**
+ * Makes the names of `newServers` unique. The selection follows its server's new
+ * version. It ends with that server's removal, unless it is Automatic.
+ */
 export function replaceGroup(
   catalog: Catalog,
   groupId: string,
-  servers: Server[],
+  newServers: Server[],
 ): Catalog {
   const { selectedServer } = catalog;
-  return {
-    ...catalog,
-    groups: { ...catalog.groups, [groupId]: servers },
-    selectedServer:
-      selectedServer && getGroupId(selectedServer) === groupId
-        ? (servers.find(({ id }) => id === selectedServer.id) ?? null)
-        : selectedServer,
-  };
+  const servers = numberDuplicateNames(
+    newServers,
+    catalog.groups[groupId] ?? [],
+  );
+  const groups = { ...catalog.groups, [groupId]: servers };
+  if (!selectedServer || getGroupId(selectedServer) !== groupId) {
+    return { ...catalog, groups };
+  }
+  const newVersion = servers.find(({ id }) => id === selectedServer.id) ?? null;
+  const needsOtherServer =
+    isAutomaticSelected(catalog) &&
+    !(newVersion && canBeSelectedAutomatically(newVersion));
+  return needsOtherServer
+    ? { ...catalog, groups, ...getAutomaticSelection(servers) }
+    : { ...catalog, groups, selectedServer: newVersion };
 }
 
 export function appendManualServers(
@@ -52,12 +94,11 @@ export function replaceServer(catalog: Catalog, server: Server): Catalog {
   return replaceGroup(catalog, groupId, servers);
 }
 
-export function removeServer(catalog: Catalog, server: Server): Catalog {
-  const groupId = getGroupId(server);
-  const servers = (catalog.groups[groupId] ?? []).filter(
-    ({ id }) => id !== server.id,
-  );
-  return replaceGroup(catalog, groupId, servers);
+export function findSubscription(
+  { subscriptions }: Catalog,
+  subscriptionId?: string,
+): Subscription | undefined {
+  return subscriptions.find(({ id }) => id === subscriptionId);
 }
 
 /** Replaces the subscription that has the same id, or appends `subscription`. */
@@ -85,21 +126,6 @@ export function removeSubscription(
   };
 }
 
-/** A confirmed fingerprint belongs to one host and port, and ends with them. */
-export function applyServerEdit(server: Server, input: ServerInput): Server {
-  const isSameEndpoint =
-    input.host === server.host && input.port === server.port;
-  const confirmed = isSameEndpoint ? server : undefined;
-  return {
-    ...input,
-    id: server.id,
-    subscriptionId: server.subscriptionId,
-    createdAt: server.createdAt,
-    confirmedCertificateSha256: confirmed?.confirmedCertificateSha256,
-    confirmedHostKey: confirmed?.confirmedHostKey,
-  };
-}
-
 /**
  * Moves to Manual the servers whose subscription or group was erased as
  * unreadable. Returns `catalog` itself when there are none.
@@ -117,10 +143,12 @@ export function recoverOrphanedServers(catalog: Catalog): Catalog {
   if (orphans.length === 0) {
     return catalog;
   }
-  const recovered = orphans.map(({ subscriptionId, ...server }) => server);
+  const recovered = orphans.map(
+    ({ subscriptionId, providerVersion, ...server }) => server,
+  );
   return appendManualServers(
     {
-      subscriptions,
+      ...catalog,
       groups: Object.fromEntries(
         groupIds.map(groupId => [groupId, catalog.groups[groupId] ?? []]),
       ),

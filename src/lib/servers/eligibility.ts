@@ -1,9 +1,13 @@
 import type { Server } from '../../types/server';
-import { getUnsupportedFeature } from '../validation/unsupportedFeature';
+import { getServerProblem } from '../validation/serverProblem';
+import { isUnconfirmedUnencrypted } from './encryption';
+import { isHomeOnlyServer } from './homeOnly';
 import type { Measurement } from './measurements';
 
+/** Returns false for a server that is invalid or needs a feature that the core lacks. */
 export function isSupportedServer(server: Server): boolean {
-  return !getUnsupportedFeature(server);
+  const { invalidField, unsupportedFeature } = getServerProblem(server);
+  return !invalidField && !unsupportedFeature;
 }
 
 export function isFingerprintFailure(measurement?: Measurement): boolean {
@@ -13,31 +17,44 @@ export function isFingerprintFailure(measurement?: Measurement): boolean {
   );
 }
 
-function hasTrustedSshLogin(server: Server): boolean {
-  return Boolean(
-    server.user &&
-    (server.password || server.privateKey) &&
-    (server.confirmedHostKey || server.hostKeys),
-  );
+/** Returns whether a test may send the credential without a question to the user. */
+export function canBeTested(server: Server): boolean {
+  return isSupportedServer(server) && !isUnconfirmedUnencrypted(server);
 }
 
-/** Returns false when connecting could stop at a question to the user. */
+/** Returns whether the app may select `server` in place of the user. */
+export function canBeSelectedAutomatically(server: Server): boolean {
+  return canBeTested(server) && !isHomeOnlyServer(server);
+}
+
+function lacksHostKey({
+  protocol,
+  confirmedHostKey,
+  hostKeys,
+}: Server): boolean {
+  return protocol === 'ssh' && !confirmedHostKey && !hostKeys;
+}
+
+/** Returns whether `server` may show a fingerprint that the user has yet to confirm. */
+export function mayNeedPin(server: Server, measurement?: Measurement): boolean {
+  // A test with another outcome shows a valid certificate, or no server at all.
+  const mayBeSelfSigned =
+    server.allowInsecure &&
+    !server.confirmedCertificateSha256 &&
+    !server.pinnedCertificateSha256 &&
+    (!measurement || measurement.failureCode === 'fingerprint_unconfirmed');
+  return (mayBeSelfSigned || lacksHostKey(server)) && canBeTested(server);
+}
+
+/** Returns false for a server that is known to stop at a question to the user. */
 export function canRunUnattended(
   server: Server,
   measurement?: Measurement,
 ): boolean {
-  // A successful test proves that the certificate verifies without confirmation.
-  const isCertificateTrusted =
-    !server.allowInsecure ||
-    server.security !== 'tls' ||
-    Boolean(server.confirmedCertificateSha256) ||
-    Boolean(server.pinnedCertificateSha256) ||
-    measurement?.latencyMs !== undefined;
   return (
-    isCertificateTrusted &&
-    (server.protocol !== 'ssh' || hasTrustedSshLogin(server)) &&
+    !lacksHostKey(server) &&
     !isFingerprintFailure(measurement) &&
     measurement?.failureCode !== 'login_rejected' &&
-    isSupportedServer(server)
+    canBeSelectedAutomatically(server)
   );
 }

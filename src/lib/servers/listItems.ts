@@ -1,12 +1,18 @@
 import type { Server } from '../../types/server';
 import type { Subscription } from '../../types/subscription';
-import { normalizeDigits } from '../digits';
+import { getSearchWords, normalizeSearchText } from '../searchText';
 import { sortByKey } from '../sortByKey';
-import { type Catalog, MANUAL_GROUP_ID } from './catalog';
+import {
+  type Catalog,
+  getGroupId,
+  hasAutomaticRow,
+  isAutomaticSelected,
+  MANUAL_GROUP_ID,
+  type Selection,
+} from './catalog';
 import type { SortOrder } from './listOptions';
 import { type Measurements, sortByLatency, sortBySpeed } from './measurements';
 
-const COMBINING_MARKS = /[\u0300-\u036f]/g;
 const NUMBER_WIDTH = 10;
 
 export interface ServerGroup {
@@ -18,6 +24,7 @@ export interface ServerGroup {
 
 export type ListItem =
   | { type: 'group'; key: string; group: ServerGroup; isCollapsed: boolean }
+  | { type: 'automatic'; key: string; groupId: string }
   | {
       type: 'server';
       key: string;
@@ -31,13 +38,6 @@ interface TextKeys {
   sortKey: string;
 }
 
-/** Ignores case, accents, character width and the script of digits. */
-function normalizeText(text: string): string {
-  return normalizeDigits(text.normalize('NFKD'))
-    .replace(COMBINING_MARKS, '')
-    .toLowerCase();
-}
-
 // On Hermes, Intl.Collator and normalize call into ICU through JNI, so each
 // server's keys are computed once and then compared as plain strings.
 const textKeysCache = new WeakMap<Server, TextKeys>();
@@ -45,7 +45,7 @@ const textKeysCache = new WeakMap<Server, TextKeys>();
 function getTextKeys(server: Server): TextKeys {
   let keys = textKeysCache.get(server);
   if (!keys) {
-    const name = normalizeText(server.name);
+    const name = normalizeSearchText(server.name);
     keys = {
       searchText: `${name} ${server.host} ${server.protocol}`,
       sortKey: name.replace(/\d+/g, digits =>
@@ -96,7 +96,7 @@ export function searchGroups(
   groups: ServerGroup[],
   query: string,
 ): ServerGroup[] {
-  const words = normalizeText(query).split(/\s+/).filter(Boolean);
+  const words = getSearchWords(query);
   if (words.length === 0) {
     return groups;
   }
@@ -107,22 +107,61 @@ export function searchGroups(
     .filter(group => group.servers.length > 0);
 }
 
+function getGroupItems(
+  group: ServerGroup,
+  isCollapsed: boolean,
+  showsAutomatic: boolean,
+): ListItem[] {
+  const { id, servers } = group;
+  const items: ListItem[] = [{ type: 'group', key: id, group, isCollapsed }];
+  if (isCollapsed) {
+    return items;
+  }
+  if (showsAutomatic) {
+    items.push({ type: 'automatic', key: `automatic.${id}`, groupId: id });
+  }
+  return items.concat(
+    servers.map((server, index) => ({
+      type: 'server',
+      key: server.id,
+      server,
+      isFirst: index === 0 && !showsAutomatic,
+      isLast: index === servers.length - 1,
+    })),
+  );
+}
+
+/** The group `automaticGroupId` keeps its Automatic row with a single server too. */
 export function getListItems(
   groups: ServerGroup[],
   collapsedGroupIds: string[],
+  automaticGroupId?: string,
 ): ListItem[] {
-  return groups.flatMap((group): ListItem[] => {
-    const isCollapsed = collapsedGroupIds.includes(group.id);
-    const servers = isCollapsed ? [] : group.servers;
-    return [
-      { type: 'group', key: group.id, group, isCollapsed },
-      ...servers.map((server, index) => ({
-        type: 'server' as const,
-        key: server.id,
-        server,
-        isFirst: index === 0,
-        isLast: index === servers.length - 1,
-      })),
-    ];
-  });
+  return groups.flatMap(group =>
+    getGroupItems(
+      group,
+      collapsedGroupIds.includes(group.id),
+      group.id === automaticGroupId || hasAutomaticRow(group.servers),
+    ),
+  );
+}
+
+/** A search result has no Automatic row, which would cover more than the result. */
+export function getSearchItems(groups: ServerGroup[]): ListItem[] {
+  return groups.flatMap(group => getGroupItems(group, false, false));
+}
+
+/** Returns the index of the selected row or else of its group's header, or -1. */
+export function findSelectedIndex(
+  items: ListItem[],
+  selection: Selection,
+): number {
+  const { selectedServer } = selection;
+  if (!selectedServer) {
+    return -1;
+  }
+  const rowIndex = items.findIndex(({ key }) => key === selectedServer.id);
+  return rowIndex < 0 || isAutomaticSelected(selection)
+    ? items.findIndex(({ key }) => key === getGroupId(selectedServer))
+    : rowIndex;
 }

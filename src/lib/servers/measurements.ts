@@ -8,6 +8,9 @@ const measurementSchema = z.object({
   latencyMs: z.number().optional(),
   speedMbps: z.number().optional(),
   isSpeedApproximate: z.literal(true).optional(),
+  hasDownloadFailed: z.literal(true).optional(),
+  /** The id of the network on which the test ran. */
+  networkId: z.string().optional(),
   failureCode: z.enum(FAILURE_CODES).optional(),
 });
 
@@ -42,6 +45,31 @@ export function sortBySpeed(
   return sortByKey(
     sortByLatency(servers, measurements),
     ({ id }) => -(measurements[id]?.speedMbps ?? 0),
+  );
+}
+
+function getEvidenceRank(
+  measurement: Measurement | undefined,
+  networkId: string,
+): number {
+  const isCurrent = measurement?.networkId === networkId;
+  if (measurement?.latencyMs !== undefined && !measurement.hasDownloadFailed) {
+    return isCurrent ? 0 : 1;
+  }
+  return isCurrent ? 3 : 2;
+}
+
+/**
+ * Best first: servers that passed a test on the network `networkId`, those that
+ * passed elsewhere, those without a result here, and those that failed here.
+ */
+export function rankServers(
+  servers: Server[],
+  measurements: Measurements,
+  networkId: string,
+): Server[] {
+  return sortByKey(sortBySpeed(servers, measurements), ({ id }) =>
+    getEvidenceRank(measurements[id], networkId),
   );
 }
 

@@ -5,6 +5,7 @@ import { DEFAULT_TUNNEL_PROVIDER_IDS } from '../../constants/dnsProviders';
 import type {
   DnsProvider,
   ExpiryReminder,
+  ProbeHost,
   Resolver,
   SessionProfile,
   SystemText,
@@ -14,21 +15,28 @@ import type { SessionMode } from '../../types/session';
 import type { ControlSettings, Settings } from '../../types/settings';
 import { getReminderTimeMs } from '../expiry';
 import { createFormatter } from '../format/formatter';
+import { isUnconfirmedUnencrypted } from '../servers/encryption';
 import { parseResolverInput } from '../settings/resolverInput';
+import { getServerProblem } from '../validation/serverProblem';
 
 export interface ProfileInput {
   mode: SessionMode;
   server: Server | null;
   failoverServers: Server[];
+  isAutomatic?: boolean;
+  /** The server in use, which under Automatic need not be `server`. */
+  reminderServer?: Server | null;
   settings: Settings;
+  routingRevision?: string;
   dnsProviders: DnsProvider[];
+  probeHosts?: ProbeHost[];
   backendUrl: string;
   nowMs: number;
   language: string;
   t: TFunction;
 }
 
-/** The tunnel already encrypts these queries, so the default needs no DoH. */
+/** The core reaches the default by TCP, DoH or UDP, whichever the server passes. */
 export function getTunnelResolvers(
   tunnelDns: string,
   dnsProviders: DnsProvider[],
@@ -39,7 +47,7 @@ export function getTunnelResolvers(
   }
   return dnsProviders
     .filter(({ id }) => DEFAULT_TUNNEL_PROVIDER_IDS.includes(id))
-    .map(({ id, addresses }) => ({ id, addresses }));
+    .map(({ name, ...resolver }) => resolver);
 }
 
 function getControlResolvers(
@@ -55,14 +63,11 @@ function getControlResolvers(
     .map(({ name, ...resolver }) => resolver);
 }
 
-function buildReminder({
-  server,
-  settings,
-  nowMs,
-  language,
-  t,
-}: ProfileInput): ExpiryReminder | null {
-  if (!server?.expiresAt || Date.parse(server.expiresAt) <= nowMs) {
+function buildReminder(
+  server: Server,
+  { settings, nowMs, language, t }: ProfileInput,
+): ExpiryReminder | null {
+  if (!server.expiresAt || Date.parse(server.expiresAt) <= nowMs) {
     return null;
   }
   const time = createFormatter(language, t).formatDateTime(server.expiresAt);
@@ -84,6 +89,18 @@ function buildSystemText(t: TFunction): SystemText {
     reconnecting: t('vpn.states.reconnecting'),
     error: t('vpn.states.error'),
     trafficBlocked: t('vpn.trafficBlocked'),
+    trafficHeld: t('vpn.trafficHeld'),
+    limited: t('vpn.states.limited'),
+    controlLimited: t('control.limited'),
+    limitedCauses: {
+      no_network: t('failure.causes.no_network'),
+      captive_portal: t('failure.causes.captive_portal'),
+      plan_expired: t('failure.causes.plan_expired'),
+      server_offline: t('system.serverOffline'),
+      tunnel_dns_failed: t('system.tunnelDnsFailed'),
+      clock_incorrect: t('system.clockIncorrect'),
+      resolver_failed: t('system.resolverFailed'),
+    },
     connectionFrozen: t('system.connectionFrozen'),
     confirmFingerprint: t('system.confirmFingerprint'),
     failedOver: t('system.failedOver'),
@@ -98,26 +115,38 @@ function buildSystemText(t: TFunction): SystemText {
 }
 
 export function buildProfile(input: ProfileInput): SessionProfile {
-  const { server, dnsProviders } = input;
+  const { dnsProviders } = input;
+  const server =
+    input.server && isUnconfirmedUnencrypted(input.server)
+      ? null
+      : input.server;
   const { vpn, control } = input.settings;
   return {
     formatVersion: 1,
     mode: input.mode,
     tunnel: server && {
-      server,
-      failoverServers: vpn.failover ? input.failoverServers : [],
+      server: {
+        ...server,
+        unsupportedFeature: getServerProblem(server).unsupportedFeature,
+      },
+      failoverServers: input.failoverServers,
+      isAutomatic: input.isAutomatic,
       autoReconnect: vpn.autoReconnect,
       lanBypass: vpn.lanBypass,
       splitMode: vpn.splitMode,
       splitApps: vpn.splitApps,
       resolvers: getTunnelResolvers(vpn.tunnelDns, dnsProviders),
-      reminder: buildReminder(input),
+      probeHosts: input.probeHosts,
+      reminder: buildReminder(input.reminderServer ?? server, input),
+      strategy: vpn.strategy,
     },
     control: {
       resolvers: getControlResolvers(control, dnsProviders),
       appMode: control.appMode,
       apps: control.apps,
     },
+    routingRevision: input.routingRevision || undefined,
+    connectAfterRestart: vpn.connectAfterRestart,
     appPackageName: APP_PACKAGE_NAME,
     backendUrl: input.backendUrl,
     text: buildSystemText(input.t),

@@ -13,6 +13,9 @@ export interface StageResult {
   result: 'passed' | 'failed' | 'skipped';
 }
 
+/** tinyproxy answers a wrong password with 401. */
+const PROXY_LOGIN_STATUSES = [401, 407];
+
 /** VMess and Shadowsocks 2022 answer a wrong clock as they do a wrong credential. */
 function isClockSensitive(server: ServerConfig | null): boolean {
   return (
@@ -26,10 +29,26 @@ export function describeFailure(
   server: ServerConfig | null,
   t: TFunction,
 ): string {
+  if (failure.interference) {
+    return t(`failure.interferences.${failure.interference}`);
+  }
   if (failure.code === 'no_response' && isClockSensitive(server)) {
     return t('failure.causes.no_response_clock');
   }
+  // WireGuard answers a wrong key with silence.
+  if (
+    failure.code === 'timeout' &&
+    failure.stage === 'port' &&
+    server?.protocol === 'wireguard'
+  ) {
+    return t('failure.causes.timeout_wireguard');
+  }
   const { httpStatus, feature } = failure;
+  if (httpStatus && server?.network === 'httpconnect') {
+    return PROXY_LOGIN_STATUSES.includes(httpStatus)
+      ? t('failure.causes.http_status_proxy_login')
+      : t('failure.causes.http_status_proxy', { httpStatus });
+  }
   return t(`failure.causes.${failure.code}`, { httpStatus, feature });
 }
 
@@ -52,17 +71,19 @@ export function getStageResults(
   });
 }
 
-/** Returns a report of enumerated values only: no name, address or credential. */
+/** Returns enumerated values and code locations only: no name, address or credential. */
 export function formatFailureReport(
   failure: ConnectionFailure,
   server: ServerConfig | null,
   appVersion: string,
+  panicFrames: string[] = [],
 ): string {
   const fields = {
     protocol: server?.protocol,
     transport: server?.network,
     security: server?.security,
     cause: failure.code,
+    interference: failure.interference,
     httpStatus: failure.httpStatus,
     feature: failure.feature,
   };
@@ -74,5 +95,6 @@ export function formatFailureReport(
     ...getStageResults(failure, server).map(
       ({ stage, result }) => `stage ${stage}: ${result}`,
     ),
+    ...panicFrames.map(frame => `panic at ${frame}`),
   ].join('\n');
 }

@@ -1,4 +1,5 @@
 import type { InstalledApp } from '../../types/platform';
+import { getSearchWords, normalizeSearchText } from '../searchText';
 
 export interface AppFilter {
   query: string;
@@ -12,9 +13,10 @@ export function filterApps(
   selectedPackages: string[],
   filter: AppFilter,
 ): InstalledApp[] {
-  const query = filter.query.trim().toLowerCase();
+  const words = getSearchWords(filter.query);
   return apps.filter(({ name, packageName, isSystem }) => {
-    if (!`${name} ${packageName}`.toLowerCase().includes(query)) {
+    const searchText = normalizeSearchText(`${name} ${packageName}`);
+    if (!words.every(word => searchText.includes(word))) {
       return false;
     }
     if (selectedPackages.includes(packageName)) {
@@ -22,7 +24,7 @@ export function filterApps(
     }
     return (
       !filter.showsOnlySelected &&
-      (!isSystem || filter.showsSystemApps || query !== '')
+      (!isSystem || filter.showsSystemApps || words.length > 0)
     );
   });
 }

@@ -2,13 +2,13 @@ import ipaddr from 'ipaddr.js';
 
 import type { Resolver } from '../../types/profile';
 import { parseHostInput } from '../diagnostics/hostInput';
+import { LIST_SEPARATOR } from '../text';
 import { formatHostPort, parseUrlInput } from './urlInput';
 
 export const CUSTOM_RESOLVER_ID = 'custom';
 
 const MAX_ADDRESS_COUNT = 8;
-/** Whitespace, and the Latin, Arabic and CJK commas and semicolons. */
-const ADDRESS_SEPARATOR = /[\s,;،؛，；、]+/;
+const UNUSABLE_RANGES = ['unspecified', 'multicast', 'broadcast'];
 
 function parseResolverAddress(text: string): string | null {
   const parsed = parseHostInput(text);
@@ -29,7 +29,7 @@ export function parseResolverInput(text: string): Resolver | null {
     };
   }
   const addresses = text
-    .split(ADDRESS_SEPARATOR)
+    .split(LIST_SEPARATOR)
     .filter(Boolean)
     .map(parseResolverAddress);
   const isValid =
@@ -39,7 +39,25 @@ export function parseResolverInput(text: string): Resolver | null {
   return isValid ? { id: CUSTOM_RESOLVER_ID, addresses } : null;
 }
 
+/** Returns the DoH URL, or each address. */
+export function listResolverEntries(resolver: Resolver): string[] {
+  return resolver.dohUrl ? [resolver.dohUrl] : resolver.addresses;
+}
+
 /** Returns the text that `parseResolverInput` reads back as `resolver`. */
 export function formatResolverInput(resolver: Resolver): string {
-  return resolver.dohUrl ?? resolver.addresses.join(', ');
+  return listResolverEntries(resolver).join(', ');
+}
+
+/** Returns a host of `resolver` at which no DNS server can be reached. */
+export function findUnusableHost(resolver: Resolver): string | undefined {
+  return listResolverEntries(resolver)
+    .map(parseHostInput)
+    .flatMap(parsed => ('error' in parsed ? [] : [parsed.host]))
+    .find(host =>
+      ipaddr.isValid(host)
+        ? UNUSABLE_RANGES.includes(ipaddr.process(host).range())
+        : // No public authority certifies a name without a dot.
+          !host.includes('.'),
+    );
 }

@@ -1,5 +1,5 @@
 import { parseHostInput } from '../diagnostics/hostInput';
-import { trimBlanks } from '../import/text';
+import { trimBlanks } from '../text';
 import { removeInvisibleMarks } from '../invisibleMarks';
 
 const URL_PATTERN = /^(https?):\/\/([^\s/?#@]+)([/?][^\s#]*)?(#\S*)?$/i;
@@ -31,11 +31,13 @@ export function parseUrlInput(text: string): UrlInput | null {
   };
 }
 
+export function addDefaultScheme(text: string): string {
+  return text.includes('://') ? text : `https://${text.trim()}`;
+}
+
 /** Returns an https base URL without a trailing slash. The scheme is optional. */
 export function parseBackendUrl(text: string): string | null {
-  const url = parseUrlInput(
-    text.includes('://') ? text : `https://${text.trim()}`,
-  );
+  const url = parseUrlInput(addDefaultScheme(text));
   return url?.isSecure && !url.path.includes('?')
     ? url.origin + url.path.replace(/\/+$/, '')
     : null;

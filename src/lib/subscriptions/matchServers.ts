@@ -1,15 +1,23 @@
 import type { Server, ServerConfig } from '../../types/server';
 import { processInBatches } from '../batches';
+import { getVirtualHost } from '../servers/destination';
+import { removeNameNumber } from '../servers/uniqueNames';
 
 const CONFIGS_PER_BATCH = 1000;
 
+/** The remaining data, days or date that a panel writes into a name. */
+const PLAN_FIGURES =
+  /\d{1,4}([-/.]\d{1,4}){2}|\d[\d.,]{0,12} ?([KMGT]i?B\b|[dhm]\b|days?|hours?|[МГТ]Б|д[не][а-я]*|天|روز)/gi;
+
 interface MatchPass {
-  fields: (keyof ServerConfig)[];
-  /** Matches only when one server on each side has these field values. */
+  getValues: (config: ServerConfig) => unknown[];
+  /** Matches only when one server on each side has these values. */
   requiresUniqueness?: boolean;
+  /** Two providers can use the same name for different servers. */
+  requiresSameProvider?: boolean;
 }
 
-const HOSTLESS_ENDPOINT_FIELDS = [
+const SERVICE_FIELDS = [
   'protocol',
   'port',
   'network',
@@ -19,28 +27,70 @@ const HOSTLESS_ENDPOINT_FIELDS = [
   'user',
   'uuid',
   'password',
+  'privateKey',
 ] as const;
-const ENDPOINT_FIELDS = [...HOSTLESS_ENDPOINT_FIELDS, 'host'] as const;
 
-/** Panels vary the name, SNI, short id, Host header and address per request. */
+/** All servers of a plan can share these values, so they identify none. */
+function getService(config: ServerConfig): unknown[] {
+  return SERVICE_FIELDS.map(field => config[field]);
+}
+
+function getEndpoint(config: ServerConfig): unknown[] {
+  return [getService(config), config.host, getVirtualHost(config)];
+}
+
+function getStableName({ name }: ServerConfig): string {
+  return name.replace(PLAN_FIGURES, '');
+}
+
+/**
+ * Panels vary the name, SNI, short id, Host header and address per request.
+ * Every pass still requires either the same endpoint or the same name.
+ */
 const MATCH_PASSES: MatchPass[] = [
-  { fields: [...ENDPOINT_FIELDS], requiresUniqueness: true },
-  { fields: [...ENDPOINT_FIELDS, 'name'] },
-  { fields: [...ENDPOINT_FIELDS, 'hostHeader', 'sni'] },
-  { fields: [...ENDPOINT_FIELDS, 'hostHeader'] },
-  { fields: [...ENDPOINT_FIELDS, 'sni'] },
-  { fields: [...ENDPOINT_FIELDS] },
-  { fields: ['protocol', 'name'], requiresUniqueness: true },
-  { fields: [...HOSTLESS_ENDPOINT_FIELDS], requiresUniqueness: true },
+  { getValues: config => [getEndpoint(config), config.name, config.sni] },
+  { getValues: config => [getEndpoint(config), getStableName(config)] },
+  {
+    getValues: config => [
+      getService(config),
+      config.host,
+      getStableName(config),
+    ],
+  },
+  { getValues: config => [getEndpoint(config), config.sni] },
+  { getValues: getEndpoint },
+  {
+    getValues: config => [
+      config.protocol,
+      config.host,
+      config.port,
+      getVirtualHost(config),
+      getStableName(config),
+    ],
+  },
+  {
+    getValues: config => [getService(config), getStableName(config)],
+    requiresUniqueness: true,
+  },
+  {
+    getValues: ({ protocol, name }) => [protocol, name],
+    requiresUniqueness: true,
+    requiresSameProvider: true,
+  },
 ];
 
-async function groupByFields<T extends ServerConfig>(
+/** Returns `server` as its provider stated it. */
+function getProviderConfig(server: Server): ServerConfig {
+  return server.providerVersion ?? removeNameNumber(server);
+}
+
+async function groupByValues<T>(
   configs: Set<T>,
-  fields: (keyof ServerConfig)[],
+  getValues: (config: T) => unknown[],
 ): Promise<Map<string, T[]>> {
   const groups = new Map<string, T[]>();
   await processInBatches([...configs], CONFIGS_PER_BATCH, config => {
-    const key = JSON.stringify(fields.map(field => config[field]));
+    const key = JSON.stringify(getValues(config));
     const group = groups.get(key) ?? [];
     group.push(config);
     groups.set(key, group);
@@ -52,6 +102,7 @@ async function groupByFields<T extends ServerConfig>(
 export async function matchServers(
   storedServers: Server[],
   configs: ServerConfig[],
+  isSameProvider: boolean,
 ): Promise<Map<ServerConfig, Server>> {
   const matches = new Map<ServerConfig, Server>();
   const unmatchedServers = new Set(storedServers);
@@ -68,12 +119,17 @@ export async function matchServers(
     });
   }
 
-  for (const { fields, requiresUniqueness } of MATCH_PASSES) {
-    if (unmatchedServers.size === 0) {
+  const passes = MATCH_PASSES.filter(
+    pass => isSameProvider || !pass.requiresSameProvider,
+  );
+  for (const { getValues, requiresUniqueness } of passes) {
+    if (unmatchedServers.size === 0 || unmatchedConfigs.size === 0) {
       break;
     }
-    const configGroups = await groupByFields(unmatchedConfigs, fields);
-    const serverGroups = await groupByFields(unmatchedServers, fields);
+    const configGroups = await groupByValues(unmatchedConfigs, getValues);
+    const serverGroups = await groupByValues(unmatchedServers, server =>
+      getValues(getProviderConfig(server)),
+    );
     for (const [key, servers] of serverGroups) {
       const candidates = configGroups.get(key) ?? [];
       const isUnique = servers.length === 1 && candidates.length === 1;

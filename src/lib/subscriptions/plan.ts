@@ -1,4 +1,4 @@
-import type { Subscription } from '../../types/subscription';
+import type { PlanUsage, Subscription } from '../../types/subscription';
 import { getExpiryStatus } from '../expiry';
 
 const MILLISECONDS_PER_HOUR = 3_600_000;
@@ -30,14 +30,12 @@ export function isRefreshDue(
 export function getUsedFraction({
   usedBytes = 0,
   totalBytes,
-}: Subscription): number {
+}: PlanUsage): number {
   return totalBytes ? Math.min(1, usedBytes / totalBytes) : 0;
 }
 
-export function getQuotaWarning(
-  subscription: Subscription,
-): QuotaWarning | null {
-  const usedFraction = getUsedFraction(subscription);
+export function getQuotaWarning(plan: PlanUsage): QuotaWarning | null {
+  const usedFraction = getUsedFraction(plan);
   if (usedFraction === 1) {
     return 'quotaExhausted';
   }

@@ -1,52 +1,47 @@
-import type { Protocol } from '../../types/server';
-import { buildConfig, trimFieldValue } from '../import/buildConfig';
-import { decodePercent, encodePercent } from '../import/encoding';
-import {
-  CONFIG_FIELDS,
-  getFieldValues,
-  isFieldApplicable,
-} from '../import/serverFields';
-import type { FieldValues, LinkResult } from '../import/types';
-import type { ServerInput } from '../servers/catalog';
+import type { Protocol, ServerInput } from '../../types/server';
+import { decodePercent, encodePercent } from '../encoding';
+import { DESCRIPTORS, forEachField } from '../protocols/descriptors';
+import { getFieldValues } from '../protocols/fieldValues';
+import type { FieldValues, FormField } from '../protocols/types';
+import { formatHostPort } from '../settings/urlInput';
+import { validateFields, type Validation } from './validateFields';
 
 /** The editor's values as text. `prefix` is percent-encoded, as it holds control characters. */
-export interface ServerDraft extends Required<FieldValues> {
+export interface ServerDraft extends FieldValues {
   protocol: Protocol;
   /** ISO 8601 in UTC, or empty. */
   expiresAt: string;
 }
 
-export type DraftField = keyof ServerDraft;
+function getDefaultValues(protocol: Protocol): FieldValues {
+  const values: FieldValues = {};
+  forEachField(protocol, (field, { defaultValue }) => {
+    values[field] = typeof defaultValue === 'string' ? defaultValue : '';
+  });
+  return values;
+}
 
-/** The fields whose valid values depend on the protocol. */
-type ProtocolValues = Pick<ServerDraft, 'port' | 'security' | 'encryption'>;
-
-const PROTOCOL_DEFAULTS: Record<Protocol, ProtocolValues> = {
-  vless: { port: '443', security: 'tls', encryption: 'none' },
-  vmess: { port: '443', security: 'tls', encryption: 'auto' },
-  trojan: { port: '443', security: 'tls', encryption: '' },
-  shadowsocks: { port: '8388', security: 'none', encryption: '' },
-  ssh: { port: '22', security: 'none', encryption: '' },
-  hysteria2: { port: '443', security: 'tls', encryption: '' },
-};
-
-const NEW_SERVER: ServerInput = {
-  protocol: 'vless',
-  name: '',
-  host: '',
-  port: 443,
-  security: 'tls',
-};
-
-export function createDraft(server: ServerInput = NEW_SERVER): ServerDraft {
-  const { protocol } = server;
+function getNewServerValues(protocol: Protocol): FieldValues {
   return {
+    ...getDefaultValues(protocol),
+    ...DESCRIPTORS[protocol].editorDefaults,
+  };
+}
+
+export function createDraft(server?: ServerInput): ServerDraft {
+  if (!server) {
+    return { ...getNewServerValues('vless'), protocol: 'vless', expiresAt: '' };
+  }
+  return {
+    ...getDefaultValues(server.protocol),
     ...getFieldValues(server),
-    protocol,
-    method: server.method ?? 'chacha20-ietf-poly1305',
-    encryption: server.encryption ?? PROTOCOL_DEFAULTS[protocol].encryption,
-    network: server.network ?? 'tcp',
-    security: protocol === 'hysteria2' ? 'tls' : (server.security ?? 'none'),
+    protocol: server.protocol,
+    // An empty name follows the address, where a generated one would outlive it.
+    name:
+      server.name === formatHostPort(server.host, server.port)
+        ? ''
+        : server.name,
+    security: server.security ?? 'none',
     prefix: encodePercent(server.prefix ?? ''),
     expiresAt: server.expiresAt ?? '',
   };
@@ -58,41 +53,50 @@ export function changeProtocol(
   protocol: Protocol,
   initialDraft: ServerDraft,
 ): ServerDraft {
-  const getDefaults = (candidate: Protocol): ProtocolValues =>
+  const getDefaults = (candidate: Protocol): FieldValues =>
     candidate === initialDraft.protocol
       ? initialDraft
-      : PROTOCOL_DEFAULTS[candidate];
+      : getNewServerValues(candidate);
   if (protocol === draft.protocol) {
     return draft;
   }
-  const { port, security, encryption } = getDefaults(protocol);
+  const { port, network, security, encryption, method } = getDefaults(protocol);
   const isPortEdited = draft.port !== getDefaults(draft.protocol).port;
   return {
     ...draft,
     protocol,
+    network,
     security,
     encryption,
+    method,
     port: isPortEdited ? draft.port : port,
   };
 }
 
 export function changeField(
   draft: ServerDraft,
-  field: Exclude<DraftField, 'protocol'>,
+  field: FormField | 'expiresAt',
   value: string,
 ): ServerDraft {
+  const changedDraft = { ...draft, [field]: value };
   // gRPC and XHTTP have no mode in common.
-  const mode = field === 'network' && value !== draft.network ? '' : draft.mode;
-  return { ...draft, mode, [field]: value };
+  return draft.mode && changedDraft.network !== draft.network
+    ? { ...changedDraft, mode: '' }
+    : changedDraft;
 }
 
-/** Converts `draft` with the checks of an import only. Save uses `validateServer`. */
-export function convertDraft(draft: ServerDraft): LinkResult {
-  const values: FieldValues = {};
-  for (const field of CONFIG_FIELDS) {
-    values[field] = isFieldApplicable(field, draft)
-      ? trimFieldValue(field, draft[field])
-      : '';
-  }
-  return buildConfig({ ...values, prefix: decodePercent(draft.prefix) });
+export function validateDraft(draft: ServerDraft): Validation {
+  const prefix = decodePercent(draft.prefix ?? '');
+  return validateFields(draft.protocol, { ...draft, prefix });
+}
+
+/** Returns the server to save, or an error for each invalid field that applies. */
+export function validateServer(
+  draft: ServerDraft,
+): Pick<Validation, 'errors'> & { server?: ServerInput } {
+  const { config, errors } = validateDraft(draft);
+  const { expiresAt } = draft;
+  return Object.keys(errors).length > 0
+    ? { errors }
+    : { errors, server: expiresAt ? { ...config, expiresAt } : config };
 }

@@ -5,23 +5,34 @@ import {
 } from '../../selectors/serverSelectors';
 import { selectTunnelState } from '../../selectors/sessionSelectors';
 import { selectPreferences } from '../../selectors/settingsSelectors';
+import { SETTINGS_DOCUMENT } from '../../services/storage/documentFormats';
 import { classifyErrors } from '../../services/storage/storageError';
 import type { AppThunk } from '../../store';
+import { DEFAULT_ROUTING } from '../../types/routing';
+import { loadRouting, publishRules } from '../routing/publishThunks';
+import {
+  getRoutingDocuments,
+  readListTexts,
+} from '../routing/routingDocuments';
+import { setRouting } from '../routing/routingSlice';
 import { commitCatalog, runCatalogTransaction } from '../servers/catalogThunks';
 import { applyProfile } from '../session/profileThunks';
 import { stopSession } from '../session/sessionThunks';
-import { SETTINGS_DOCUMENT } from '../settings/settingsSlice';
 import { activateSettings } from '../settings/settingsThunks';
+import { getClientIdDocuments } from '../subscriptions/clientIdThunks';
 
 function getBackupContent(): AppThunk<Promise<BackupContent>> {
-  return runCatalogTransaction((_dispatch, getState) =>
-    Promise.resolve({
+  return runCatalogTransaction(async (dispatch, getState, { documents }) => {
+    const routing = await dispatch(loadRouting());
+    return {
       createdAt: new Date().toISOString(),
       catalog: selectCatalog(getState()),
       measurements: selectStoredMeasurements(getState()),
       settings: getState().settings,
-    }),
-  );
+      routing,
+      ruleLists: await readListTexts(documents, routing),
+    };
+  });
 }
 
 /** Offers the encrypted file to other apps. Rejects with a BackupError or a StorageError. */
@@ -44,24 +55,32 @@ function storeBackup(content: BackupContent): AppThunk {
       ...content.settings,
       preferences: { ...content.settings.preferences, firstRunDone },
     };
+    const { routing = DEFAULT_ROUTING, ruleLists = {} } = content;
+    const previousRouting = await dispatch(loadRouting());
     await dispatch(
       commitCatalog({
         catalog: content.catalog,
         measurements: content.measurements,
-        otherDocuments: { [SETTINGS_DOCUMENT]: settings },
+        otherDocuments: {
+          [SETTINGS_DOCUMENT]: settings,
+          ...getRoutingDocuments(previousRouting, routing, ruleLists),
+          ...(await dispatch(getClientIdDocuments())),
+        },
       }),
     );
+    dispatch(setRouting(routing));
     await dispatch(activateSettings(settings));
   });
 }
 
 /**
- * Replaces the servers, subscriptions and settings in one write. A running
+ * Replaces the servers, subscriptions, rules and settings in one write. A running
  * tunnel moves to the backup's selected server, or stops when there is none.
  */
 export function restoreBackup(content: BackupContent): AppThunk {
   return async (dispatch, getState) => {
     await dispatch(storeBackup(content));
+    await dispatch(publishRules());
     const isTunnelRunning = selectTunnelState(getState()) !== 'disconnected';
     const mustStop = isTunnelRunning && !content.catalog.selectedServer;
     await dispatch(mustStop ? stopSession() : applyProfile());

@@ -1,17 +1,13 @@
-import { MAX_RESULTS_PER_TOOL } from '../../lib/diagnostics/historyRules';
-import { parseToolResults } from '../../lib/diagnostics/toolResultSchema';
 import {
-  classifyErrors,
-  StorageError,
-} from '../../services/storage/storageError';
+  isRepeatedResult,
+  MAX_RESULTS_PER_TOOL,
+} from '../../lib/diagnostics/historyRules';
+import { parseToolResults } from '../../lib/diagnostics/toolResultSchema';
+import { getHistoryDocumentName } from '../../services/storage/documentFormats';
+import { StorageError } from '../../services/storage/storageError';
 import type { AppThunk } from '../../store';
 import { type Tool, type ToolResult, TOOLS } from '../../types/toolResult';
 import { resetHistory, setHistoryStatus, setToolResults } from './historySlice';
-
-/** Each tool has a document, so that a save reads and writes only that one. */
-function getDocumentName(tool: Tool): string {
-  return `history.${tool}`;
-}
 
 /** Must run inside a transaction. */
 function readResults(tool: Tool): AppThunk<Promise<ToolResult[]>> {
@@ -21,7 +17,7 @@ function readResults(tool: Tool): AppThunk<Promise<ToolResult[]>> {
       return loadedResults;
     }
     const storedResults = await documents.readDocument(
-      getDocumentName(tool),
+      getHistoryDocumentName(tool),
       value => parseToolResults(tool, value),
     );
     const results = storedResults ?? [];
@@ -37,7 +33,9 @@ function updateResults(
   return (dispatch, _getState, { documents, runTransaction }) =>
     runTransaction(async () => {
       const results = applyChange(await dispatch(readResults(tool)));
-      await documents.writeDocuments({ [getDocumentName(tool)]: results });
+      await documents.writeDocuments({
+        [getHistoryDocumentName(tool)]: results,
+      });
       dispatch(setToolResults({ [tool]: results }));
     });
 }
@@ -58,18 +56,13 @@ export function loadHistory(): AppThunk {
     });
 }
 
+/** A result that repeats the latest one of its tool replaces it. */
 export function addResult(result: ToolResult): AppThunk {
-  return async dispatch => {
-    // One result that fails the schema would make its whole document unreadable.
-    const newResults = await classifyErrors('write_failed', () =>
-      parseToolResults(result.tool, [result]),
-    );
-    await dispatch(
-      updateResults(result.tool, results =>
-        [...newResults, ...results].slice(0, MAX_RESULTS_PER_TOOL),
-      ),
-    );
-  };
+  return updateResults(result.tool, results => {
+    const isRepeated = results[0] && isRepeatedResult(result, results[0]);
+    const olderResults = isRepeated ? results.slice(1) : results;
+    return [result, ...olderResults].slice(0, MAX_RESULTS_PER_TOOL);
+  });
 }
 
 export function deleteResult({ tool, id }: ToolResult): AppThunk {
@@ -83,7 +76,7 @@ export function clearHistory(): AppThunk {
     runTransaction(async () => {
       await documents.writeDocuments(
         Object.fromEntries(
-          TOOLS.map(tool => [getDocumentName(tool), undefined]),
+          TOOLS.map(tool => [getHistoryDocumentName(tool), undefined]),
         ),
       );
       dispatch(resetHistory());

@@ -1,8 +1,13 @@
-import { isSupportedServer } from '../../lib/servers/eligibility';
+import { addListener, removeListener } from '@reduxjs/toolkit';
+
+import {
+  canBeSelectedAutomatically,
+  canBeTested,
+} from '../../lib/servers/eligibility';
 import {
   filterReachable,
+  rankServers,
   sortByLatency,
-  sortBySpeed,
 } from '../../lib/servers/measurements';
 import { selectServerById } from '../../selectors/serverSelectors';
 import {
@@ -10,21 +15,22 @@ import {
   selectLatestMeasurements,
   selectTestProgress,
 } from '../../selectors/serverTestSelectors';
-import { selectHasNetwork } from '../../selectors/sessionSelectors';
+import {
+  selectHasNetwork,
+  selectNetwork,
+} from '../../selectors/sessionSelectors';
 import { ProbeError } from '../../services/probeRunner';
 import type { AppThunk, RootState } from '../../store';
 import type { Server } from '../../types/server';
 import { commitCatalog, runCatalogTransaction } from '../servers/catalogThunks';
 import { selectServer } from '../servers/serverThunks';
-import { endTest } from './serverTestsSlice';
+import {
+  endTest,
+  setTestFailure,
+  stopTest,
+  type TestFailure,
+} from './serverTestsSlice';
 import { runLatencyPhase, runSpeedPhase } from './testPhases';
-
-export type TestFailure =
-  | 'no_network'
-  | 'network_changed'
-  | 'rate_limited'
-  | 'speed_unavailable'
-  | 'internal_error';
 
 export type TestOutcome = 'completed' | 'cancelled' | TestFailure;
 
@@ -66,26 +72,19 @@ function getErrorOutcome({ code }: ProbeError, state: RootState): TestOutcome {
   }
 }
 
-/**
- * Measures the latency of `servers`, then the speed of those that answered,
- * lowest latency first. Results are kept however the test ends.
- */
-export function testServers(
+function runPhases(
   servers: Server[],
-  signal?: AbortSignal,
+  signal: AbortSignal,
 ): AppThunk<Promise<TestOutcome>> {
   return async (dispatch, getState) => {
-    if (selectIsTestRunning(getState())) {
-      return 'cancelled';
-    }
     if (!selectHasNetwork(getState())) {
       return 'no_network';
     }
-    const supported = servers.filter(isSupportedServer);
+    const testable = servers.filter(canBeTested);
     try {
-      await dispatch(runAndSavePhase(runLatencyPhase(supported, signal)));
+      await dispatch(runAndSavePhase(runLatencyPhase(testable, signal)));
       const latencies = getState().serverTests.unsavedMeasurements;
-      const reachable = filterReachable(supported, latencies);
+      const reachable = filterReachable(testable, latencies);
       const queue = sortByLatency(reachable, latencies);
       await dispatch(runAndSavePhase(runSpeedPhase(queue, signal)));
       return 'completed';
@@ -101,6 +100,32 @@ export function testServers(
 }
 
 /**
+ * Measures the latency of `servers`, then the speed of those that answered,
+ * lowest latency first, until `stopTest`. Results are kept however it ends.
+ */
+export function testServers(servers: Server[]): AppThunk<Promise<TestOutcome>> {
+  return async (dispatch, getState) => {
+    if (selectIsTestRunning(getState())) {
+      return 'cancelled';
+    }
+    const abortController = new AbortController();
+    const stopListener = {
+      actionCreator: stopTest,
+      effect: () => abortController.abort(),
+    };
+    dispatch(addListener(stopListener));
+    dispatch(setTestFailure(null));
+    const outcome = await dispatch(
+      runPhases(servers, abortController.signal),
+    ).finally(() => dispatch(removeListener(stopListener)));
+    if (outcome !== 'completed' && outcome !== 'cancelled') {
+      dispatch(setTestFailure(outcome));
+    }
+    return outcome;
+  };
+}
+
+/**
  * Selects the fastest of `servers`, by latency when none has a speed. Resolves
  * to undefined when none has passed a test.
  */
@@ -110,8 +135,9 @@ export function selectFastestServer(
   return async (dispatch, getState) => {
     const measurements = selectLatestMeasurements(getState());
     const reachable = filterReachable(servers, measurements);
-    const fastest = sortBySpeed(reachable, measurements).find(
-      isSupportedServer,
+    const networkId = selectNetwork(getState()).id;
+    const fastest = rankServers(reachable, measurements, networkId).find(
+      canBeSelectedAutomatically,
     );
     if (fastest) {
       await dispatch(selectServer(fastest.id));

@@ -1,4 +1,5 @@
 import {
+  createAction,
   createSlice,
   freeze,
   original,
@@ -6,6 +7,13 @@ import {
 } from '@reduxjs/toolkit';
 
 import type { Measurements } from '../../lib/servers/measurements';
+
+export type TestFailure =
+  | 'no_network'
+  | 'network_changed'
+  | 'rate_limited'
+  | 'speed_unavailable'
+  | 'internal_error';
 
 export interface TestProgress {
   phase: 'latency' | 'speed';
@@ -23,6 +31,8 @@ interface ServerTestsState {
   activeServerIds: Record<string, true>;
   /** Null while no test runs. */
   progress: TestProgress | null;
+  /** Why the latest test ended early. */
+  failure: TestFailure | null;
 }
 
 const initialState: ServerTestsState = {
@@ -30,6 +40,7 @@ const initialState: ServerTestsState = {
   unsavedMeasurements: {},
   activeServerIds: {},
   progress: null,
+  failure: null,
 };
 
 // The records have up to 20,000 keys. Immer does not traverse a frozen value.
@@ -57,9 +68,21 @@ export const serverTestsSlice = createSlice({
         ...original(state.unsavedMeasurements),
         ...payload,
       });
-      if (state.progress) {
-        state.progress.completedCount += Object.keys(payload).length;
+      const { progress } = state;
+      if (progress) {
+        progress.completedCount += Object.keys(payload).length;
+        // On a metered network, a failed download adds another server to the phase.
+        progress.totalCount = Math.max(
+          progress.totalCount,
+          progress.completedCount,
+        );
       }
+    },
+    discardTestResults(state) {
+      state.unsavedMeasurements = {};
+    },
+    setTestFailure(state, { payload }: PayloadAction<TestFailure | null>) {
+      state.failure = payload;
     },
     setUsedBytes(state, { payload }: PayloadAction<number>) {
       if (state.progress) {
@@ -79,6 +102,10 @@ export const {
   startTestPhase,
   setActiveServers,
   addTestResults,
+  discardTestResults,
+  setTestFailure,
   setUsedBytes,
   endTest,
 } = serverTestsSlice.actions;
+
+export const stopTest = createAction('serverTests/stopTest');

@@ -1,7 +1,9 @@
 import type { Measurement, Measurements } from '../../lib/servers/measurements';
-import { getTunnelResolvers } from '../../lib/session/buildProfile';
 import { selectServerById } from '../../selectors/serverSelectors';
-import { selectMeasurement } from '../../selectors/serverTestSelectors';
+import {
+  selectMeasurement,
+  selectTestProgress,
+} from '../../selectors/serverTestSelectors';
 import {
   selectHasNetwork,
   selectNetwork,
@@ -11,15 +13,17 @@ import {
   selectVpnSettings,
 } from '../../selectors/settingsSelectors';
 import { ProbeError } from '../../services/probeRunner';
-import type { AppThunk } from '../../store';
+import type { AppThunk, RootState } from '../../store';
 import type { ProbeErrorCode, ServerLatency } from '../../types/probes';
 import type { Server } from '../../types/server';
 import {
   addTestResults,
+  discardTestResults,
   setActiveServers,
   setUsedBytes,
   startTestPhase,
 } from './serverTestsSlice';
+import { verifyServers } from './verificationThunks';
 
 export const METERED_SERVER_COUNT = 10;
 export const METERED_BUDGET_BYTES = 30_000_000;
@@ -29,8 +33,6 @@ const METERED_DOWNLOAD_BYTES =
 
 /** Latency results arrive by the hundred per second, so they are batched. */
 const RESULT_BATCH_INTERVAL_MS = 200;
-/** This many failed downloads without a success point at the backend. */
-const MAX_INITIAL_FAILURE_COUNT = 5;
 
 /** Errors that say nothing about the server under test, and end the whole test. */
 const INTERRUPTION_CODES: ProbeErrorCode[] = [
@@ -45,15 +47,26 @@ export function runLatencyPhase(
   servers: Server[],
   signal?: AbortSignal,
 ): AppThunk {
-  return async (dispatch, getState, { probes, dnsProviders }) => {
+  return async (dispatch, getState) => {
+    const networkId = selectNetwork(getState()).id;
     let batch: Measurements = {};
 
     function addSample({ serverId, latencyMs, failure }: ServerLatency): void {
       if (latencyMs !== null) {
-        const { speedMbps } = selectMeasurement(getState(), serverId) ?? {};
-        batch[serverId] = { latencyMs, speedMbps };
+        const earlier = selectMeasurement(getState(), serverId);
+        const { speedMbps, isSpeedApproximate } =
+          earlier?.networkId === networkId ? earlier : {};
+        batch[serverId] = {
+          latencyMs,
+          speedMbps,
+          isSpeedApproximate,
+          networkId,
+        };
       } else if (failure?.stage !== 'network' && selectHasNetwork(getState())) {
-        batch[serverId] = { failureCode: failure?.code ?? 'timeout' };
+        batch[serverId] = {
+          failureCode: failure?.code ?? 'timeout',
+          networkId,
+        };
       }
     }
 
@@ -64,16 +77,11 @@ export function runLatencyPhase(
       }
     }
 
-    const { tunnelDns } = selectVpnSettings(getState());
     dispatch(startTestPhase({ phase: 'latency', totalCount: servers.length }));
     dispatch(setActiveServers(servers.map(({ id }) => id)));
     const timer = setInterval(flushBatch, RESULT_BATCH_INTERVAL_MS);
     try {
-      await probes.runProbe(
-        'serverLatency',
-        { servers, resolvers: getTunnelResolvers(tunnelDns, dnsProviders) },
-        { onSample: addSample, signal },
-      );
+      await dispatch(verifyServers(servers, addSample, signal));
     } finally {
       clearInterval(timer);
       flushBatch();
@@ -81,15 +89,11 @@ export function runLatencyPhase(
   };
 }
 
-type Speed = Pick<Measurement, 'speedMbps' | 'isSpeedApproximate'>;
-
-const NO_SPEED: Speed = { speedMbps: undefined, isSpeedApproximate: undefined };
-
-/** Resolves to NO_SPEED when the download failed. */
+/** Resolves to a speed, or to `hasDownloadFailed`. */
 function measureSpeed(
   server: Server,
   signal?: AbortSignal,
-): AppThunk<Promise<Speed>> {
+): AppThunk<Promise<Measurement>> {
   return async (dispatch, getState, { probes, defaultBackendUrl }) => {
     const state = getState();
     const earlierBytes = state.serverTests.progress?.usedBytes ?? 0;
@@ -100,6 +104,7 @@ function measureSpeed(
         'speedTest',
         {
           server,
+          strategy: selectVpnSettings(state).strategy,
           route: 'direct',
           backendUrl: selectBackendUrl(state, defaultBackendUrl),
           maxDownloadBytes: selectNetwork(state).isMetered
@@ -121,51 +126,63 @@ function measureSpeed(
         error instanceof ProbeError &&
         !INTERRUPTION_CODES.includes(error.code)
       ) {
-        return NO_SPEED;
+        return { hasDownloadFailed: true };
       }
       throw error;
     }
   };
 }
 
+function isMeteredBudgetUsed(state: RootState, successCount: number): boolean {
+  const usedBytes = selectTestProgress(state)?.usedBytes ?? 0;
+  return (
+    successCount === METERED_SERVER_COUNT ||
+    usedBytes + METERED_DOWNLOAD_BYTES > METERED_BUDGET_BYTES
+  );
+}
+
 /**
- * Downloads through each of `servers` in order; on a metered network, through
- * the first ten. Rejects with a ProbeError, also when no download succeeds.
+ * Downloads through each of `servers` in order; on a metered network, until ten
+ * have a speed. Rejects with a ProbeError, also when no download succeeds.
  */
 export function runSpeedPhase(
   servers: Server[],
   signal?: AbortSignal,
 ): AppThunk {
   return async (dispatch, getState) => {
-    const network = selectNetwork(getState());
-    const queue = network.isMetered
-      ? servers.slice(0, METERED_SERVER_COUNT)
-      : servers;
-    const failureLimit = Math.min(MAX_INITIAL_FAILURE_COUNT, queue.length);
-    let hasSucceeded = false;
-    let batch: Measurements = {};
-    dispatch(startTestPhase({ phase: 'speed', totalCount: queue.length }));
-    for (const [index, { id }] of queue.entries()) {
-      if (selectNetwork(getState()).id !== network.id) {
+    const { id: networkId, isMetered } = selectNetwork(getState());
+    const totalCount = isMetered
+      ? Math.min(servers.length, METERED_SERVER_COUNT)
+      : servers.length;
+    let successCount = 0;
+    let failureCount = 0;
+    dispatch(startTestPhase({ phase: 'speed', totalCount }));
+    for (const { id } of servers) {
+      if (selectNetwork(getState()).id !== networkId) {
         throw new ProbeError('network_changed');
+      }
+      if (isMetered && isMeteredBudgetUsed(getState(), successCount)) {
+        break;
       }
       // A queued server can be deleted, or edited, which drops its measurement.
       const server = selectServerById(getState(), id);
-      if (!server || !selectMeasurement(getState(), id)) {
+      const latencyMs = selectMeasurement(getState(), id)?.latencyMs;
+      if (!server || latencyMs === undefined) {
         continue;
       }
-      dispatch(setActiveServers([server.id]));
+      dispatch(setActiveServers([id]));
       const speed = await dispatch(measureSpeed(server, signal));
-      const measurement = selectMeasurement(getState(), server.id);
-      batch[server.id] = { ...measurement, ...speed };
-      // A failure replaces an earlier speed only once the backend is known to work.
-      hasSucceeded ||= speed.speedMbps !== undefined;
-      if (hasSucceeded) {
-        dispatch(addTestResults(batch));
-        batch = {};
-      } else if (index + 1 >= failureLimit) {
-        throw new ProbeError('unreachable');
+      dispatch(addTestResults({ [id]: { latencyMs, networkId, ...speed } }));
+      if (speed.hasDownloadFailed) {
+        failureCount++;
+      } else {
+        successCount++;
       }
+    }
+    if (successCount === 0 && failureCount > 0) {
+      // The backend may be the cause, so no failure is attributed to a server.
+      dispatch(discardTestResults());
+      throw new ProbeError('unreachable');
     }
   };
 }

@@ -1,4 +1,6 @@
-import type { Catalog } from '../../lib/servers/catalog';
+import { z } from 'zod';
+
+import type { Catalog, Selection } from '../../lib/servers/catalog';
 import {
   DEFAULT_LIST_OPTIONS,
   type ListOptions,
@@ -8,29 +10,36 @@ import {
   type Measurements,
   measurementsSchema,
 } from '../../lib/servers/measurements';
-import { parseServers, serverSchema } from '../../lib/servers/serverSchema';
-import { subscriptionsSchema } from '../../lib/subscriptions/subscriptionSchema';
+import { parseServers } from '../../lib/servers/parseServers';
+import {
+  AUTOMATIC_GROUP_DOCUMENT,
+  GROUP_DOCUMENT_PREFIX,
+  LIST_OPTIONS_DOCUMENT,
+  MEASUREMENTS_DOCUMENT,
+  SELECTED_SERVER_DOCUMENT,
+  SUBSCRIPTIONS_DOCUMENT,
+} from '../../services/storage/documentFormats';
 import type { DocumentStore } from '../../services/storage/documentStore';
-import type { Server } from '../../types/server';
+import { type Server, serverSchema } from '../../types/server';
+import { subscriptionsSchema } from '../../types/subscription';
 
-const SELECTED_SERVER_DOCUMENT = 'selectedServer';
-const SUBSCRIPTIONS_DOCUMENT = 'subscriptions';
-const GROUP_DOCUMENT_PREFIX = 'servers.';
-export const MEASUREMENTS_DOCUMENT = 'measurements';
-export const LIST_OPTIONS_DOCUMENT = 'serverListOptions';
-
-interface StoredServerList extends Omit<Catalog, 'selectedServer'> {
+interface StoredServerList extends Omit<Catalog, keyof Selection> {
   measurements: Measurements;
   listOptions: ListOptions;
 }
 
-export async function readSelectedServer(
+export async function readSelection(
   documents: DocumentStore,
-): Promise<Server | null> {
-  const server = await documents.readDocument(SELECTED_SERVER_DOCUMENT, value =>
-    serverSchema.parse(value),
-  );
-  return server ?? null;
+): Promise<Selection> {
+  const [selectedServer = null, automaticGroupId] = await Promise.all([
+    documents.readDocument(SELECTED_SERVER_DOCUMENT, value =>
+      serverSchema.parse(value),
+    ),
+    documents.readDocument(AUTOMATIC_GROUP_DOCUMENT, value =>
+      z.string().parse(value),
+    ),
+  ]);
+  return { selectedServer, automaticGroupId };
 }
 
 async function readGroups(
@@ -59,11 +68,15 @@ export async function readServerList(
     documents.readDocument(SUBSCRIPTIONS_DOCUMENT, value =>
       subscriptionsSchema.parse(value),
     ),
-    documents.readDocument(MEASUREMENTS_DOCUMENT, value =>
-      measurementsSchema.parse(value),
+    documents.readDocument(
+      MEASUREMENTS_DOCUMENT,
+      value => measurementsSchema.parse(value),
+      { isDisposable: true },
     ),
-    documents.readDocument(LIST_OPTIONS_DOCUMENT, value =>
-      listOptionsSchema.parse(value),
+    documents.readDocument(
+      LIST_OPTIONS_DOCUMENT,
+      value => listOptionsSchema.parse(value),
+      { isDisposable: true },
     ),
   ]);
   return { groups, subscriptions, measurements, listOptions };
@@ -72,6 +85,7 @@ export async function readServerList(
 function getDocuments(catalog: Catalog): Record<string, unknown> {
   return {
     [SELECTED_SERVER_DOCUMENT]: catalog.selectedServer ?? undefined,
+    [AUTOMATIC_GROUP_DOCUMENT]: catalog.automaticGroupId,
     [SUBSCRIPTIONS_DOCUMENT]: catalog.subscriptions,
     ...Object.fromEntries(
       Object.entries(catalog.groups).map(([groupId, servers]) => [

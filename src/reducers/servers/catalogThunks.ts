@@ -7,21 +7,24 @@ import {
   selectCatalog,
   selectCatalogStatus,
 } from '../../selectors/serverSelectors';
+import { MEASUREMENTS_DOCUMENT } from '../../services/storage/documentFormats';
 import { StorageError } from '../../services/storage/storageError';
 import type { AppThunk } from '../../store';
 import { setMeasurements } from '../serverTests/serverTestsSlice';
 import {
   getChangedDocuments,
-  MEASUREMENTS_DOCUMENT,
-  readSelectedServer,
+  readSelection,
   readServerList,
 } from './catalogDocuments';
 import {
   setCatalog,
   setCatalogStatus,
   setListOptions,
-  setSelectedServer,
+  setSelection,
 } from './serversSlice';
+
+/** Resolves to the thunk that undoes the deletion. */
+export type DeletionThunk = AppThunk<Promise<AppThunk>>;
 
 interface CatalogCommit {
   catalog?: Catalog;
@@ -32,7 +35,7 @@ interface CatalogCommit {
 
 export function loadSelectedServer(): AppThunk {
   return async (dispatch, _getState, { documents }) => {
-    dispatch(setSelectedServer(await readSelectedServer(documents)));
+    dispatch(setSelection(await readSelection(documents)));
   };
 }
 
@@ -101,4 +104,14 @@ export function runCatalogTransaction<Result>(
     }
     return runTransaction(() => dispatch(thunk));
   };
+}
+
+export function changeCatalog(
+  getNextCatalog: (catalog: Catalog) => Catalog,
+): AppThunk {
+  return runCatalogTransaction((dispatch, getState) =>
+    dispatch(
+      commitCatalog({ catalog: getNextCatalog(selectCatalog(getState())) }),
+    ),
+  );
 }

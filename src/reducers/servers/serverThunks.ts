@@ -1,33 +1,51 @@
 import { mapInBatches, processInBatches } from '../../lib/batches';
-import { getConfigKey } from '../../lib/import/serverFields';
+import {
+  getConfigKey,
+  hasSameConnection,
+} from '../../lib/protocols/fieldValues';
 import {
   appendManualServers,
-  applyServerEdit,
   type Catalog,
+  getAutomaticSelection,
+  getGroupId,
+  getManualSelection,
+  hasAutomaticRow,
   MANUAL_GROUP_ID,
-  removeServer,
   replaceServer,
-  type ServerInput,
+  type Selection,
 } from '../../lib/servers/catalog';
-import { isSupportedServer } from '../../lib/servers/eligibility';
+import { applyFingerprint } from '../../lib/servers/confirmations';
+import { removeServer, undoServerDeletion } from '../../lib/servers/deletions';
+import { canBeSelectedAutomatically } from '../../lib/servers/eligibility';
+import { isUnencrypted } from '../../lib/servers/encryption';
 import type { ListOptions } from '../../lib/servers/listOptions';
+import {
+  applyServerEdit,
+  resetServerEdits,
+} from '../../lib/servers/serverEdits';
+import { removeNameNumber } from '../../lib/servers/uniqueNames';
+import { selectIsRequiredServer } from '../../selectors/groupSelectors';
 import {
   selectCatalog,
   selectIsActiveServer,
   selectListOptions,
-  selectSelectedServer,
   selectServerById,
   selectStoredMeasurements,
 } from '../../selectors/serverSelectors';
 import { selectTunnelState } from '../../selectors/sessionSelectors';
+import { LIST_OPTIONS_DOCUMENT } from '../../services/storage/documentFormats';
 import type { AppThunk, RootState } from '../../store';
 import type { Cipher } from '../../types/platform';
-import type { Server, ServerConfig } from '../../types/server';
+import type { Server, ServerConfig, ServerInput } from '../../types/server';
 import type { ObservedFingerprint } from '../../types/session';
-import { applyProfile } from '../session/profileThunks';
+import { applyProfile, applyServerChange } from '../session/profileThunks';
 import { stopSession } from '../session/sessionThunks';
-import { LIST_OPTIONS_DOCUMENT } from './catalogDocuments';
-import { commitCatalog, runCatalogTransaction } from './catalogThunks';
+import {
+  changeCatalog,
+  commitCatalog,
+  type DeletionThunk,
+  runCatalogTransaction,
+} from './catalogThunks';
 import { setListOptions } from './serversSlice';
 
 export { loadSelectedServer, loadServers } from './catalogThunks';
@@ -44,25 +62,39 @@ function createManualServer(input: ServerInput, cipher: Cipher): Server {
   return { ...input, id: cipher.generateUuid(), createdAt };
 }
 
-/** Selects the first usable one of `servers` while nothing is selected or running. */
+/**
+ * While nothing is selected or running, selects Automatic for the `servers` of a
+ * subscription, and otherwise the first usable one.
+ */
 export function applyDefaultSelection(
   state: RootState,
   catalog: Catalog,
   servers: Server[],
 ): Catalog {
-  return catalog.selectedServer || selectTunnelState(state) !== 'disconnected'
-    ? catalog
-    : { ...catalog, selectedServer: servers.find(isSupportedServer) ?? null };
+  if (catalog.selectedServer || selectTunnelState(state) !== 'disconnected') {
+    return catalog;
+  }
+  const selection =
+    servers[0]?.subscriptionId && hasAutomaticRow(servers)
+      ? getAutomaticSelection(servers)
+      : getManualSelection(servers.find(canBeSelectedAutomatically) ?? null);
+  return { ...catalog, ...selection };
 }
 
-/** Adds a server to Manual, and selects it unless a tunnel is running. */
+/** Adds a server to Manual, and selects it unless it is unencrypted or a tunnel runs. */
 export function addServer(input: ServerInput): AppThunk<Promise<Server>> {
   return runCatalogTransaction(async (dispatch, getState, { cipher }) => {
     const server = createManualServer(input, cipher);
-    const catalog = appendManualServers(selectCatalog(getState()), [server]);
-    if (selectTunnelState(getState()) === 'disconnected') {
-      catalog.selectedServer = server;
-    }
+    const isSelected =
+      selectTunnelState(getState()) === 'disconnected' &&
+      !isUnencrypted(server);
+    const catalog = appendManualServers(
+      {
+        ...selectCatalog(getState()),
+        ...(isSelected && getManualSelection(server)),
+      },
+      [server],
+    );
     await dispatch(commitCatalog({ catalog }));
     return server;
   });
@@ -78,7 +110,7 @@ async function filterNewConfigs(
     configsByKey.set(getConfigKey(config), config),
   );
   await processInBatches(storedServers, SERVERS_PER_BATCH, server =>
-    configsByKey.delete(getConfigKey(server)),
+    configsByKey.delete(getConfigKey(removeNameNumber(server))),
   );
   return [...configsByKey.values()];
 }
@@ -97,8 +129,10 @@ export function importServers(
       createManualServer(config, cipher),
     );
     if (servers.length > 0) {
-      const extended = appendManualServers(current, servers);
-      const catalog = applyDefaultSelection(getState(), extended, servers);
+      const catalog = appendManualServers(
+        applyDefaultSelection(getState(), current, servers),
+        servers,
+      );
       await dispatch(commitCatalog({ catalog }));
     }
     return {
@@ -121,20 +155,48 @@ export function adoptActiveServer(serverId: string): AppThunk {
   });
 }
 
+function changeSelection(
+  getSelection: (state: RootState) => Partial<Selection>,
+): AppThunk {
+  return runCatalogTransaction(async (dispatch, getState) => {
+    const catalog = {
+      ...selectCatalog(getState()),
+      ...getSelection(getState()),
+    };
+    await dispatch(commitCatalog({ catalog }));
+    // Outside the transaction, adoptActiveServer could replace the selection first.
+    await dispatch(applyProfile());
+  });
+}
+
 /** Selects a server. A running tunnel reconnects through it. */
 export function selectServer(serverId: string): AppThunk {
-  return async dispatch => {
-    await dispatch(adoptActiveServer(serverId));
-    await dispatch(applyProfile());
-  };
+  return changeSelection(state => {
+    const server = selectServerById(state, serverId);
+    return server ? getManualSelection(server) : {};
+  });
+}
+
+/** Selects Automatic. A running tunnel keeps a working server of that group. */
+export function selectAutomatic(groupId: string): AppThunk {
+  return changeSelection(state => {
+    const { selectedServer, groups } = selectCatalog(state);
+    const keepsServer =
+      selectedServer &&
+      getGroupId(selectedServer) === groupId &&
+      canBeSelectedAutomatically(selectedServer);
+    return keepsServer
+      ? { automaticGroupId: groupId }
+      : getAutomaticSelection(groups[groupId] ?? []);
+  });
 }
 
 /** Stores a changed server, and drops a measurement that no longer describes it. */
-function storeServerChange(
+function changeServer(
   serverId: string,
   getChangedServer: (server: Server) => Server,
 ): AppThunk {
-  return runCatalogTransaction(async (dispatch, getState) => {
+  return applyServerChange(async (dispatch, getState) => {
     const server = selectServerById(getState(), serverId);
     if (!server) {
       return;
@@ -142,9 +204,7 @@ function storeServerChange(
     const changedServer = getChangedServer(server);
     const { [serverId]: measurement, ...otherMeasurements } =
       selectStoredMeasurements(getState());
-    const isSameConnection =
-      getConfigKey({ ...changedServer, name: server.name }) ===
-      getConfigKey(server);
+    const isSameConnection = hasSameConnection(changedServer, server);
     const isOutdated =
       measurement && (!isSameConnection || measurement.failureCode);
     await dispatch(
@@ -156,42 +216,57 @@ function storeServerChange(
   });
 }
 
-function changeServer(
-  serverId: string,
-  getChangedServer: (server: Server) => Server,
-): AppThunk {
-  return async (dispatch, getState) => {
-    await dispatch(storeServerChange(serverId, getChangedServer));
-    if (selectSelectedServer(getState())?.id === serverId) {
-      await dispatch(applyProfile());
-    }
-  };
-}
-
 export function updateServer(serverId: string, input: ServerInput): AppThunk {
   return changeServer(serverId, server => applyServerEdit(server, input));
 }
 
-export function confirmFingerprint(
-  serverId: string,
-  { kind, pin }: ObservedFingerprint,
-): AppThunk {
-  const field =
-    kind === 'hostKey' ? 'confirmedHostKey' : 'confirmedCertificateSha256';
-  return changeServer(serverId, server => ({ ...server, [field]: pin }));
+/** Replaces the user's edits with what the subscription states. */
+export function resetServer(serverId: string): AppThunk {
+  return changeServer(serverId, resetServerEdits);
 }
 
-/** Deletes a server, and disconnects a tunnel that runs through it. */
-export function deleteServer(serverId: string): AppThunk {
+export function confirmFingerprint(
+  serverId: string,
+  fingerprint: ObservedFingerprint,
+): AppThunk {
+  return changeServer(serverId, server =>
+    applyFingerprint(server, fingerprint),
+  );
+}
+
+/** Confirms the `allowedIps` that the user saw, whatever a refresh has stored since. */
+export function confirmHomeOnly({ id, allowedIps }: Server): AppThunk {
+  return changeServer(id, server => ({
+    ...server,
+    confirmedAllowedIps: allowedIps,
+  }));
+}
+
+export function confirmUnencrypted(serverId: string): AppThunk {
+  return changeServer(serverId, server => ({
+    ...server,
+    isUnencryptedConfirmed: true,
+  }));
+}
+
+/** Deletes a server. A tunnel through it disconnects, unless Automatic has another. */
+export function deleteServer(serverId: string): DeletionThunk {
   return runCatalogTransaction(async (dispatch, getState) => {
     const server = selectServerById(getState(), serverId);
+    const previous = selectCatalog(getState());
+    const isRequired = selectIsRequiredServer(getState(), serverId);
+    const isActive = selectIsActiveServer(getState(), serverId);
     if (server) {
-      const catalog = removeServer(selectCatalog(getState()), server);
-      await dispatch(commitCatalog({ catalog }));
+      await dispatch(
+        commitCatalog({ catalog: removeServer(previous, server) }),
+      );
     }
-    if (selectIsActiveServer(getState(), serverId)) {
-      await dispatch(stopSession());
+    if (isActive) {
+      await dispatch(isRequired ? stopSession() : applyProfile());
     }
+    return changeCatalog(catalog =>
+      undoServerDeletion(catalog, previous, serverId),
+    );
   });
 }
 

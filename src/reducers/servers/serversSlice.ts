@@ -1,12 +1,11 @@
 import { createSlice, freeze, type PayloadAction } from '@reduxjs/toolkit';
 
-import type { Catalog } from '../../lib/servers/catalog';
+import type { Catalog, Selection } from '../../lib/servers/catalog';
 import {
   DEFAULT_LIST_OPTIONS,
   type ListOptions,
 } from '../../lib/servers/listOptions';
 import type { StorageErrorCode } from '../../services/storage/storageError';
-import type { Server } from '../../types/server';
 
 export type CatalogStatus = 'loading' | 'ready' | StorageErrorCode;
 
@@ -30,8 +29,8 @@ export const serversSlice = createSlice({
     setCatalogStatus(state, { payload }: PayloadAction<CatalogStatus>) {
       state.status = payload;
     },
-    setSelectedServer(state, { payload }: PayloadAction<Server | null>) {
-      state.catalog.selectedServer = payload;
+    setSelection(state, { payload }: PayloadAction<Selection>) {
+      Object.assign(state.catalog, payload);
     },
     setCatalog(state, { payload }: PayloadAction<Catalog>) {
       // Immer does not traverse a frozen value, which saves a pass over every server.
@@ -43,9 +42,5 @@ export const serversSlice = createSlice({
   },
 });
 
-export const {
-  setCatalogStatus,
-  setSelectedServer,
-  setCatalog,
-  setListOptions,
-} = serversSlice.actions;
+export const { setCatalogStatus, setSelection, setCatalog, setListOptions } =
+  serversSlice.actions;

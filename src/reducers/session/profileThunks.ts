@@ -1,22 +1,49 @@
+import { processInBatches } from '../../lib/batches';
 import { buildProfile } from '../../lib/session/buildProfile';
+import { getServerProblem } from '../../lib/validation/serverProblem';
 import {
-  selectFailoverServers,
+  selectProfileServers,
+  selectSelectedGroup,
+  selectUsesGroup,
+} from '../../selectors/groupSelectors';
+import {
+  selectCatalogStatus,
   selectSelectedServer,
 } from '../../selectors/serverSelectors';
 import { selectBackendUrl } from '../../selectors/settingsSelectors';
 import type { AppThunk } from '../../store';
 import type { SessionProfile } from '../../types/profile';
+import { loadServers, runCatalogTransaction } from '../servers/catalogThunks';
 import { setStartProfileStale, setStartRefusal } from './sessionSlice';
 
-export function getProfile(): AppThunk<SessionProfile> {
-  return (_dispatch, getState, { dnsProviders, defaultBackendUrl, i18n }) => {
+const SERVERS_PER_BATCH = 100;
+
+/** Loads the selected group, and validates it without blocking the screen. */
+function prepareGroup(): AppThunk {
+  return async (dispatch, getState) => {
+    if (selectCatalogStatus(getState()) !== 'ready') {
+      await dispatch(loadServers());
+    }
+    const servers = selectSelectedGroup(getState()) ?? [];
+    await processInBatches(servers, SERVERS_PER_BATCH, getServerProblem);
+  };
+}
+
+/** Its group is empty while the list is loading. */
+export function getCurrentProfile(): AppThunk<SessionProfile> {
+  return (
+    _dispatch,
+    getState,
+    { dnsProviders, probeHosts, defaultBackendUrl, i18n },
+  ) => {
     const state = getState();
     return buildProfile({
       mode: state.session.snapshot.lastMode,
-      server: selectSelectedServer(state),
-      failoverServers: selectFailoverServers(state),
+      ...selectProfileServers(state),
       settings: state.settings,
+      routingRevision: state.routing.publishedRevision,
       dnsProviders,
+      probeHosts,
       backendUrl: selectBackendUrl(state, defaultBackendUrl),
       nowMs: Date.now(),
       language: i18n.language,
@@ -25,11 +52,20 @@ export function getProfile(): AppThunk<SessionProfile> {
   };
 }
 
+export function getProfile(): AppThunk<Promise<SessionProfile>> {
+  return async (dispatch, getState) => {
+    if (selectUsesGroup(getState())) {
+      await dispatch(prepareGroup());
+    }
+    return dispatch(getCurrentProfile());
+  };
+}
+
 /** Stores what a start without JavaScript needs. It never interrupts a session. */
 export function saveStartProfile(): AppThunk {
   return async (dispatch, _getState, { tunnel }) => {
     try {
-      await tunnel.saveStartProfile(dispatch(getProfile()));
+      await tunnel.saveStartProfile(await dispatch(getProfile()));
       dispatch(setStartProfileStale(false));
     } catch {
       dispatch(setStartProfileStale(true));
@@ -43,11 +79,25 @@ export function saveStartProfile(): AppThunk {
  */
 export function applyProfile(): AppThunk {
   return async (dispatch, _getState, { tunnel }) => {
-    const profile = dispatch(getProfile());
+    const profile = await dispatch(getProfile());
     try {
       await tunnel.update(profile);
     } catch {
       dispatch(setStartRefusal({ mode: profile.mode, code: 'start_failed' }));
     }
   };
+}
+
+/**
+ * Runs the user's `storeChange` as a transaction. A running session follows it
+ * when it changes the selected server.
+ */
+export function applyServerChange(storeChange: AppThunk): AppThunk {
+  return runCatalogTransaction(async (dispatch, getState) => {
+    const previousServer = selectSelectedServer(getState());
+    await dispatch(storeChange);
+    if (selectSelectedServer(getState()) !== previousServer) {
+      await dispatch(applyProfile());
+    }
+  });
 }

@@ -21,6 +21,8 @@ interface SessionSliceState {
   hasNotificationPermission: boolean;
   /** True while the tile and always-on would start an outdated profile. */
   isStartProfileStale: boolean;
+  /** A start that is still being prepared is cancelled when this changes. */
+  stopCount: number;
 }
 
 const initialState: SessionSliceState = {
@@ -29,6 +31,7 @@ const initialState: SessionSliceState = {
   startRefusal: null,
   hasNotificationPermission: false,
   isStartProfileStale: false,
+  stopCount: 0,
 };
 
 export const sessionSlice = createSlice({
@@ -54,6 +57,9 @@ export const sessionSlice = createSlice({
     setStartProfileStale(state, { payload }: PayloadAction<boolean>) {
       state.isStartProfileStale = payload;
     },
+    cancelPendingStarts(state) {
+      state.stopCount += 1;
+    },
   },
 });
 
@@ -63,4 +69,5 @@ export const {
   setStartRefusal,
   setNotificationPermission,
   setStartProfileStale,
+  cancelPendingStarts,
 } = sessionSlice.actions;

@@ -1,8 +1,13 @@
+import { selectCanStartBeforeLoad } from '../../selectors/groupSelectors';
 import type { AppThunk } from '../../store';
 import type { SessionMode } from '../../types/session';
 import { updateSettings } from '../settings/settingsThunks';
-import { applyProfile, getProfile } from './profileThunks';
-import { setNotificationPermission, setStartRefusal } from './sessionSlice';
+import { applyProfile, getCurrentProfile, getProfile } from './profileThunks';
+import {
+  cancelPendingStarts,
+  setNotificationPermission,
+  setStartRefusal,
+} from './sessionSlice';
 
 /** Notifications are optional, so a failed call counts as a denial. */
 export function refreshNotificationPermission(): AppThunk {
@@ -28,14 +33,21 @@ function requestNotificationsOnFirstRun(): AppThunk {
 
 /** Starts `mode`, in place of the other mode if that one is running. */
 export function startSession(mode: SessionMode): AppThunk {
-  return async (dispatch, _getState, { tunnel }) => {
+  return async (dispatch, getState, { tunnel }) => {
+    const { stopCount } = getState().session;
     dispatch(setStartRefusal(null));
     try {
       if (!(await tunnel.prepare())) {
         dispatch(setStartRefusal({ mode, code: 'consent_denied' }));
         return;
       }
-      await tunnel.start({ ...dispatch(getProfile()), mode });
+      const profile = selectCanStartBeforeLoad(getState())
+        ? dispatch(getCurrentProfile())
+        : await dispatch(getProfile());
+      if (getState().session.stopCount !== stopCount) {
+        return;
+      }
+      await tunnel.start({ ...profile, mode });
     } catch {
       dispatch(setStartRefusal({ mode, code: 'start_failed' }));
       return;
@@ -45,7 +57,10 @@ export function startSession(mode: SessionMode): AppThunk {
 }
 
 export function stopSession(): AppThunk {
-  return (_dispatch, _getState, { tunnel }) => tunnel.stop();
+  return (dispatch, _getState, { tunnel }) => {
+    dispatch(cancelPendingStarts());
+    return tunnel.stop();
+  };
 }
 
 /** Retries with the selected server, which a refresh may have replaced. */

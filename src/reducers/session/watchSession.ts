@@ -1,23 +1,27 @@
+import { addListener } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import {
-  selectCatalogStatus,
-  selectFailoverServers,
-  selectSelectedServer,
-} from '../../selectors/serverSelectors';
+  selectIsAutomatic,
+  selectSelectedGroup,
+  selectUsesGroup,
+} from '../../selectors/groupSelectors';
+import { selectRoutingRevision } from '../../selectors/routingSelectors';
 import {
-  selectIsReminderActive,
-  selectTunnelState,
-} from '../../selectors/sessionSelectors';
+  selectCatalogStatus,
+  selectSelectedServer,
+  selectStoredMeasurements,
+} from '../../selectors/serverSelectors';
+import { selectTunnelState } from '../../selectors/sessionSelectors';
 import type { AppStore, AppThunk, RootState } from '../../store';
 import type { Unsubscribe } from '../../types/nativeCore';
+import { publishRules } from '../routing/publishThunks';
 import { adoptActiveServer } from '../servers/serverThunks';
 import { refreshDueSubscriptions } from '../subscriptions/subscriptionThunks';
-import { getProfile, saveStartProfile } from './profileThunks';
-import {
-  setNotificationPermission,
-  setStartProfileStale,
-} from './sessionSlice';
+import { saveStartProfile } from './profileThunks';
+import { setStartProfileStale } from './sessionSlice';
+
+const addAppListener = addListener.withTypes<RootState>();
 
 /** Dispatches `thunk` now, and whenever one of the selected values changes. */
 function watchState(
@@ -25,21 +29,14 @@ function watchState(
   selectValues: (state: RootState) => unknown[],
   thunk: AppThunk,
 ): Unsubscribe {
-  let previousValues: unknown[] | undefined;
-  function checkState(): void {
-    const values = selectValues(store.getState());
-    if (!shallowEqual(values, previousValues)) {
-      previousValues = values;
-      void store.dispatch(thunk);
-    }
-  }
-  checkState();
-  return store.subscribe(checkState);
-}
-
-function selectAreFailoverServersLoading(state: RootState): boolean {
-  return (
-    state.settings.vpn.failover && selectCatalogStatus(state) === 'loading'
+  const effect = (): Promise<void> => store.dispatch(thunk);
+  void effect();
+  return store.dispatch(
+    addAppListener({
+      predicate: (_action, state, previousState) =>
+        !shallowEqual(selectValues(state), selectValues(previousState)),
+      effect,
+    }),
   );
 }
 
@@ -48,32 +45,18 @@ function selectProfileValues(state: RootState): unknown[] {
     state.settings,
     state.session.snapshot.lastMode,
     selectSelectedServer(state),
-    selectAreFailoverServersLoading(state),
-    ...(state.settings.vpn.failover ? selectFailoverServers(state) : []),
+    selectIsAutomatic(state),
+    selectUsesGroup(state) && selectSelectedGroup(state),
+    selectUsesGroup(state) && selectStoredMeasurements(state),
   ];
 }
 
-function selectReminderValues(state: RootState): unknown[] {
-  return [
-    selectIsReminderActive(state) && state.session.hasNotificationPermission,
-    selectSelectedServer(state)?.id,
-    selectSelectedServer(state)?.expiresAt,
-    state.settings.vpn.reminderMinutes,
-    state.settings.preferences.language,
-  ];
+function selectRoutingValues(state: RootState): unknown[] {
+  return [selectCatalogStatus(state), selectRoutingRevision(state)];
 }
 
 function selectActiveServerValues({ session }: RootState): unknown[] {
   return [session.snapshot.activeServerId];
-}
-
-/** An earlier write would remove the failover servers of a running session. */
-function updateStartProfile(): AppThunk {
-  return async (dispatch, getState) => {
-    if (!selectAreFailoverServersLoading(getState())) {
-      await dispatch(saveStartProfile());
-    }
-  };
 }
 
 /** On a filtered network, a provider may be reachable only through the tunnel. */
@@ -81,24 +64,6 @@ function refreshThroughTunnel(): AppThunk {
   return async (dispatch, getState) => {
     if (selectTunnelState(getState()) === 'connected') {
       await dispatch(refreshDueSubscriptions());
-    }
-  };
-}
-
-function updateReminder(): AppThunk {
-  return async (dispatch, getState, { notifications }) => {
-    const state = getState();
-    const reminder =
-      selectIsReminderActive(state) &&
-      state.session.hasNotificationPermission &&
-      dispatch(getProfile()).tunnel?.reminder;
-    try {
-      await (reminder
-        ? notifications.scheduleReminder(reminder)
-        : notifications.cancelReminder());
-    } catch {
-      // VPN home then shows the reminder as a banner.
-      dispatch(setNotificationPermission(false));
     }
   };
 }
@@ -120,17 +85,17 @@ function followActiveServer(): AppThunk {
   };
 }
 
-/** Synchronises the selection, start profile, subscriptions and reminder with the state. */
+/** Synchronises the selection, start profile and subscriptions with the state. */
 export function watchSession(store: AppStore): Unsubscribe {
   const subscriptions = [
     watchState(store, selectActiveServerValues, followActiveServer()),
-    watchState(store, selectProfileValues, updateStartProfile()),
+    watchState(store, selectProfileValues, saveStartProfile()),
+    watchState(store, selectRoutingValues, publishRules()),
     watchState(
       store,
       state => [selectTunnelState(state)],
       refreshThroughTunnel(),
     ),
-    watchState(store, selectReminderValues, updateReminder()),
   ];
   return () => subscriptions.forEach(unsubscribe => unsubscribe());
 }

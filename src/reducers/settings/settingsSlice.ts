@@ -1,9 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 
-import { DEFAULT_SETTINGS } from '../../lib/settings/settingsSchema';
-import type { Settings } from '../../types/settings';
-
-export const SETTINGS_DOCUMENT = 'settings';
+import { DEFAULT_SETTINGS, type Settings } from '../../types/settings';
 
 export const settingsSlice = createSlice({
   name: 'settings',

@@ -1,16 +1,22 @@
 import { isRightToLeftLanguage, resolveLanguage } from '../../lib/language';
+import { activateLanguage } from '../../services/i18n';
+import { SETTINGS_DOCUMENT } from '../../services/storage/documentFormats';
+import type { AppThunk } from '../../store';
 import {
   DEFAULT_SETTINGS,
+  type Settings,
   settingsSchema,
-} from '../../lib/settings/settingsSchema';
-import { activateLanguage } from '../../services/i18n';
-import type { AppThunk } from '../../store';
-import type { Settings } from '../../types/settings';
+} from '../../types/settings';
 import { applyProfile } from '../session/profileThunks';
-import { setSettings, SETTINGS_DOCUMENT } from './settingsSlice';
+import { setSettings } from './settingsSlice';
 
 /** Applying a profile can reconnect, and these settings do not affect traffic. */
-const NON_SESSION_SETTINGS = ['killSwitchHint', 'reminderMinutes'];
+const NON_SESSION_SETTINGS = [
+  'connectAfterRestart',
+  'exactAlarmHint',
+  'killSwitchHint',
+  'reminderMinutes',
+];
 
 /** A null `preferredLanguage` selects the phone's language. */
 export function applyLanguage(preferredLanguage: string | null): AppThunk {

@@ -1,6 +1,7 @@
 import { selectSession } from '../../selectors/sessionSelectors';
 import { StorageError } from '../../services/storage/storageError';
 import type { AppThunk } from '../../store';
+import { loadPublishedRevision } from '../routing/publishThunks';
 import { loadSelectedServer } from '../servers/serverThunks';
 import { setSnapshot } from '../session/sessionSlice';
 import { refreshNotificationPermission } from '../session/sessionThunks';
@@ -26,6 +27,7 @@ export function startApp(): AppThunk {
       await Promise.all([
         dispatch(loadSettings()),
         dispatch(loadSelectedServer()),
+        dispatch(loadPublishedRevision()),
         dispatch(loadSession()),
         dispatch(refreshNotificationPermission()),
       ]);

@@ -3,33 +3,48 @@ import {
   removeSubscription,
   upsertSubscription,
 } from '../../lib/servers/catalog';
+import { undoSubscriptionDeletion } from '../../lib/servers/deletions';
+import { dropOutdatedMeasurements } from '../../lib/servers/outdatedMeasurements';
+import { getTunnelResolvers } from '../../lib/session/buildProfile';
+import { applyFailure } from '../../lib/subscriptions/applyFailure';
 import {
   applyRefresh,
   type SubscriptionSource,
 } from '../../lib/subscriptions/applyRefresh';
 import { isRefreshDue } from '../../lib/subscriptions/plan';
-import { selectCatalog } from '../../selectors/serverSelectors';
+import {
+  selectCatalog,
+  selectStoredMeasurements,
+} from '../../selectors/serverSelectors';
 import { selectHasNetwork } from '../../selectors/sessionSelectors';
+import { selectVpnSettings } from '../../selectors/settingsSelectors';
 import {
   selectIsActiveSubscription,
   selectIsRefreshing,
   selectSubscriptionById,
   selectSubscriptions,
 } from '../../selectors/subscriptionSelectors';
+import { createProviderHttp } from '../../services/providerHttp';
 import {
   fetchSubscription,
   type SubscriptionRequest,
 } from '../../services/subscriptionClient';
 import { SubscriptionError } from '../../services/subscriptionError';
 import type { AppThunk } from '../../store';
-import type { SubscriptionFailure } from '../../types/subscription';
+import type {
+  Subscription,
+  SubscriptionFailure,
+} from '../../types/subscription';
 import {
+  changeCatalog,
   commitCatalog,
+  type DeletionThunk,
   loadServers,
   runCatalogTransaction,
 } from '../servers/catalogThunks';
 import { applyDefaultSelection } from '../servers/serverThunks';
 import { stopSession } from '../session/sessionThunks';
+import { getClientId, getClientIdDocuments } from './clientIdThunks';
 import { endRefresh, startRefresh } from './subscriptionsSlice';
 
 export interface RefreshOptions extends Pick<
@@ -40,18 +55,26 @@ export interface RefreshOptions extends Pick<
   bypassesTunnel?: boolean;
 }
 
+export type SubscriptionInput = Pick<
+  SubscriptionSource,
+  'url' | 'name' | 'userAgent'
+>;
+
 export type RefreshResult =
   { content: ParsedSubscription } | { failure: SubscriptionFailure };
 
 function requestContent(
-  { url, clientId }: SubscriptionSource,
+  { url, clientId, userAgent }: SubscriptionSource,
   { bypassesTunnel, ...options }: RefreshOptions,
 ): AppThunk<Promise<RefreshResult>> {
-  return async (_dispatch, getState, { http, directHttp, system }) => {
+  return async (_dispatch, getState, services) => {
+    const { tunnelDns, strategy } = selectVpnSettings(getState());
+    const resolvers = getTunnelResolvers(tunnelDns, services.dnsProviders);
+    const { appVersion } = services.system;
     try {
       const content = await fetchSubscription(
-        bypassesTunnel ? directHttp : http,
-        { ...options, url, clientId, appVersion: system.appVersion },
+        createProviderHttp(services, { resolvers, strategy }, bypassesTunnel),
+        { ...options, url, clientId, userAgent, appVersion },
       );
       return { content };
     } catch (error) {
@@ -67,9 +90,11 @@ function requestContent(
 function commitContent(
   source: SubscriptionSource,
   content: ParsedSubscription,
+  otherDocuments?: Record<string, unknown>,
 ): AppThunk {
   return async (dispatch, getState, { cipher }) => {
-    const refreshed = await applyRefresh(selectCatalog(getState()), {
+    const previous = selectCatalog(getState());
+    const refreshed = await applyRefresh(previous, {
       source,
       content,
       refreshedAt: new Date().toISOString(),
@@ -80,7 +105,12 @@ function commitContent(
     const catalog = selectSubscriptionById(state, source.id)
       ? refreshed
       : applyDefaultSelection(state, refreshed, servers);
-    return dispatch(commitCatalog({ catalog }));
+    const measurements = await dropOutdatedMeasurements(
+      selectStoredMeasurements(state),
+      previous.groups[source.id] ?? [],
+      servers,
+    );
+    return dispatch(commitCatalog({ catalog, measurements, otherDocuments }));
   };
 }
 
@@ -89,18 +119,19 @@ function commitContent(
  * stored refreshes that subscription. An aborted request stores nothing.
  */
 export function addSubscription(
-  { url, name }: Pick<SubscriptionSource, 'url' | 'name'>,
-  options: RefreshOptions & { clientId?: string } = {},
+  { url, name, userAgent }: SubscriptionInput,
+  options: RefreshOptions = {},
 ): AppThunk<Promise<RefreshResult>> {
   return async (dispatch, getState, { cipher }) => {
-    await dispatch(loadServers());
+    const clientId = await dispatch(getClientId(url));
     const stored = selectSubscriptions(getState()).find(
       subscription => subscription.url === url,
     );
     const source = {
       id: stored?.id ?? cipher.generateUuid(),
-      clientId: stored?.clientId ?? options.clientId ?? cipher.generateUuid(),
+      clientId,
       name: name || (stored?.name ?? ''),
+      userAgent: userAgent || stored?.userAgent,
       url,
     };
     const result = await dispatch(requestContent(source, options));
@@ -113,23 +144,65 @@ export function addSubscription(
   };
 }
 
-function storeRefreshResult(
+/** Stores `changes`, which apply from the next refresh. */
+export function updateSubscription(
   subscriptionId: string,
+  changes: Partial<SubscriptionInput>,
+): AppThunk {
+  return runCatalogTransaction(async (dispatch, getState) => {
+    const subscription = selectSubscriptionById(getState(), subscriptionId);
+    if (subscription) {
+      const catalog = upsertSubscription(selectCatalog(getState()), {
+        ...subscription,
+        ...changes,
+      });
+      await dispatch(commitCatalog({ catalog }));
+    }
+  });
+}
+
+/** Stores `input` with its servers once its URL has returned some. A failure changes nothing. */
+export function changeSubscriptionUrl(
+  subscriptionId: string,
+  input: SubscriptionInput,
+  options: RefreshOptions = {},
+): AppThunk<Promise<RefreshResult>> {
+  return async (dispatch, getState) => {
+    const clientId = await dispatch(getClientId(input.url));
+    const source = { ...input, id: subscriptionId, clientId };
+    const result = await dispatch(requestContent(source, options));
+    if ('content' in result && !options.signal?.aborted) {
+      const storeContent: AppThunk = async () => {
+        if (selectSubscriptionById(getState(), subscriptionId)) {
+          const documents = await dispatch(getClientIdDocuments());
+          await dispatch(commitContent(source, result.content, documents));
+        }
+      };
+      await dispatch(runCatalogTransaction(storeContent));
+    }
+    return result;
+  };
+}
+
+/** Discards the result when the subscription was deleted or got another URL meanwhile. */
+function storeRefreshResult(
+  { id: subscriptionId, url }: Subscription,
   result: RefreshResult,
 ): AppThunk {
   return runCatalogTransaction(async (dispatch, getState) => {
     const subscription = selectSubscriptionById(getState(), subscriptionId);
-    if (!subscription) {
+    if (subscription?.url !== url) {
       return;
     }
     if ('content' in result) {
       await dispatch(commitContent(subscription, result.content));
       return;
     }
-    const catalog = upsertSubscription(selectCatalog(getState()), {
-      ...subscription,
-      failure: result.failure,
-    });
+    const catalog = applyFailure(
+      selectCatalog(getState()),
+      subscription,
+      result.failure,
+    );
     await dispatch(commitCatalog({ catalog }));
   });
 }
@@ -150,7 +223,7 @@ export function refreshSubscription(
     dispatch(startRefresh(subscriptionId));
     try {
       const result = await dispatch(requestContent(subscription, options));
-      await dispatch(storeRefreshResult(subscriptionId, result));
+      await dispatch(storeRefreshResult(subscription, result));
       return 'content' in result;
     } finally {
       dispatch(endRefresh(subscriptionId));
@@ -174,16 +247,18 @@ export function refreshDueSubscriptions(): AppThunk {
 }
 
 /** Deletes a subscription with its servers, and disconnects a tunnel through one. */
-export function deleteSubscription(subscriptionId: string): AppThunk {
+export function deleteSubscription(subscriptionId: string): DeletionThunk {
   return runCatalogTransaction(async (dispatch, getState) => {
     const isActive = selectIsActiveSubscription(getState(), subscriptionId);
-    const catalog = removeSubscription(
-      selectCatalog(getState()),
-      subscriptionId,
-    );
-    await dispatch(commitCatalog({ catalog }));
+    const previous = selectCatalog(getState());
+    const catalog = removeSubscription(previous, subscriptionId);
+    const otherDocuments = await dispatch(getClientIdDocuments());
+    await dispatch(commitCatalog({ catalog, otherDocuments }));
     if (isActive) {
       await dispatch(stopSession());
     }
+    return changeCatalog(current =>
+      undoSubscriptionDeletion(current, previous, subscriptionId),
+    );
   });
 }

@@ -6,8 +6,12 @@ import {
   TextSettingSheet,
 } from '../../components/TextSettingSheet';
 import { useServices } from '../../contexts/ServicesContext';
-import { parseBackendUrl } from '../../lib/settings/urlInput';
+import { useAppSelector } from '../../hooks/useStore';
+import { describeUrlError } from '../../lib/settings/urlError';
+import { addDefaultScheme, parseBackendUrl } from '../../lib/settings/urlInput';
 import { updateSettings } from '../../reducers/settings/settingsThunks';
+import { selectHasNetwork } from '../../selectors/sessionSelectors';
+import { getToolErrorCode } from '../../services/tools/toolError';
 
 interface BackendSheetProps {
   initialText: string;
@@ -17,14 +21,33 @@ interface BackendSheetProps {
 export function BackendSheet(sheetProps: BackendSheetProps): ReactNode {
   const { t } = useTranslation();
   const { backend } = useServices();
+  const hasNetwork = useAppSelector(selectHasNetwork);
+
+  function describeFailure(error: unknown): string {
+    const code = getToolErrorCode(error);
+    if (code === 'rate_limited' || code === 'backend_error') {
+      return t(`tools.errors.${code}`);
+    }
+    return hasNetwork
+      ? t('about.backendUnreachable')
+      : t('about.backendOffline');
+  }
 
   async function checkText(text: string): Promise<TextCheck> {
     const backendUrl = parseBackendUrl(text);
     if (!backendUrl && text.trim() !== '') {
-      return { error: t('about.backendInvalid') };
+      return {
+        error:
+          describeUrlError(addDefaultScheme(text), t) ??
+          t('about.backendInvalid'),
+      };
     }
-    if (backendUrl && !(await backend.checkBackend(backendUrl))) {
-      return { error: t('about.backendUnreachable') };
+    if (backendUrl) {
+      try {
+        await backend.getIpInfo({ backendUrl });
+      } catch (error) {
+        return { error: describeFailure(error) };
+      }
     }
     return { saveValue: updateSettings('preferences', { backendUrl }) };
   }

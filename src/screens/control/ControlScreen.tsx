@@ -1,20 +1,21 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { AppPickerRow } from '../../components/AppPickerRow';
 import { ListGroup } from '../../components/ListGroup';
 import { ListRow } from '../../components/ListRow';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { RadioRow } from '../../components/RadioRow';
 import { Screen } from '../../components/Screen';
 import { useServices } from '../../contexts/ServicesContext';
+import { useAppNames } from '../../hooks/useInstalledApps';
 import { useSave } from '../../hooks/useSave';
 import { useAppSelector } from '../../hooks/useStore';
 import { useAppNavigation } from '../../navigation/routes';
-import { updateSettings } from '../../reducers/settings/settingsThunks';
+import { saveAppRule } from '../../reducers/settings/appRuleThunks';
 import { selectIsControlOn } from '../../selectors/sessionSelectors';
 import { selectControlSettings } from '../../selectors/settingsSelectors';
 import { APP_MODES, type AppMode } from '../../types/settings';
-import { OfflineBanner } from '../tools/common/Notices';
-import { AppPickerRow } from '../vpn/apps/AppPickerRow';
 import { ControlStatus } from './ControlStatus';
 import { GamingDnsSettings } from './GamingDnsSettings';
 
@@ -25,19 +26,20 @@ export function ControlScreen(): ReactNode {
   const save = useSave();
   const isOn = useAppSelector(selectIsControlOn);
   const { appMode, apps } = useAppSelector(selectControlSettings);
+  const appNames = useAppNames(apps);
 
   function selectAppMode(mode: AppMode): void {
     // A running session applies a mode at once, so its apps are confirmed first.
     if (isOn && mode !== 'off') {
       navigation.navigate('AppPicker', { section: 'control', mode });
     } else {
-      void save(updateSettings('control', { appMode: mode }));
+      void save(saveAppRule({ section: 'control', mode }));
     }
   }
 
   return (
     <Screen isTabRoot title={t('tabs.Control')}>
-      <ControlStatus />
+      <ControlStatus appCount={appNames.length} />
       {isOn && <OfflineBanner />}
       <GamingDnsSettings />
       <ListGroup
@@ -55,7 +57,7 @@ export function ControlScreen(): ReactNode {
         {appMode !== 'off' && (
           <AppPickerRow
             rule={{ section: 'control', mode: appMode }}
-            appCount={apps.length}
+            appNames={appNames}
           />
         )}
       </ListGroup>

@@ -7,9 +7,12 @@ import { ListGroup } from '../../components/ListGroup';
 import { RevocationBanner } from '../../components/RevocationBanner';
 import { StartRefusalBanner } from '../../components/StartRefusalBanner';
 import { SwitchRow } from '../../components/SwitchRow';
+import { useDoubleTapGuard } from '../../hooks/useDoubleTapGuard';
+import { useIsLargeText } from '../../hooks/useIsLargeText';
 import { useStartSession } from '../../hooks/useStartSession';
 import { useAppDispatch, useAppSelector } from '../../hooks/useStore';
 import { describeFailure } from '../../lib/session/diagnosis';
+import { getShownState } from '../../lib/session/shownState';
 import {
   retrySession,
   stopSession,
@@ -22,20 +25,38 @@ const STATUS_KEYS = {
   connecting: 'control.starting',
   reconnecting: 'control.starting',
   connected: 'control.on',
+  limited: 'control.limited',
   error: 'control.failed',
 } as const;
 
+const RUNNING_ICONS = {
+  connected: { name: 'verified-user', color: 'success' },
+  limited: { name: 'gpp-maybe', color: 'warning' },
+} as const;
+const OFF_ICON = { name: 'shield', color: 'textTertiary' } as const;
+
+interface ControlStatusProps {
+  /** The number of installed apps in the list of the selected mode. */
+  appCount: number;
+}
+
 /** The master switch, and the reason whenever it cannot be on. */
-export function ControlStatus(): ReactNode {
+export function ControlStatus({ appCount }: ControlStatusProps): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const { isOtherModeOn, requestStart } = useStartSession('control');
   const session = useAppSelector(selectSession);
-  const { appMode, apps } = useAppSelector(selectControlSettings);
+  const { appMode } = useAppSelector(selectControlSettings);
+  const isLargeText = useIsLargeText();
   const [wasRefused, setWasRefused] = useState(false);
   const isOn = session.mode === 'control';
-  const state = isOn ? session.state : 'disconnected';
-  const isAllowListEmpty = appMode === 'allow' && apps.length === 0;
+  const state = isOn ? getShownState(session) : 'disconnected';
+  const isRunning = state === 'connected' || state === 'limited';
+  const summary =
+    state === 'limited'
+      ? t('control.limitedSummary')
+      : t(`control.summaries.${appMode}`, { total: appCount });
+  const isAllowListEmpty = appMode === 'allow' && appCount === 0;
 
   async function turnControlOn(): Promise<void> {
     setWasRefused(isAllowListEmpty);
@@ -44,26 +65,27 @@ export function ControlStatus(): ReactNode {
     }
   }
 
+  const toggleControl = useDoubleTapGuard(() =>
+    isOn ? dispatch(stopSession()) : turnControlOn(),
+  );
+
   return (
     <>
       <ListGroup>
         <SwitchRow
           leading={
-            <Icon
-              name={state === 'connected' ? 'verified-user' : 'shield'}
-              size={40}
-              color={state === 'connected' ? 'success' : 'textTertiary'}
-            />
+            !isLargeText && (
+              <Icon
+                size={40}
+                {...(isRunning ? RUNNING_ICONS[state] : OFF_ICON)}
+              />
+            )
           }
           title={t(STATUS_KEYS[state])}
-          note={
-            state === 'connected'
-              ? t(`control.summaries.${appMode}`, { total: apps.length })
-              : t('control.offSummary')
-          }
+          note={isRunning ? summary : t('control.offSummary')}
           isOn={isOn}
           isDisabled={isOtherModeOn}
-          onChange={() => (isOn ? dispatch(stopSession()) : turnControlOn())}
+          onChange={toggleControl}
         />
       </ListGroup>
       {(wasRefused || isOn) && isAllowListEmpty && (
@@ -80,7 +102,7 @@ export function ControlStatus(): ReactNode {
       )}
       {isOn && session.failure && (
         <Banner
-          tone="error"
+          tone={isRunning ? 'warning' : 'error'}
           message={describeFailure(session.failure, null, t)}
           actions={[
             {

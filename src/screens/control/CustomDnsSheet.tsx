@@ -7,10 +7,8 @@ import {
 } from '../../components/TextSettingSheet';
 import { useServices } from '../../contexts/ServicesContext';
 import { useAppSelector } from '../../hooks/useStore';
-import {
-  formatResolverInput,
-  parseResolverInput,
-} from '../../lib/settings/resolverInput';
+import { validateResolverInput } from '../../lib/settings/resolverError';
+import { formatResolverInput } from '../../lib/settings/resolverInput';
 import { updateSettings } from '../../reducers/settings/settingsThunks';
 import { selectTunnelState } from '../../selectors/sessionSelectors';
 import { checkResolver } from '../../services/resolverCheck';
@@ -26,10 +24,11 @@ export function CustomDnsSheet(sheetProps: CustomDnsSheetProps): ReactNode {
   const isTunnelOn = useAppSelector(selectTunnelState) !== 'disconnected';
 
   async function checkText(text: string): Promise<TextCheck> {
-    const resolver = parseResolverInput(text);
-    if (!resolver) {
-      return { error: t('dns.invalid') };
+    const input = validateResolverInput(text, t);
+    if ('error' in input) {
+      return input;
     }
+    const { resolver } = input;
     if (!(await checkResolver(probes, resolver))) {
       return { error: t('dns.unreachable') };
     }

@@ -3,11 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { GroupTitle } from '../../components/ListGroup';
+import { OfflineBanner } from '../../components/OfflineBanner';
 import { Screen } from '../../components/Screen';
 import { ToolGrid, ToolTile } from '../../components/ToolGrid';
 import { useAppNavigation } from '../../navigation/routes';
 import { SPACING } from '../../theme/tokens';
-import { OfflineBanner } from './common/Notices';
 import { TOOL_ICONS } from './common/toolIcons';
 
 const GROUPS = [

@@ -2,6 +2,7 @@ import { Camera as ExpoCamera, CameraView } from 'expo-camera';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { deviceModule } from '../../../modules/device';
 import type { Camera, ScannerViewProps } from '../../types/platform';
 
 function ScannerView({ isTorchOn, onScan }: ScannerViewProps): ReactNode {
@@ -20,4 +21,6 @@ export const camera: Camera = {
   requestPermission: async () =>
     (await ExpoCamera.requestCameraPermissionsAsync()).granted,
   ScannerView,
+  // expo-camera's scanFromURLAsync refuses a phone without the Play Store.
+  scanImage: imageUri => deviceModule.scanImage(imageUri),
 };

@@ -8,10 +8,10 @@ import type { FileExchange, PickedFile } from '../../types/platform';
 /** The receiving app can open a shared file after the share sheet has closed. */
 export const SHARED_FILE_LIFETIME_MS = 5 * 60_000;
 
-async function pickFile(): Promise<PickedFile | null> {
-  // SSH keys and YAML files have no MIME type.
+/** The default allows any file, because SSH keys and YAML files have no MIME type. */
+async function pickFile(mimeType = '*/*'): Promise<PickedFile | null> {
   const { assets } = await getDocumentAsync({
-    type: '*/*',
+    type: mimeType,
     copyToCacheDirectory: false,
   });
   const asset = assets?.[0];
@@ -22,6 +22,7 @@ async function pickFile(): Promise<PickedFile | null> {
   return {
     name: asset.name,
     sizeBytes: asset.size ?? file.size,
+    imageUri: asset.mimeType?.startsWith('image/') ? asset.uri : undefined,
     readText: () => file.text(),
   };
 }

@@ -12,6 +12,8 @@ export const nativeCore: NativeCore = {
   cancelProbe: probeId => vpnModule.cancelProbe(probeId),
   requestVpnConsent: () => vpnModule.requestVpnConsent(),
   saveStartProfile: profileJson => vpnModule.saveStartProfile(profileJson),
+  writeBlob: (name, text) => vpnModule.writeBlob(name, text),
+  takeKillReport: () => vpnModule.takeKillReport(),
   getLockdownState: () => vpnModule.getLockdownState(),
   addEventListener: listener => {
     const subscription = vpnModule.addListener('onCoreEvent', ({ eventJson }) =>

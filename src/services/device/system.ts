@@ -6,13 +6,17 @@ import { I18nManager } from 'react-native';
 
 import { version } from '../../../package.json';
 import { APP_LINKS } from '../../constants/app';
+import { REGISTERED_SCHEMES } from '../../lib/import/links/schemes';
 import type { System } from '../../types/platform';
-import serverLinkSchemes from './serverLinkSchemes.json';
+import { addFatalErrorListener } from './fatalErrors';
+import { addSharedTextListener } from './sharedText';
 
 const SETTINGS_ACTIONS = {
   vpn: 'android.settings.VPN_SETTINGS',
   network: 'android.settings.WIRELESS_SETTINGS',
   location: 'android.settings.LOCATION_SOURCE_SETTINGS',
+  battery: 'android.settings.IGNORE_BATTERY_OPTIMIZATION_SETTINGS',
+  date: 'android.settings.DATE_SETTINGS',
 };
 
 /** Some vendors remove a settings page, and the main page is then the nearest. */
@@ -43,7 +47,7 @@ async function pickDateTime(initialTimeMs: number): Promise<number | null> {
 function isSupportedUrl(url: string): boolean {
   return (
     Object.values(APP_LINKS).includes(url) ||
-    serverLinkSchemes.some(scheme => url.startsWith(`${scheme}:`))
+    REGISTERED_SCHEMES.some(scheme => url.startsWith(`${scheme}:`))
   );
 }
 
@@ -84,4 +88,6 @@ export const system: System = {
     });
     return () => subscription.remove();
   },
+  addSharedTextListener,
+  addFatalErrorListener,
 };

@@ -15,6 +15,7 @@ export type CryptoLibrary = Pick<
   typeof NodeCrypto,
   | 'createCipheriv'
   | 'createDecipheriv'
+  | 'createHmac'
   | 'randomBytes'
   | 'randomUUID'
   | 'scrypt'
@@ -67,6 +68,11 @@ export function createCipher(crypto: CryptoLibrary): Cipher {
   return {
     generateKey: () => crypto.randomBytes(KEY_LENGTH).toString('base64'),
     generateUuid: () => crypto.randomUUID(),
+    computeHmac: (key, text) =>
+      crypto
+        .createHmac('sha256', decodeBase64(key))
+        .update(text, 'utf8')
+        .digest('hex'),
     deriveKey,
     encryptText,
     decryptText,

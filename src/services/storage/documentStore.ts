@@ -17,6 +17,11 @@ type Index = z.infer<typeof indexSchema>;
 
 const envelopeSchema = z.looseObject({ formatVersion: z.number() });
 
+export interface ReadOptions {
+  /** The app can recreate the document, so a corrupt one counts as absent. */
+  isDisposable?: boolean;
+}
+
 /** Named JSON documents, encrypted at rest. Every rejection is a StorageError. */
 export interface DocumentStore {
   listDocuments: () => Promise<string[]>;
@@ -27,6 +32,7 @@ export interface DocumentStore {
   readDocument: <T>(
     name: string,
     parseDocument: (value: unknown) => T | Promise<T>,
+    options?: ReadOptions,
   ) => Promise<T | undefined>;
   /** Writes all of `documents` or none. An undefined value deletes its document. */
   writeDocuments: (documents: Record<string, unknown>) => Promise<void>;
@@ -34,11 +40,15 @@ export interface DocumentStore {
   eraseUnreadableDocuments: () => Promise<void>;
 }
 
-export function createDocumentStore({
-  keyValueStore,
-  secureStore,
-  cipher,
-}: Pick<Platform, 'keyValueStore' | 'secureStore' | 'cipher'>): DocumentStore {
+/** A write fails, and changes nothing, when `validateDocument` rejects. */
+export function createDocumentStore(
+  {
+    keyValueStore,
+    secureStore,
+    cipher,
+  }: Pick<Platform, 'keyValueStore' | 'secureStore' | 'cipher'>,
+  validateDocument?: (name: string, value: unknown) => Promise<void>,
+): DocumentStore {
   const enqueueTask = createSerialQueue();
   const corruptNames = new Set<string>();
   let encryptionKey: string | null = null;
@@ -72,9 +82,8 @@ export function createDocumentStore({
       await secureStore.set(ENCRYPTION_KEY_NAME, newKey);
       encryptionKey = newKey;
     }
-    encryptionKey ??= await classifyErrors('missing_key', () =>
-      secureStore.get(ENCRYPTION_KEY_NAME),
-    );
+    // Only null means that the key is lost. A rejection can be temporary.
+    encryptionKey ??= await secureStore.get(ENCRYPTION_KEY_NAME);
     if (encryptionKey === null) {
       throw new StorageError('missing_key');
     }
@@ -84,6 +93,7 @@ export function createDocumentStore({
   async function readDocument<T>(
     name: string,
     parseDocument: (value: unknown) => T | Promise<T>,
+    { isDisposable }: ReadOptions = {},
   ): Promise<T | undefined> {
     const index = await readIndex();
     if (!index[name]) {
@@ -100,6 +110,9 @@ export function createDocumentStore({
       );
       return await parseDocument(JSON.parse(parts.join('')));
     } catch {
+      if (isDisposable) {
+        return undefined;
+      }
       corruptNames.add(name);
       throw new StorageError('corrupt_data');
     }
@@ -141,6 +154,7 @@ export function createDocumentStore({
         if (document === undefined) {
           delete index[name];
         } else {
+          await validateDocument?.(name, document);
           index[name] = await writeChunks(key, document);
         }
       }
@@ -180,8 +194,8 @@ export function createDocumentStore({
 
   return {
     listDocuments: () => runRead(async () => Object.keys(await readIndex())),
-    readDocument: (name, parseDocument) =>
-      runRead(() => readDocument(name, parseDocument)),
+    readDocument: (name, parseDocument, options) =>
+      runRead(() => readDocument(name, parseDocument, options)),
     writeDocuments: documents => runWrite(() => writeDocuments(documents)),
     eraseUnreadableDocuments: () => runWrite(eraseUnreadableDocuments),
   };

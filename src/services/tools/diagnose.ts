@@ -1,5 +1,9 @@
 import { computeQuality } from '../../lib/diagnostics/qualityScore';
-import type { DiagnosePayload } from '../../types/toolResult';
+import type {
+  DiagnoseMessage,
+  DiagnosePayload,
+  ToolErrorCode,
+} from '../../types/toolResult';
 import type { ToolContext } from './toolContext';
 import { getToolErrorCode } from './toolError';
 
@@ -11,6 +15,33 @@ const OFFLINE_PAYLOAD: DiagnosePayload = {
   verdict: { score: 0, band: 'offline', message: 'offline' },
 };
 
+/** The errors that only an HTTP response causes, which proves internet access. */
+const RESPONSE_MESSAGES: Partial<Record<ToolErrorCode, DiagnoseMessage>> = {
+  rate_limited: 'rate_limited',
+  backend_error: 'backend_error',
+  backend_bad_response: 'backend_error',
+};
+
+/** Names the cause of a public IP check that failed with `errorCode`. */
+function classifyIpFailure(
+  errorCode: ToolErrorCode,
+  { isCaptivePortal, dnsMs, latency }: DiagnosePayload,
+): DiagnoseMessage {
+  const hasDohAnswer = typeof latency?.latencyMs === 'number';
+  // A captive portal answers plain DNS and HTTP itself.
+  if (isCaptivePortal && !hasDohAnswer) {
+    return 'offline';
+  }
+  const responseMessage = RESPONSE_MESSAGES[errorCode];
+  if (!hasDohAnswer && !responseMessage) {
+    return dnsMs === null ? 'offline' : 'only_dns';
+  }
+  if (dnsMs === null) {
+    return 'dns_outage';
+  }
+  return responseMessage ?? 'backend_unreachable';
+}
+
 export async function runDiagnose(
   context: ToolContext<'diagnose'>,
 ): Promise<DiagnosePayload> {
@@ -19,12 +50,9 @@ export async function runDiagnose(
     return OFFLINE_PAYLOAD;
   }
   const { isCaptivePortal } = network;
-  const { ip, isRateLimited } = await backend.getIpInfo(context).then(
-    info => ({ ip: info.ip, isRateLimited: false }),
-    (error: unknown) => ({
-      ip: null,
-      isRateLimited: getToolErrorCode(error) === 'rate_limited',
-    }),
+  const { ip, errorCode } = await backend.getIpInfo(context).then(
+    info => ({ ip: info.ip, errorCode: null }),
+    (error: unknown) => ({ ip: null, errorCode: getToolErrorCode(error) }),
   );
   onProgress({ isCaptivePortal, ip });
 
@@ -42,14 +70,9 @@ export async function runDiagnose(
     dnsMs,
     ...latency,
   });
-  const hasInternet = isRateLimited || latency.latencyMs !== null;
-  const message =
-    ip === null && hasInternet ? 'backend_unreachable' : worstFactor;
-  return {
-    isCaptivePortal,
-    ip,
-    dnsMs,
-    latency,
-    verdict: { score, band, message },
-  };
+  const checks = { isCaptivePortal, ip, dnsMs, latency };
+  const message = errorCode
+    ? classifyIpFailure(errorCode, checks)
+    : worstFactor;
+  return { ...checks, verdict: { score, band, message } };
 }

@@ -1,5 +1,6 @@
 import { isPrivateName } from '../../lib/diagnostics/privateName';
 import { parseResolverInput } from '../../lib/settings/resolverInput';
+import { sortByKey } from '../../lib/sortByKey';
 import type {
   DnsAnswer,
   DnsRecordType,
@@ -70,7 +71,10 @@ export function runDnsBenchmark(
     {
       signal,
       onSample: timing => {
-        ranking = [...ranking, timing];
+        ranking = sortByKey(
+          [...ranking, timing],
+          ({ medianMs }) => medianMs ?? Infinity,
+        );
         onProgress({ ranking });
       },
     },

@@ -10,22 +10,29 @@ import type { ToolContext } from './toolContext';
 
 export function runPing(
   request: ProbeRequest<'ping'>,
-  { probes, signal, onProgress }: ToolContext<'ping'>,
+  { probes, route, signal, onProgress }: ToolContext<'ping'>,
 ): Promise<PingPayload> {
   let replies: PingReply[] = [];
-  return probes.runProbe('ping', request, {
-    signal,
-    onSample: ({ summary, ...reply }) => {
-      replies = [...replies, reply].sort(
-        (left, right) => left.sequence - right.sequence,
-      );
-      // The address of an ICMP error is a router's.
-      const address = replies.find(
-        ({ error }) => !error || error === 'timeout',
-      )?.address;
-      onProgress({ address, replies, summary });
+  return probes.runProbe(
+    'ping',
+    { ...request, route },
+    {
+      signal,
+      onSample: ({ summary, isOutsideTunnel, ...reply }) => {
+        replies = [...replies, reply].sort(
+          (left, right) => left.sequence - right.sequence,
+        );
+        // The address of an ICMP error is a router's.
+        const address = replies.find(
+          ({ error }) => !error || error === 'timeout',
+        )?.address;
+        onProgress(
+          { address, replies, summary },
+          isOutsideTunnel ? 'direct' : route,
+        );
+      },
     },
-  });
+  );
 }
 
 export function runTraceroute(

@@ -12,8 +12,8 @@ export interface ToolContext<T extends Tool> extends Required<BackendOptions> {
   dnsProviders: DnsProvider[];
   network: NetworkState;
   route: Route;
-  /** Receives the whole payload so far, each time it grows. */
-  onProgress: (payload: ToolPayloads[T]) => void;
+  /** Receives the whole payload so far, each time it grows, and any other route that it took. */
+  onProgress: (payload: ToolPayloads[T], actualRoute?: Route) => void;
 }
 
 export type ToolTask<T extends Tool> = (

@@ -4,15 +4,18 @@ import {
   readJoinedText,
   readObject,
   readText,
-} from '../json';
-import type { EntryFields, FieldValues } from '../types';
+} from '../../json';
+import type { FieldValues } from '../../protocols/types';
+import type { EntryFields } from '../types';
 import { readClashXhttpOptions } from './clashXhttp';
+import { readPluginOptions } from './pluginOptions';
 import {
   addEarlyData,
-  hasCustomHeaders,
+  readCustomHeaders,
   readEchConfigList,
   readHostHeader,
 } from './transportOptions';
+import { readClashWireGuard } from './wireGuard';
 
 function readTls(proxy: JsonObject): FieldValues {
   const reality = readObject(proxy['reality-opts']);
@@ -47,7 +50,7 @@ function readWebSocketOptions(proxy: JsonObject): EntryFields {
       options['early-data-header-name'],
     ),
     hostHeader: readHostHeader(headers),
-    hasUnsupportedOption: hasCustomHeaders(headers),
+    headers: readCustomHeaders(headers),
   };
 }
 
@@ -75,53 +78,14 @@ function readNetwork(proxy: JsonObject): EntryFields {
   }
 }
 
-/** Returns SIP003 options. True is an option without a value; false and '' are omitted. */
-function formatPluginOptions(
-  options: Record<string, string | boolean>,
-): string {
-  return Object.entries(options)
-    .filter(([, value]) => value)
-    .map(([key, value]) =>
-      typeof value === 'string'
-        ? `${key}=${value.replace(/[\\;=]/g, '\\$&')}`
-        : key,
-    )
-    .join(';');
-}
-
-function readPlugin(proxy: JsonObject): EntryFields {
-  const plugin = readText(proxy.plugin);
-  const options = readObject(proxy['plugin-opts']);
-  const mode = readText(options.mode);
-  const host = readText(options.host);
-  if (plugin !== 'v2ray-plugin') {
-    return {
-      plugin: plugin === 'obfs' ? 'obfs-local' : plugin,
-      pluginOptions: formatPluginOptions({ obfs: mode, 'obfs-host': host }),
-    };
-  }
-  return {
-    plugin,
-    pluginOptions: formatPluginOptions({
-      mode: mode !== 'websocket' && mode,
-      tls: readBoolean(options.tls),
-      host: host || readHostHeader(options.headers),
-      path: readText(options.path),
-      mux: 'mux' in options && !readBoolean(options.mux) && '0',
-    }),
-    allowInsecure: readText(options['skip-cert-verify']),
-    pinnedCertificateSha256: readText(options.fingerprint),
-    hasUnsupportedOption:
-      hasCustomHeaders(options.headers) ||
-      readBoolean(options['v2ray-http-upgrade']),
-  };
-}
-
 export function readClashProxy(proxy: JsonObject): EntryFields {
   const protocol = readText(proxy.type).toLowerCase();
   const transport: EntryFields =
     protocol === 'ss'
-      ? readPlugin(proxy)
+      ? readPluginOptions(
+          readText(proxy.plugin),
+          readObject(proxy['plugin-opts']),
+        )
       : { ...readTls(proxy), ...readNetwork(proxy) };
   return {
     protocol,
@@ -144,6 +108,7 @@ export function readClashProxy(proxy: JsonObject): EntryFields {
     privateKeyPassphrase: readText(proxy['private-key-passphrase']),
     hostKeys: readJoinedText(proxy['host-key']),
     ...transport,
+    ...(protocol === 'wireguard' && readClashWireGuard(proxy)),
     hasUnsupportedOption:
       transport.hasUnsupportedOption ||
       Boolean(proxy['dialer-proxy'] || proxy.certificate) ||

@@ -4,7 +4,7 @@ import {
   readJsonText,
   readObject,
   readText,
-} from '../json';
+} from '../../json';
 import type { EntryFields } from '../types';
 
 /** Xray's key for a mihomo option, and the reader of its value. */

@@ -1,30 +1,34 @@
+import { yieldToEventLoop } from '../../batches';
 import { MAX_SERVER_COUNT } from '../limits';
 import { findServerLinks } from '../links/findLinks';
 import { readLink } from '../links/readLink';
-import { processInBatches } from '../../batches';
-import type { BodyContent, EntryReader } from '../types';
+import { iterateLinkLines } from '../links/wrappedLines';
+import type { Entry } from '../types';
 
 const LINES_PER_BATCH = 500;
 
-export function listLineEntries(line: string): EntryReader[] {
-  return findServerLinks(line).map(link => () => readLink(link));
+export function listLineEntries(text: string, line?: number): Entry[] {
+  return findServerLinks(text).map(link => ({
+    line,
+    readFields: () => readLink(link),
+  }));
 }
 
-/** Returns null when `text` holds no link. */
-export async function readLinkLines(
-  text: string,
+export async function listLinkEntries(
+  document: string,
   signal?: AbortSignal,
-): Promise<BodyContent | null> {
-  const entries: EntryReader[] = [];
-  await processInBatches(
-    text.split(/\n+/).filter(line => line.includes('://')),
-    LINES_PER_BATCH,
-    line => {
-      if (entries.length <= MAX_SERVER_COUNT) {
-        listLineEntries(line).forEach(entry => entries.push(entry));
-      }
-    },
-    { signal },
-  );
-  return entries.length > 0 ? { entries } : null;
+): Promise<Entry[]> {
+  const entries: Entry[] = [];
+  let lineCount = 0;
+  for (const { text, line } of iterateLinkLines(document)) {
+    listLineEntries(text, line).forEach(entry => entries.push(entry));
+    if (entries.length > MAX_SERVER_COUNT || signal?.aborted) {
+      break;
+    }
+    lineCount += 1;
+    if (lineCount % LINES_PER_BATCH === 0) {
+      await yieldToEventLoop();
+    }
+  }
+  return entries;
 }

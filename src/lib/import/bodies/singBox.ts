@@ -4,16 +4,34 @@ import {
   readJoinedText,
   readObject,
   readText,
-} from '../json';
-import type { EntryFields, EntryReader, FieldValues } from '../types';
+} from '../../json';
+import type { FieldValues } from '../../protocols/types';
+import { appendMasks } from '../masks';
+import type { EntryFields, Entry } from '../types';
 import {
   addEarlyData,
-  hasCustomHeaders,
+  readCustomHeaders,
   readEchConfigList,
   readHostHeader,
 } from './transportOptions';
+import { readSingBoxWireGuard } from './wireGuard';
 
 const NON_SERVER_TYPES = ['', 'selector', 'urltest', 'direct', 'block', 'dns'];
+
+/** sing-box states no sizes, so these are v2rayNG's defaults. */
+function readFragment(tls: JsonObject): JsonObject | undefined {
+  const splitsSegments = readBoolean(tls.fragment);
+  const splitsRecords = readBoolean(tls.record_fragment);
+  if (!splitsSegments && !splitsRecords) {
+    return undefined;
+  }
+  return {
+    packets: splitsRecords ? 'tlshello' : '1-1',
+    length: '50-100',
+    // Without a delay, the records share one TCP segment.
+    interval: splitsSegments ? '10-20' : '0',
+  };
+}
 
 function readTls(tls: JsonObject): FieldValues {
   if (!readBoolean(tls.enabled)) {
@@ -35,6 +53,7 @@ function readTls(tls: JsonObject): FieldValues {
       : '',
     publicKey: readText(reality.public_key),
     shortId: readText(reality.short_id),
+    finalMask: appendMasks('', { fragment: readFragment(tls) }),
   };
 }
 
@@ -48,6 +67,7 @@ function readTransport(transport: JsonObject): FieldValues {
     ),
     hostHeader:
       readJoinedText(transport.host) || readHostHeader(transport.headers),
+    headers: readCustomHeaders(transport.headers),
     serviceName: readText(transport.service_name),
     mode: readText(transport.mode),
   };
@@ -82,20 +102,20 @@ function readOutbound(
     privateKey: readJoinedText(outbound.private_key, '\n'),
     privateKeyPassphrase: readText(outbound.private_key_passphrase),
     hostKeys: readJoinedText(outbound.host_key),
-    hasUnsupportedOption:
-      isChained ||
-      hasCustomHeaders(transport.headers) ||
-      Boolean(tls.client_certificate),
+    hasUnsupportedOption: isChained || Boolean(tls.client_certificate),
     ...readTls(tls),
     ...readTransport(transport),
+    ...(outbound.type === 'wireguard' && readSingBoxWireGuard(outbound)),
   };
 }
 
-export function listSingBoxEntries(outbounds: JsonObject[]): EntryReader[] {
+export function listSingBoxEntries(outbounds: JsonObject[]): Entry[] {
   const directTags = new Set(
     outbounds.filter(({ type }) => type === 'direct').map(({ tag }) => tag),
   );
   return outbounds
     .filter(({ type }) => !NON_SERVER_TYPES.includes(readText(type)))
-    .map(outbound => () => readOutbound(outbound, directTags));
+    .map(outbound => ({
+      readFields: () => readOutbound(outbound, directTags),
+    }));
 }

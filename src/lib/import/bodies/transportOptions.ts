@@ -1,10 +1,7 @@
-import { readJoinedText, readObject, readText } from '../json';
+import { readJoinedText, readObject, readText } from '../../json';
 
 /** Looks up the ECH configuration of an entry that enables ECH without giving one. */
 const ECH_RESOLVER_URL = 'https://1.1.1.1/dns-query';
-/** Request headers that only imitate a browser. No server depends on them. */
-const OPTIONAL_HEADER =
-  /^(host|user-agent|accept(-\w+)?|pragma|cache-control|connection)$/i;
 
 export function readHostHeader(headers: unknown): string {
   const header = Object.entries(readObject(headers)).find(
@@ -13,10 +10,14 @@ export function readHostHeader(headers: unknown): string {
   return readJoinedText(header?.[1]);
 }
 
-export function hasCustomHeaders(headers: unknown): boolean {
-  return Object.keys(readObject(headers)).some(
-    name => !OPTIONAL_HEADER.test(name),
-  );
+/** Returns each header but Host as one line, so a line break in a value starts no other. */
+export function readCustomHeaders(headers: unknown): string {
+  return Object.entries(readObject(headers))
+    .filter(([name]) => name.toLowerCase() !== 'host')
+    .map(([name, value]) =>
+      `${name}: ${readJoinedText(value, ', ')}`.replace(/[\r\n]+/g, ' '),
+    )
+    .join('\n');
 }
 
 /**

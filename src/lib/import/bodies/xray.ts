@@ -6,13 +6,16 @@ import {
   readList,
   readObject,
   readText,
-} from '../json';
-import type { EntryFields, EntryReader, FieldValues } from '../types';
+} from '../../json';
+import type { FieldValues } from '../../protocols/types';
+import { appendMasks, type FreedomSettings } from '../masks';
+import type { EntryFields, Entry } from '../types';
 import {
   addEarlyData,
-  hasCustomHeaders,
+  readCustomHeaders,
   readHostHeader,
 } from './transportOptions';
+import { readXrayWireGuard } from './wireGuard';
 
 const NON_SERVER_PROTOCOLS = [
   '',
@@ -31,6 +34,7 @@ function readSecurity(stream: JsonObject): FieldValues {
     security,
     sni: readText(settings.serverName),
     clientHelloFingerprint: readText(settings.fingerprint),
+    cipherSuites: readText(settings.cipherSuites),
     alpn: readJoinedText(settings.alpn),
     allowInsecure: readText(settings.allowInsecure),
     pinnedCertificateSha256: readJoinedText(settings.pinnedPeerCertSha256),
@@ -55,7 +59,7 @@ function readTcpSettings(settings: JsonObject): FieldValues {
   };
 }
 
-function readUpgradeSettings(settings: JsonObject): EntryFields {
+function readUpgradeSettings(settings: JsonObject): FieldValues {
   return {
     path: addEarlyData(
       readText(settings.path),
@@ -63,7 +67,7 @@ function readUpgradeSettings(settings: JsonObject): EntryFields {
       settings.earlyDataHeaderName,
     ),
     hostHeader: readText(settings.host) || readHostHeader(settings.headers),
-    hasUnsupportedOption: hasCustomHeaders(settings.headers),
+    headers: readCustomHeaders(settings.headers),
   };
 }
 
@@ -99,7 +103,7 @@ function readXhttpSettings({
   };
 }
 
-function readNetworkSettings(stream: JsonObject, network: string): EntryFields {
+function readNetworkSettings(stream: JsonObject, network: string): FieldValues {
   switch (network) {
     case 'ws':
     case 'websocket':
@@ -128,7 +132,7 @@ function readNetworkSettings(stream: JsonObject, network: string): EntryFields {
 function readOutbound(
   outbound: JsonObject,
   remarks: string,
-  directTags: Set<unknown>,
+  directSettingsByTag: Map<unknown, FreedomSettings>,
 ): EntryFields {
   const settings = readObject(outbound.settings);
   const server = readObject(
@@ -137,11 +141,10 @@ function readOutbound(
   const user = readObject(readList(server.users)[0] ?? server);
   const stream = readObject(outbound.streamSettings);
   const network = readText(stream.network).toLowerCase();
-  const networkFields = readNetworkSettings(stream, network);
   const dialerTag =
     readObject(stream.sockopt).dialerProxy ||
     readObject(outbound.proxySettings).tag;
-  const isChained = Boolean(dialerTag) && !directTags.has(dialerTag);
+  const dialerSettings = dialerTag ? directSettingsByTag.get(dialerTag) : {};
   return {
     protocol: readText(outbound.protocol),
     name: remarks || readText(outbound.tag),
@@ -156,23 +159,30 @@ function readOutbound(
     ),
     alterId: readText(user.alterId),
     network,
-    finalMask: readJsonText(stream.finalmask),
+    finalMask: appendMasks(
+      readJsonText(stream.finalmask),
+      dialerSettings ?? {},
+    ),
     ...readSecurity(stream),
-    ...networkFields,
-    hasUnsupportedOption: isChained || networkFields.hasUnsupportedOption,
+    ...readNetworkSettings(stream, network),
+    ...(outbound.protocol === 'wireguard' && readXrayWireGuard(settings)),
+    // Any dialer but a direct one makes a proxy chain.
+    hasUnsupportedOption: !dialerSettings,
   };
 }
 
 export function listXrayEntries(
   outbounds: JsonObject[],
   remarks: string,
-): EntryReader[] {
+): Entry[] {
   const isServer = ({ protocol }: JsonObject): boolean =>
     !NON_SERVER_PROTOCOLS.includes(readText(protocol));
-  const directTags = new Set(
-    outbounds.filter(outbound => !isServer(outbound)).map(({ tag }) => tag),
+  const directSettingsByTag = new Map(
+    outbounds
+      .filter(outbound => !isServer(outbound))
+      .map(({ tag, settings }) => [tag, readObject(settings)]),
   );
-  return outbounds
-    .filter(isServer)
-    .map(outbound => () => readOutbound(outbound, remarks, directTags));
+  return outbounds.filter(isServer).map(outbound => ({
+    readFields: () => readOutbound(outbound, remarks, directSettingsByTag),
+  }));
 }

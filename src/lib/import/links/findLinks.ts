@@ -1,12 +1,7 @@
+import { splitAtFirst, trimBlanks, trimTrailing, truncateAt } from '../../text';
 import { MAX_SERVER_COUNT } from '../limits';
-import {
-  isCommentLine,
-  splitAtFirst,
-  trimBlanks,
-  trimTrailing,
-  truncateAt,
-} from '../text';
 import { LINK_SCHEMES, SUBSCRIPTION_SCHEMES } from './schemes';
+import { iterateLinkLines } from './wrappedLines';
 
 /** A scheme that follows one of these characters is part of a word or of another URL. */
 function createLinkStartPattern(schemes: string[]): RegExp {
@@ -16,6 +11,11 @@ function createLinkStartPattern(schemes: string[]): RegExp {
 
 const SERVER_LINK_START = createLinkStartPattern(LINK_SCHEMES);
 const SUBSCRIPTION_URL_START = createLinkStartPattern(SUBSCRIPTION_SCHEMES);
+/** Any other scheme before userinfo, a port or base64, so that its entry is reported. */
+const UNKNOWN_LINK_START =
+  /(?<![\w/=%+&?#@-])(?!https?:|ssconf:|happ:\/\/(?!crypt))[a-z][a-z0-9+-]{0,20}:\/\/(?=crypt|[^\s/?#]{1,200}(@|:\d)|[\w+/=-]{24})/gi;
+/** A hashtag, unlike a comment or a header, is a word that directly follows its `#`. */
+const COMMENT_START = /^(\/\/|#(?![^\s:#][^\s:]*\s))/;
 
 const CLOSING_QUOTES: Record<string, string> = {
   '"': '"',
@@ -103,19 +103,17 @@ function findLinks(line: string, startPattern: RegExp): string[] {
 /** Returns the server links in one line of a list or of a chat message. */
 export function findServerLinks(line: string): string[] {
   const text = trimBlanks(line);
-  return isCommentLine(text) || !text.includes('://')
-    ? []
-    : findLinks(text, SERVER_LINK_START);
+  if (COMMENT_START.test(text)) {
+    return [];
+  }
+  const links = findLinks(text, SERVER_LINK_START);
+  return links.length > 0 ? links : findLinks(text, UNKNOWN_LINK_START);
 }
 
-/** Returns the distinct http, https and ssconf URLs in `text`. */
+/** Returns the http, https and ssconf URLs in `text` that differ in more than their names. */
 export function findSubscriptionUrls(text: string): string[] {
-  const lines = text.split(/[\r\n]+/);
-  return [
-    ...new Set(
-      lines.flatMap(line =>
-        findLinks(trimBlanks(line), SUBSCRIPTION_URL_START),
-      ),
-    ),
-  ];
+  const urls = [...iterateLinkLines(text.replace(/\r\n?/g, '\n'))].flatMap(
+    line => findLinks(trimBlanks(line.text), SUBSCRIPTION_URL_START),
+  );
+  return [...new Map(urls.map(url => [truncateAt(url, /#/), url])).values()];
 }

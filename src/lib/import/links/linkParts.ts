@@ -1,6 +1,6 @@
-import { decodePercent } from '../encoding';
-import { isObject, parseJson } from '../json';
-import { splitAtFirst } from '../text';
+import { decodePercent } from '../../encoding';
+import { isObject, parseJson } from '../../json';
+import { splitAtFirst } from '../../text';
 
 /** Decoded, non-empty values by lower-case key. */
 export type Query = Map<string, string>;
@@ -35,7 +35,8 @@ function parseQuery(text: string): Query {
   const query: Query = new Map();
   for (const pair of text.split(/&(?:amp;)?/i)) {
     const [encodedKey, encodedValue] = splitAtFirst(pair, '=');
-    const key = encodedKey.toLowerCase();
+    // A line break that became a space must not hide a key such as `security`.
+    const key = encodedKey.toLowerCase().replace(/\s/g, '');
     if (encodedValue) {
       query.set(
         key,

@@ -1,106 +1,156 @@
-import { decodeBase64, decodePercent } from '../encoding';
-import { exceedsByteLimit, MAX_LINK_BYTES } from '../limits';
-import { DEFAULT_PORTS } from '../serverFields';
-import { splitAtFirst, trimBlanks } from '../text';
-import type { FieldValues, LinkError } from '../types';
+import type { Protocol } from '../../../types/server';
+import { decodeBase64, decodePercent } from '../../encoding';
+import { DESCRIPTORS, findProtocol } from '../../protocols/descriptors';
+import { exceedsByteLimit, splitAtFirst, trimBlanks } from '../../text';
+import { getWireGuardRefusal } from '../bodies/wireGuard';
+import { MAX_LINK_BYTES } from '../limits';
+import type { EntryFields } from '../types';
 import {
-  type Authority,
   type LinkParts,
+  type Query,
   splitAuthority,
   splitLink,
 } from './linkParts';
-import {
-  getUriKeys,
-  HYSTERIA_KEYS,
-  readQueryFields,
-  SSH_KEYS,
-} from './queryKeys';
-import { LINK_SCHEMES } from './schemes';
-import { readEncodedVmessLink } from './vmessLink';
+import { readQueryFields } from './queryKeys';
+import { isLockedLink, isSubscriptionUrl } from './schemes';
+import { readShadowrocketKeys } from './shadowrocket';
+import { readVmessJson } from './vmessLink';
 
-function readUriLink({ payload, query }: LinkParts): FieldValues {
-  const { userinfo, host, port } = splitAuthority(payload);
-  const credential = decodePercent(userinfo);
-  const values = readQueryFields(query, getUriKeys(query.get('type')));
-  return { host, port, uuid: credential, password: credential, ...values };
+/** Shadowrocket puts a cipher, which VLESS ignores, before the UUID. */
+const CIPHER_AND_UUID = /^(|auto|none|zero|aes-[\w-]+|chacha20[\w-]*):(.+)$/i;
+const USERINFO_AND_PORT = /@.*:\d+\/?$/;
+
+function splitUserinfo(protocol: Protocol, userinfo: string): string[] {
+  return DESCRIPTORS[protocol].userinfoFields.length > 1
+    ? splitAtFirst(userinfo, ':')
+    : [userinfo];
 }
 
-function readHysteriaLink({ payload, query }: LinkParts): FieldValues {
-  const { userinfo, host, port } = splitAuthority(payload);
-  return {
-    ...readQueryFields(query, HYSTERIA_KEYS),
-    ...(/[,-]/.test(port)
-      ? { portRanges: port }
-      : { port: port || DEFAULT_PORTS.hysteria2 }),
-    host,
-    password: decodePercent(userinfo),
-  };
+/** SIP002 userinfo is `method:password`, percent-encoded or in base64. */
+function decodeShadowsocksUserinfo(userinfo: string): string[] | null {
+  const text = decodePercent(userinfo);
+  const decodedText = text.includes(':') ? text : decodeBase64(text);
+  return decodedText?.includes(':') ? splitAtFirst(decodedText, ':') : null;
 }
 
-function readSshLink({ payload, query }: LinkParts): FieldValues {
-  const { userinfo, host, port } = splitAuthority(payload);
-  const [user, password] = splitAtFirst(userinfo, ':').map(decodePercent);
-  return { ...readQueryFields(query, SSH_KEYS), host, port, user, password };
-}
-
-/** Returns the authority of a SIP002 or a legacy link, with its userinfo decoded. */
-function decodeShadowsocksAuthority(payload: string): Authority {
-  if (!payload.includes('@')) {
-    return splitAuthority(decodeBase64(decodePercent(payload))?.trim() ?? '');
+/** Reads `userinfo@host:port?query`. `decodedPayload` is its base64 form, decoded. */
+function readUri(
+  protocol: Protocol,
+  { payload, query }: LinkParts,
+  decodedPayload: string,
+): EntryFields {
+  const isEncoded = USERINFO_AND_PORT.test(
+    decodedPayload.slice(decodedPayload.lastIndexOf('@')),
+  );
+  const { userinfo, host, port } = splitAuthority(
+    isEncoded ? decodedPayload : payload,
+  );
+  let credentials: string[] | null = splitUserinfo(protocol, userinfo);
+  if (!isEncoded) {
+    credentials =
+      protocol === 'shadowsocks'
+        ? decodeShadowsocksUserinfo(userinfo)
+        : credentials.map(decodePercent);
   }
-  const authority = splitAuthority(payload);
-  const userinfo = decodePercent(authority.userinfo);
-  return {
-    ...authority,
-    userinfo: userinfo.includes(':')
-      ? userinfo
-      : (decodeBase64(userinfo) ?? ''),
-  };
-}
-
-function readShadowsocksLink({
-  payload,
-  query,
-}: LinkParts): FieldValues | null {
-  const { userinfo, host, port } = decodeShadowsocksAuthority(payload);
-  if (!userinfo.includes(':')) {
-    return null;
+  if (!credentials || (protocol === 'vmess' && !userinfo)) {
+    return { refusal: 'unrecognized_link' };
   }
-  const [method, password] = splitAtFirst(userinfo, ':');
-  const [plugin, pluginOptions] = splitAtFirst(query.get('plugin') ?? '', ';');
-  const values = readQueryFields(query, getUriKeys(query.get('type')));
-  return { host, port, method, password, plugin, pluginOptions, ...values };
+  const values = readQueryFields(protocol, query);
+  for (const [index, field] of DESCRIPTORS[protocol].userinfoFields.entries()) {
+    values[field] = credentials[index];
+  }
+  return Object.assign(
+    values,
+    { host, port },
+    readShadowrocketKeys(protocol, query),
+  );
 }
 
-function readSchemeFields(parts: LinkParts): FieldValues | null {
-  switch (parts.scheme) {
-    case 'vmess':
-      return parts.payload.includes('@')
-        ? readUriLink(parts)
-        : readEncodedVmessLink(parts);
-    case 'ss':
-      return readShadowsocksLink(parts);
-    case 'ssh':
-      return readSshLink(parts);
+/** Returns the changes to `values` that the descriptor cannot express. */
+function readSchemeVariants(
+  protocol: Protocol,
+  values: EntryFields,
+  query: Query,
+): EntryFields | null {
+  const { port = '', uuid = '' } = values;
+  switch (protocol) {
+    case 'vless':
+    case 'vmess': {
+      const [, cipher, id] = CIPHER_AND_UUID.exec(uuid) ?? [];
+      return id
+        ? {
+            uuid: id,
+            encryption: protocol === 'vmess' ? cipher : values.encryption,
+          }
+        : null;
+    }
+    case 'shadowsocks': {
+      const [plugin, pluginOptions] = splitAtFirst(values.plugin ?? '', ';');
+      return pluginOptions ? { plugin, pluginOptions } : { plugin };
+    }
     case 'hysteria2':
-    case 'hy2':
-      return readHysteriaLink(parts);
+      // The scheme's default port also holds beside `mport`.
+      return /[,-]/.test(port)
+        ? { port: '', portRanges: port }
+        : { port: port || '443' };
+    case 'wireguard': {
+      const privateKey =
+        query.get('privatekey') ?? query.get('private_key') ?? query.get('pk');
+      return {
+        // With the private key in the query, the userinfo is the peer's public key.
+        ...(privateKey && {
+          privateKey,
+          publicKey: values.publicKey ?? values.privateKey,
+        }),
+        refusal: getWireGuardRefusal([
+          ...query.keys(),
+          query.get('obfs') ?? '',
+        ]),
+      };
+    }
     default:
-      return readUriLink(parts);
+      return null;
   }
+}
+
+function readProtocolFields(protocol: Protocol, parts: LinkParts): EntryFields {
+  const { payload, query } = parts;
+  const decodedPayload = payload.includes('@')
+    ? ''
+    : (decodeBase64(decodePercent(payload))?.trim() ?? '');
+  if (protocol === 'vmess' && decodedPayload.startsWith('{')) {
+    return readVmessJson(decodedPayload);
+  }
+  const values = readUri(protocol, parts, decodedPayload);
+  return Object.assign(values, readSchemeVariants(protocol, values, query));
 }
 
 /** Reads the fields of one link, without checking them. */
-export function readLink(text: string): FieldValues | LinkError {
+export function readLink(text: string): EntryFields {
   if (exceedsByteLimit(text, MAX_LINK_BYTES)) {
-    return { error: 'link_too_long' };
+    return { refusal: 'link_too_long' };
   }
-  const parts = splitLink(trimBlanks(text));
-  const values =
-    LINK_SCHEMES.includes(parts.scheme) && parts.payload
-      ? readSchemeFields(parts)
-      : null;
-  return values
-    ? { protocol: parts.scheme, name: parts.name, ...values }
-    : { error: 'unrecognized_link' };
+  const link = trimBlanks(text);
+  const parts = splitLink(link);
+  const { scheme, payload, query } = parts;
+  const protocol = findProtocol(scheme);
+  const name = parts.name || (query.get('remarks') ?? query.get('remark'));
+  if (protocol && payload) {
+    const values = readProtocolFields(protocol, parts);
+    return Object.assign(values, { protocol, name: values.name ?? name });
+  }
+  if (isLockedLink(link)) {
+    return { refusal: 'locked_link' };
+  }
+  if (!payload || /[^\w+.-]/.test(scheme) || isSubscriptionUrl(link)) {
+    return { refusal: 'unrecognized_link' };
+  }
+  // The address shows whether the entry is a provider's notice.
+  const { host, port } = splitAuthority(payload);
+  return {
+    name,
+    host,
+    port,
+    refusal: scheme === 'awg' ? 'amnezia_wireguard' : 'unsupported_protocol',
+  };
 }

@@ -1,23 +1,17 @@
-const SUPPORTED_SCHEMES = [
-  'vless',
-  'vmess',
-  'trojan',
-  'ss',
-  'ssh',
-  'hysteria2',
-  'hy2',
-];
+import { DESCRIPTORS } from '../../protocols/descriptors';
+
+const SUPPORTED_SCHEMES = Object.values(DESCRIPTORS).flatMap(
+  ({ schemes }) => schemes,
+);
 
 /** Recognised, so that they are reported and not ignored as plain text. */
 const UNSUPPORTED_SCHEMES = [
   'ssr',
   'tuic',
   'hysteria',
-  'wireguard',
-  'wg',
+  'awg',
   'socks',
   'socks5',
-  'anytls',
   'naive+https',
   'juicity',
   'mierus',
@@ -26,6 +20,9 @@ const UNSUPPORTED_SCHEMES = [
 export const LINK_SCHEMES = [...SUPPORTED_SCHEMES, ...UNSUPPORTED_SCHEMES];
 
 export const SUBSCRIPTION_SCHEMES = ['https', 'http', 'ssconf'];
+
+/** Android offers Homeport for these links. app.config.js registers them. */
+export const REGISTERED_SCHEMES = [...SUPPORTED_SCHEMES, 'ssconf'];
 
 function hasScheme(url: string, schemes: string[]): boolean {
   const lowerCaseUrl = url.toLowerCase();
@@ -38,4 +35,9 @@ export function isServerLink(url: string): boolean {
 
 export function isSubscriptionUrl(url: string): boolean {
   return hasScheme(url, SUBSCRIPTION_SCHEMES);
+}
+
+/** Happ encrypts these links with a key that only its own app holds. */
+export function isLockedLink(url: string): boolean {
+  return /^\W*happ:\/\/crypt/i.test(url);
 }

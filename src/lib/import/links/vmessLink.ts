@@ -1,30 +1,42 @@
-import { decodeBase64, decodePercent } from '../encoding';
+import type { ServerConfig } from '../../../types/server';
+import { encodeBase64 } from '../../encoding';
+import { isObject, parseJson, readJoinedText, readJsonText } from '../../json';
+import { getFieldValues } from '../../protocols/fieldValues';
+import { parseBoolean } from '../../text';
+import type { EntryFields } from '../types';
+import type { Query } from './linkParts';
 import {
-  isObject,
-  type JsonObject,
-  parseJson,
-  readJoinedText,
-  readJsonText,
-  readObject,
-  readText,
-} from '../json';
-import { parseBoolean, splitAtFirst } from '../text';
-import type { FieldValues } from '../types';
-import { type LinkParts, type Query, splitAuthority } from './linkParts';
-import {
+  type KeyOverrides,
+  listQueryPairs,
   readQueryFields,
-  SHADOWROCKET_KEYS,
-  VMESS_JSON_KEYS,
 } from './queryKeys';
 
-function readJsonForm(json: JsonObject): FieldValues {
+const JSON_KEYS: KeyOverrides = {
+  name: ['ps'],
+  host: ['add'],
+  port: ['port'],
+  uuid: ['id'],
+  alterId: ['aid'],
+  encryption: ['scy'],
+  network: ['net'],
+  headerType: ['type'],
+  security: ['tls'],
+  hostHeader: ['host', 'authority'],
+  serviceName: [],
+};
+
+export function readVmessJson(text: string): EntryFields {
+  const json = parseJson(text);
+  if (!isObject(json)) {
+    return { refusal: 'unrecognized_link' };
+  }
   const query: Query = new Map(
     Object.entries(json).map(([key, value]) => [
       key.toLowerCase(),
       Array.isArray(value) ? readJoinedText(value) : readJsonText(value),
     ]),
   );
-  const values = readQueryFields(query, VMESS_JSON_KEYS);
+  const values = readQueryFields('vmess', query, JSON_KEYS);
   const security = parseBoolean(values.security)
     ? 'tls'
     : (values.security ?? '');
@@ -36,35 +48,13 @@ function readJsonForm(json: JsonObject): FieldValues {
   });
 }
 
-function readShadowrocketForm(text: string, query: Query): FieldValues | null {
-  const { userinfo, host, port } = splitAuthority(text);
-  if (!/^[\w-]+:/.test(userinfo)) {
-    return null;
-  }
-  const [encryption, uuid] = splitAtFirst(userinfo, ':');
-  const values = readQueryFields(query, SHADOWROCKET_KEYS);
-  // `obfsParam` is a hostname or a JSON object of headers.
-  const headers = readObject(parseJson(values.hostHeader ?? '{}'));
-  return {
-    ...values,
-    host,
-    port,
-    encryption,
-    uuid,
-    serviceName: values.path,
-    hostHeader: readText(headers.Host) || values.hostHeader,
-    security: parseBoolean(query.get('tls')) ? 'tls' : 'none',
-  };
-}
-
-/** Reads the two base64 forms. Returns null when `payload` is neither. */
-export function readEncodedVmessLink({
-  payload,
-  query,
-}: LinkParts): FieldValues | null {
-  const text = decodeBase64(decodePercent(payload))?.trim() ?? '';
-  const json = parseJson(text);
-  return isObject(json)
-    ? readJsonForm(json)
-    : readShadowrocketForm(text, query);
+export function formatVmessLink(config: ServerConfig): string {
+  const values = getFieldValues({
+    ...config,
+    headerType: config.headerType ?? config.mode ?? 'none',
+    path: config.serviceName ?? config.path,
+  });
+  const pairs = listQueryPairs('vmess', values, JSON_KEYS);
+  const json = { v: '2', ...Object.fromEntries(pairs) };
+  return `vmess://${encodeBase64(JSON.stringify(json))}`;
 }

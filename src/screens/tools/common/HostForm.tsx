@@ -60,6 +60,11 @@ export function HostForm({
   const target = parseTarget(draft.host, kind);
   const count = countField ? parseInteger(draft.count, 1, countField.max) : 0;
 
+  function editDraft(changes: Partial<typeof draft>): void {
+    setDraft({ ...draft, ...changes, isSubmitted: false });
+    run.resetRun();
+  }
+
   function submitForm(): void {
     setDraft({ ...draft, isSubmitted: true });
     if ('host' in target && count !== null && hasNetwork) {
@@ -82,7 +87,7 @@ export function HostForm({
             ? t(`tools.inputErrors.${target.error}`)
             : null
         }
-        onChangeText={host => setDraft({ ...draft, host, isSubmitted: false })}
+        onChangeText={host => editDraft({ host })}
         onSubmitEditing={submitForm}
       />
       {countField && (
@@ -97,9 +102,7 @@ export function HostForm({
               ? t('common.wholeNumberRange', { min: 1, max: countField.max })
               : null
           }
-          onChangeText={text =>
-            setDraft({ ...draft, count: text, isSubmitted: false })
-          }
+          onChangeText={text => editDraft({ count: text })}
           onSubmitEditing={submitForm}
         />
       )}

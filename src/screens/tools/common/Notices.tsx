@@ -3,18 +3,9 @@ import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
 import { useAppSelector } from '../../../hooks/useStore';
-import { selectHasNetwork } from '../../../selectors/sessionSelectors';
 import type { Tool } from '../../../types/toolResult';
-import { selectVpnUsage } from './toolRoute';
+import { selectVpnUsage } from '../../../selectors/pathSelectors';
 import type { ToolRun } from './useToolRun';
-
-export function OfflineBanner(): ReactNode {
-  const { t } = useTranslation();
-  const hasNetwork = useAppSelector(selectHasNetwork);
-  return (
-    !hasNetwork && <Banner tone="error" message={t('common.noInternet')} />
-  );
-}
 
 /** Says, before a run, that `tool` will not use the open tunnel. */
 export function BypassBanner({ tool }: { tool: Tool }): ReactNode {
@@ -27,14 +18,21 @@ export function BypassBanner({ tool }: { tool: Tool }): ReactNode {
   );
 }
 
-/** Says why a run ended early. OfflineBanner covers a missing network. */
-export function InterruptionBanner({
-  status,
-  errorCode,
-}: Pick<ToolRun<Tool>, 'status' | 'errorCode'>): ReactNode {
+/**
+ * Says why a run ended early or its result no longer holds. OfflineBanner
+ * covers a missing network.
+ */
+export function RunNotice({
+  run: { status, errorCode, isOutdated },
+}: {
+  run: Pick<ToolRun<Tool>, 'status' | 'errorCode' | 'isOutdated'>;
+}): ReactNode {
   const { t } = useTranslation();
   if (errorCode && errorCode !== 'no_network') {
     return <Banner tone="error" message={t(`tools.errors.${errorCode}`)} />;
+  }
+  if (isOutdated) {
+    return <Banner tone="warning" message={t('tools.outdated')} />;
   }
   return (
     status === 'stopped' && (

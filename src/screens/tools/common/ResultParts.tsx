@@ -1,11 +1,13 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 
+import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { Button } from '../../../components/Button';
 import { ButtonRow } from '../../../components/ButtonRow';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useCopyText } from '../../../hooks/useCopyText';
+import { SPACING } from '../../../theme/tokens';
 import type { Tool, ToolPayloads, ToolResult } from '../../../types/toolResult';
 import { type Presenter, useTextContext } from './presenter';
 import { formatReport, PRESENTERS } from './presenters';
@@ -14,19 +16,32 @@ interface ResultProps<T extends Tool = Tool> {
   result: ToolResult<T>;
 }
 
-export function RouteBadge({
-  result: { route, wasVpnOn },
+/** Names the target, the time and the route of `result`. */
+export function ResultHeading({
+  result: { target, createdAt, route, wasVpnOn },
 }: ResultProps): ReactNode {
-  const { t } = useTranslation();
+  const { t, formatDateTime } = useTextContext();
   const isTunneled = route === 'tunnel';
   return (
-    wasVpnOn && (
-      <Badge
-        tone={isTunneled ? 'primary' : 'warning'}
-        icon={isTunneled ? 'vpn-lock' : 'call-split'}
-        label={t(`tools.routes.${route}`)}
-      />
-    )
+    <View accessible style={styles.heading}>
+      <View style={styles.texts}>
+        {target !== '' && (
+          <AppText variant="rowTitle" isLeftToRight>
+            {target}
+          </AppText>
+        )}
+        <AppText variant="note" color="textSecondary">
+          {formatDateTime(createdAt)}
+        </AppText>
+      </View>
+      {wasVpnOn && (
+        <Badge
+          tone={isTunneled ? 'primary' : 'warning'}
+          icon={isTunneled ? 'vpn-lock' : 'call-split'}
+          label={t(`tools.routes.${route}`)}
+        />
+      )}
+    </View>
   );
 }
 
@@ -53,7 +68,7 @@ export function ResultActions({ result }: ResultProps): ReactNode {
   );
 }
 
-/** A live or saved result of any tool, with its route and its actions. */
+/** A live or saved result of any tool, with its heading and its actions. */
 export function ResultPanel<T extends Tool>({
   result,
   isRunning,
@@ -61,9 +76,21 @@ export function ResultPanel<T extends Tool>({
   const { ResultView }: Presenter<ToolPayloads[T]> = PRESENTERS[result.tool];
   return (
     <>
-      <RouteBadge result={result} />
+      <ResultHeading result={result} />
       <ResultView payload={result.payload} isRunning={isRunning} />
       {!isRunning && <ResultActions result={result} />}
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: SPACING.sm,
+    paddingHorizontal: 6,
+  },
+  texts: { maxWidth: '100%' },
+});

@@ -3,11 +3,12 @@ import { useTranslation } from 'react-i18next';
 
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
+import { OfflineBanner } from '../../../components/OfflineBanner';
 import { Screen } from '../../../components/Screen';
 import { Skeleton } from '../../../components/Skeleton';
 import { useAppNavigation } from '../../../navigation/routes';
 import type { Tool } from '../../../types/toolResult';
-import { BypassBanner, InterruptionBanner, OfflineBanner } from './Notices';
+import { BypassBanner, RunNotice } from './Notices';
 import { ResultPanel } from './ResultParts';
 import { TOOL_ICONS } from './toolIcons';
 import type { ToolRun } from './useToolRun';
@@ -56,20 +57,19 @@ export function RunOutput<T extends Tool>({
   run: ToolRun<T>;
 }): ReactNode {
   const { t } = useTranslation();
-  const { status, errorCode, result, isRunning } = run;
+  const { status, result, isRunning } = run;
   const tool: Tool = run.tool;
   if (status === 'idle') {
     return (
       <EmptyState
         icon={TOOL_ICONS[tool].icon}
-        title={t('history.empty')}
         message={t(`tools.hints.${tool}`)}
       />
     );
   }
   return (
     <>
-      <InterruptionBanner status={status} errorCode={errorCode} />
+      <RunNotice run={run} />
       {result && <ResultPanel result={result} isRunning={isRunning} />}
       {isRunning && <Skeleton rowCount={result ? 1 : 3} />}
     </>

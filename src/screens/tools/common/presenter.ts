@@ -20,6 +20,7 @@ export interface Field {
   label: string;
   value: string;
   isLeftToRight?: boolean;
+  isMonospace?: boolean;
 }
 
 /** A line of a copied result. A falsy entry is omitted. */

@@ -1,5 +1,5 @@
 import type { Tool, ToolPayloads, ToolResult } from '../../../types/toolResult';
-import { diagnosePresenter } from '../../diagnose/DiagnoseResult';
+import { diagnosePresenter } from '../diagnose/DiagnoseResult';
 import { dnsBenchmarkPresenter } from '../dnsBenchmark/DnsBenchmarkResult';
 import { dnsLookupPresenter } from '../dnsLookup/DnsLookupResult';
 import { ipInfoPresenter } from '../ipInfo/IpInfoResult';
@@ -48,6 +48,7 @@ export function formatReport<T extends Tool>(
     joinParts(t(`tools.names.${tool}`), result.target),
     formatDateTime(result.createdAt),
     result.wasVpnOn && t(`tools.routes.${result.route}`),
+    result.isPartial && t('tools.incomplete'),
     ...PRESENTERS[result.tool].listReportLines(result.payload, text),
   ];
   return lines

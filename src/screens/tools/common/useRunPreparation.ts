@@ -8,7 +8,7 @@ import { selectBackendUrl } from '../../../selectors/settingsSelectors';
 import type { ToolContext } from '../../../services/tools/toolContext';
 import type { RootState } from '../../../store';
 import type { Tool } from '../../../types/toolResult';
-import { selectVpnUsage } from './toolRoute';
+import { selectVpnUsage } from '../../../selectors/pathSelectors';
 
 interface RunPreparation extends Omit<
   ToolContext<Tool>,

@@ -17,7 +17,10 @@ import type {
 } from '../../../types/toolResult';
 import { useTextContext } from './presenter';
 import { formatResultSummary } from './presenters';
-import { selectPathKey } from './toolRoute';
+import {
+  selectConnectionKey,
+  selectPathKey,
+} from '../../../selectors/pathSelectors';
 import { useRunPreparation } from './useRunPreparation';
 
 interface RunState<T extends Tool> {
@@ -25,6 +28,8 @@ interface RunState<T extends Tool> {
   /** Partial unless `status` is `completed`. */
   result?: ToolResult<T>;
   errorCode?: ToolErrorCode;
+  /** True once the network or the tunnel has changed after the run. */
+  isOutdated?: boolean;
 }
 
 export interface ToolRun<T extends Tool> extends RunState<T> {
@@ -33,6 +38,8 @@ export interface ToolRun<T extends Tool> extends RunState<T> {
   /** Does nothing while a run is active. `target` is the host to record. */
   startRun: (task: ToolTask<T>, target?: string) => Promise<void>;
   stopRun: () => void;
+  /** Cancels any run and clears its outcome, for a change of the input. */
+  resetRun: () => void;
 }
 
 /**
@@ -45,6 +52,7 @@ export function useToolRun<T extends Tool>(tool: T): ToolRun<T> {
   const save = useSave();
   const prepareRun = useRunPreparation(tool);
   const pathKey = useAppSelector(rootState => selectPathKey(rootState, tool));
+  const connectionKey = useAppSelector(selectConnectionKey);
   const [state, setState] = useState<RunState<T>>({ status: 'idle' });
   const activeController = useRef<AbortController | null>(null);
 
@@ -80,9 +88,14 @@ export function useToolRun<T extends Tool>(tool: T): ToolRun<T> {
     const id = cipher.generateUuid();
     const createdAt = new Date().toISOString();
     const header = { id, tool, target, createdAt, route, wasVpnOn };
-    const onProgress = (payload: ToolPayloads[T]): void => {
+    const onProgress = (
+      payload: ToolPayloads[T],
+      actualRoute = route,
+    ): void => {
+      header.route = actualRoute;
       if (!signal.aborted) {
-        setState({ status: 'running', result: { ...header, payload } });
+        const result = { ...header, payload, isPartial: true };
+        setState({ status: 'running', result });
       }
     };
     setState({ status: 'running' });
@@ -97,6 +110,20 @@ export function useToolRun<T extends Tool>(tool: T): ToolRun<T> {
       }
     }
   }
+
+  function resetRun(): void {
+    endRun({ status: 'stopped' });
+    setState({ status: 'idle' });
+  }
+
+  const markOutdated = useEffectEvent(() =>
+    setState(current =>
+      current.status === 'running' || !current.result
+        ? current
+        : { ...current, isOutdated: true },
+    ),
+  );
+  useEffect(() => () => markOutdated(), [connectionKey]);
 
   const interruptRun = useEffectEvent(() =>
     endRun({ status: 'failed', errorCode: 'network_changed' }),
@@ -114,6 +141,7 @@ export function useToolRun<T extends Tool>(tool: T): ToolRun<T> {
     tool,
     isRunning: state.status === 'running',
     startRun,
+    resetRun,
     stopRun: () => endRun({ status: 'stopped' }),
   };
 }

@@ -16,8 +16,9 @@ import { MISSING_VALUE } from '../../../lib/format/formatter';
 import { getTint } from '../../../theme/colors';
 import { SPACING } from '../../../theme/tokens';
 import type { DnsRecord } from '../../../types/probes';
-import type { DnsLookupPayload, DnsOutcome } from '../../../types/toolResult';
+import type { DnsLookupPayload } from '../../../types/toolResult';
 import {
+  formatField,
   joinParts,
   type Presenter,
   type ReportLine,
@@ -27,11 +28,14 @@ import {
 } from '../common/presenter';
 
 const SIDES = ['device', 'backend'] as const;
+type Side = (typeof SIDES)[number];
 
 function describeOutcome(
-  outcome: DnsOutcome | undefined,
+  payload: DnsLookupPayload,
+  side: Side,
   { t }: TextContext,
 ): string {
+  const outcome = payload[side];
   if (!outcome) {
     return MISSING_VALUE;
   }
@@ -39,10 +43,15 @@ function describeOutcome(
     return t(`tools.errors.${outcome.error}`);
   }
   switch (outcome.rcode) {
-    case 'NOERROR':
-      return outcome.records.length === 0
+    case 'NOERROR': {
+      // An answer also holds the CNAME records that lead to the requested ones.
+      const total = outcome.records.filter(
+        ({ type }) => type === payload.recordType,
+      ).length;
+      return total === 0
         ? t('dnsLookup.noRecords')
-        : t('dnsLookup.recordCount', { total: outcome.records.length });
+        : t('dnsLookup.recordCount', { total });
+    }
     case 'NXDOMAIN':
       return t('dnsLookup.nameMissing');
     default:
@@ -63,7 +72,7 @@ function formatSummary(payload: DnsLookupPayload, text: TextContext): string {
     payload.recordType,
     isComparisonUseful
       ? t(`dnsLookup.agreement.${agreement}`)
-      : describeOutcome(payload.device, text),
+      : describeOutcome(payload, 'device', text),
   );
 }
 
@@ -76,7 +85,7 @@ function listReportLines(
   const sideLines = SIDES.flatMap(side => [
     joinParts(
       t(`dnsLookup.sides.${side}`),
-      describeOutcome(payload[side], text),
+      describeOutcome(payload, side, text),
     ),
     ...rows.map(
       ({ [side]: record, isDifferent }) =>
@@ -88,18 +97,21 @@ function listReportLines(
 }
 
 function ColumnHeader({
-  title,
-  outcome,
+  payload,
+  side,
 }: {
-  title: string;
-  outcome?: DnsOutcome;
+  payload: DnsLookupPayload;
+  side: Side;
 }): ReactNode {
-  const description = describeOutcome(outcome, useTextContext());
+  const text = useTextContext();
+  const isLargeText = useIsLargeText();
+  const outcome = payload[side];
+  const description = describeOutcome(payload, side, text);
   const isFailed =
     outcome && 'error' in outcome && outcome.error !== 'private_name';
   return (
-    <View accessible style={styles.cell}>
-      <AppText variant="rowTitle">{title}</AppText>
+    <View accessible style={!isLargeText && styles.cell}>
+      <AppText variant="rowTitle">{text.t(`dnsLookup.sides.${side}`)}</AppText>
       {isFailed ? (
         <FieldError message={description} />
       ) : (
@@ -189,6 +201,7 @@ function DnsLookupResult({
   payload,
 }: ResultViewProps<DnsLookupPayload>): ReactNode {
   const { t } = useTextContext();
+  const isLargeText = useIsLargeText();
   const { rows, agreement, hasDifferentAddresses } = compareDnsAnswers(payload);
   return (
     <>
@@ -199,15 +212,15 @@ function DnsLookupResult({
         />
       )}
       <ListGroup
+        title={formatField({
+          label: t('dnsLookup.recordType'),
+          value: payload.recordType,
+        })}
         note={hasDifferentAddresses ? t('dnsLookup.regionNote') : undefined}
       >
-        <View style={styles.row}>
+        <View style={[styles.row, isLargeText && styles.stackedRow]}>
           {SIDES.map(side => (
-            <ColumnHeader
-              key={side}
-              title={t(`dnsLookup.sides.${side}`)}
-              outcome={payload[side]}
-            />
+            <ColumnHeader key={side} payload={payload} side={side} />
           ))}
         </View>
         {rows.map(row => (

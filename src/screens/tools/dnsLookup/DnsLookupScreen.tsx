@@ -17,6 +17,14 @@ export function DnsLookupScreen(): ReactNode {
   const { t } = useTranslation();
   const run = useToolRun('dnsLookup');
   const [recordType, setRecordType] = useState<DnsRecordType>('A');
+
+  function selectRecordType(type: DnsRecordType): void {
+    if (type !== recordType) {
+      setRecordType(type);
+      run.resetRun();
+    }
+  }
+
   return (
     <ToolScreen tool="dnsLookup">
       <HostForm
@@ -30,7 +38,7 @@ export function DnsLookupScreen(): ReactNode {
           label={t('dnsLookup.recordType')}
           options={RECORD_TYPE_OPTIONS}
           value={recordType}
-          onChange={setRecordType}
+          onChange={selectRecordType}
         />
       </HostForm>
       <RunOutput run={run} />

@@ -1,11 +1,9 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import type { ToolResult } from '../../../types/toolResult';
-import { useTextContext } from '../common/presenter';
 import { ResultPanel } from '../common/ResultParts';
 
 interface ResultSheetProps {
@@ -19,7 +17,7 @@ export function ResultSheet({
   onDelete,
   onClose,
 }: ResultSheetProps): ReactNode {
-  const { t, formatDateTime } = useTextContext();
+  const { t } = useTranslation();
   return (
     <Sheet
       title={t(`tools.names.${result.tool}`)}
@@ -33,19 +31,7 @@ export function ResultSheet({
         />
       }
     >
-      <View style={styles.heading}>
-        {result.target !== '' && (
-          <AppText variant="rowTitle" isLeftToRight>
-            {result.target}
-          </AppText>
-        )}
-        <AppText variant="note" color="textSecondary">
-          {formatDateTime(result.createdAt)}
-        </AppText>
-      </View>
       <ResultPanel result={result} />
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({ heading: { paddingHorizontal: 6 } });

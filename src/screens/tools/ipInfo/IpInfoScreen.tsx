@@ -5,7 +5,10 @@ import { Banner } from '../../../components/Banner';
 import { useAppSelector } from '../../../hooks/useStore';
 import { selectHasNetwork } from '../../../selectors/sessionSelectors';
 import { RunButton } from '../common/RunButton';
-import { selectPathKey, selectVpnUsage } from '../common/toolRoute';
+import {
+  selectPathKey,
+  selectVpnUsage,
+} from '../../../selectors/pathSelectors';
 import { RunOutput, ToolScreen } from '../common/ToolScreen';
 import { useToolRun } from '../common/useToolRun';
 

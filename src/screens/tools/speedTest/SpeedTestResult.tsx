@@ -9,6 +9,7 @@ import { StatGrid, StatTile } from '../../../components/StatTile';
 import {
   getCurrentPhase,
   getGaugeFraction,
+  hasBufferbloat,
 } from '../../../lib/diagnostics/speedMetrics';
 import { LARGE_FONT_SCALE } from '../../../theme/tokens';
 import type { SpeedPhase } from '../../../types/probes';
@@ -27,7 +28,7 @@ import {
   DIRECTIONS,
   getPhaseValue,
   listDetails,
-  listWarnings,
+  listFailures,
   PHASE_STYLES,
   PHASES,
 } from './speedText';
@@ -123,12 +124,16 @@ export function SpeedTestResult({
   const activePhase = isRunning ? getCurrentPhase(payload) : null;
   return (
     <>
+      {listFailures(payload, text).map(failure => (
+        <Banner key={failure} tone="error" message={failure} />
+      ))}
       <SpeedGauge payload={payload} phase={activePhase ?? 'download'} />
       <Card>
         <StatGrid>
           {PHASES.map(phase => (
             <StatTile
               key={phase}
+              isCompact
               {...describeReadout(payload, phase, text)}
               icon={PHASE_STYLES[phase].icon}
               iconColor={PHASE_STYLES[phase].color}
@@ -151,9 +156,9 @@ export function SpeedTestResult({
       {payload.usedBytes > 0 && (
         <FieldGroup fields={listDetails(payload, text)} />
       )}
-      {listWarnings(payload, text).map(warning => (
-        <Banner key={warning} tone="warning" message={warning} />
-      ))}
+      {hasBufferbloat(payload) && (
+        <Banner tone="warning" message={text.t('speedTest.bufferbloat')} />
+      )}
     </>
   );
 }
@@ -169,6 +174,7 @@ export const speedTestPresenter: Presenter<SpeedTestPayload> = {
   listReportLines: (payload, text) => [
     ...PHASES.map(phase => describePhase(payload, phase, text)),
     ...listDetails(payload, text),
-    ...listWarnings(payload, text),
+    ...listFailures(payload, text),
+    hasBufferbloat(payload) && text.t('speedTest.bufferbloat'),
   ],
 };

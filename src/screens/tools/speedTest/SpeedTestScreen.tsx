@@ -8,7 +8,7 @@ import {
   EMPTY_SPEED_TEST,
   runSpeedTest,
 } from '../../../services/tools/speedTest';
-import { InterruptionBanner } from '../common/Notices';
+import { RunNotice } from '../common/Notices';
 import { useTextContext } from '../common/presenter';
 import { ResultPanel } from '../common/ResultParts';
 import { RunButton } from '../common/RunButton';
@@ -34,7 +34,7 @@ function DataUsageNote(): ReactNode {
 export function SpeedTestScreen(): ReactNode {
   const { t } = useTextContext();
   const run = useToolRun('speedTest');
-  const { status, errorCode, result, isRunning } = run;
+  const { status, result, isRunning } = run;
   const footer = (
     <>
       {!isRunning && <DataUsageNote />}
@@ -47,7 +47,7 @@ export function SpeedTestScreen(): ReactNode {
   );
   return (
     <ToolScreen tool="speedTest" footer={footer}>
-      <InterruptionBanner status={status} errorCode={errorCode} />
+      <RunNotice run={run} />
       {result ? (
         <ResultPanel result={result} isRunning={isRunning} />
       ) : (

@@ -1,7 +1,4 @@
-import {
-  getLatencyIncreaseMs,
-  hasBufferbloat,
-} from '../../../lib/diagnostics/speedMetrics';
+import { getLatencyIncreaseMs } from '../../../lib/diagnostics/speedMetrics';
 import type { SpeedPhase } from '../../../types/probes';
 import type { SpeedTestPayload } from '../../../types/toolResult';
 import type { Field, TextContext } from '../common/presenter';
@@ -97,18 +94,13 @@ export function listDetails(
   ];
 }
 
-/** Lists the cause of each failed direction, then the note on latency under load. */
-export function listWarnings(
-  payload: SpeedTestPayload,
+/** Lists the cause of each failed direction. */
+export function listFailures(
+  { summary }: SpeedTestPayload,
   { t }: TextContext,
 ): string[] {
   const errorCodes = DIRECTIONS.flatMap(
-    direction => payload.summary?.[direction].error ?? [],
+    direction => summary?.[direction].error ?? [],
   );
-  const errors = [...new Set(errorCodes)].map(code =>
-    t(`tools.errors.${code}`),
-  );
-  return hasBufferbloat(payload)
-    ? [...errors, t('speedTest.bufferbloat')]
-    : errors;
+  return [...new Set(errorCodes)].map(code => t(`tools.errors.${code}`));
 }

@@ -83,7 +83,10 @@ function listFields(
       t('sslCheck.alternativeNames'),
       leaf.alternativeNames.join(', '),
     ),
-    createNameField(t('sslCheck.fingerprint'), leaf.sha256),
+    {
+      ...createNameField(t('sslCheck.fingerprint'), leaf.sha256),
+      isMonospace: true,
+    },
   ];
 }
 

@@ -4,37 +4,51 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import { Screen } from '../../../components/Screen';
 import { useServices } from '../../../contexts/ServicesContext';
-import { MAX_BODY_BYTES, MAX_LINK_BYTES } from '../../../lib/import/limits';
+import {
+  type BackupEnvelope,
+  readBackupEnvelope,
+} from '../../../lib/backup/backupFile';
+import { MAX_LINK_BYTES } from '../../../lib/import/limits';
 import { useRouteParams } from '../../../navigation/routes';
-import { AddSubscriptionSheet } from '../subscription/AddSubscriptionSheet';
+import { RestoreSheet } from '../backup/RestoreSheet';
+import { useBackupTask } from '../backup/useBackupTask';
+import { SubscriptionSheet } from '../subscription/SubscriptionSheet';
 import { ImportProgress } from './ImportProgress';
 import { ImportResultSheet } from './ImportResultSheet';
 import { LinkCard } from './LinkCard';
 import { OtherSources } from './OtherSources';
-import { pickTextFile } from './pickTextFile';
+import { pickImportFile } from './pickImportFile';
 import { QrScanner } from './QrScanner';
 import { useImportErrorText } from './useImportErrorText';
 import { useReturnToServerList } from './useReturnToServerList';
 import { useServerImport } from './useServerImport';
 
+/** Laying out megabytes in a text field would freeze the screen. */
+function getFieldText(text: string): string {
+  return text.length > MAX_LINK_BYTES ? '' : text;
+}
+
 export function AddServerScreen(): ReactNode {
   const { t } = useTranslation();
-  const { camera, clipboard, files, system } = useServices();
+  const services = useServices();
+  const { camera, clipboard, system } = services;
   const getErrorText = useImportErrorText();
   const returnToServerList = useReturnToServerList();
   const initialText = useRouteParams<'AddServer'>()?.text ?? '';
-  const [text, setText] = useState(initialText);
-  const { state, setState, importText, cancelImport } =
+  const [text, setText] = useState(getFieldText(initialText));
+  const { state, setState, importText, cancelImport, replacementSheet } =
     useServerImport(initialText);
+  const backupTask = useBackupTask();
+  const [envelope, setEnvelope] = useState<BackupEnvelope | null>(null);
   const isBusy = state.status === 'importing';
 
   function resetState(): void {
     setState({ status: 'idle' });
+    backupTask.setErrorMessage(null);
   }
 
   async function submitText(newText: string): Promise<void> {
-    // Laying out megabytes in a text field would freeze the screen.
-    setText(newText.length > MAX_LINK_BYTES ? '' : newText);
+    setText(getFieldText(newText));
     await importText(newText, 'text');
   }
 
@@ -52,12 +66,20 @@ export function AddServerScreen(): ReactNode {
     setState({ status: isGranted ? 'scanning' : 'cameraDenied' });
   }
 
-  async function importFile(): Promise<void> {
-    const file = await pickTextFile(files, MAX_BODY_BYTES);
-    if (file && 'error' in file) {
+  async function importFile(mimeType?: string): Promise<void> {
+    const file = await pickImportFile(services, mimeType);
+    if (!file) {
+      return;
+    }
+    resetState();
+    if ('error' in file) {
       setState({ status: 'failed', source: 'file', error: file.error });
-    } else if (file) {
-      await importText(file.text, 'file');
+    } else if ('backup' in file) {
+      await backupTask.runTask(() =>
+        readBackupEnvelope(file.backup).then(setEnvelope),
+      );
+    } else {
+      await importText(file.text, file.source);
     }
   }
 
@@ -82,10 +104,13 @@ export function AddServerScreen(): ReactNode {
         />
       );
     }
+    if (backupTask.errorMessage) {
+      return <Banner tone="error" message={backupTask.errorMessage} />;
+    }
     return (
       state.status === 'failed' &&
-      state.source === 'file' && (
-        <Banner tone="error" message={getErrorText(state.error)} />
+      state.source !== 'text' && (
+        <Banner tone="error" message={getErrorText(state.error, state.field)} />
       )
     );
   }
@@ -97,7 +122,7 @@ export function AddServerScreen(): ReactNode {
           text={text}
           error={
             state.status === 'failed' && state.source === 'text'
-              ? getErrorText(state.error)
+              ? getErrorText(state.error, state.field)
               : null
           }
           isBusy={isBusy}
@@ -119,10 +144,18 @@ export function AddServerScreen(): ReactNode {
         <QrScanner onScan={submitText} onClose={resetState} />
       )}
       {state.status === 'subscribing' && (
-        <AddSubscriptionSheet
+        <SubscriptionSheet
           initialUrl={state.url}
           onClose={resetState}
-          onAdded={returnToServerList}
+          onSaved={returnToServerList}
+        />
+      )}
+      {replacementSheet}
+      {envelope && (
+        <RestoreSheet
+          envelope={envelope}
+          onClose={() => setEnvelope(null)}
+          onRestored={returnToServerList}
         />
       )}
       {state.status === 'finished' && (

@@ -16,13 +16,13 @@ interface ImportResultSheetProps {
 }
 
 export function ImportResultSheet({
-  summary: { addedCount, duplicateCount, skipped },
+  summary: { addedCount, replacedCount, duplicateCount, skipped },
   onClose,
 }: ImportResultSheetProps): ReactNode {
   const { t } = useTranslation();
   const { formatNumber } = useFormatter();
   const returnToServerList = useReturnToServerList();
-  const hasServers = addedCount + duplicateCount > 0;
+  const hasServers = addedCount + replacedCount + duplicateCount > 0;
   return (
     <Sheet
       title={t('import.resultTitle')}
@@ -38,6 +38,12 @@ export function ImportResultSheet({
     >
       <ListGroup>
         <DetailRow label={t('import.added')} value={formatNumber(addedCount)} />
+        {replacedCount > 0 && (
+          <DetailRow
+            label={t('import.replaced')}
+            value={formatNumber(replacedCount)}
+          />
+        )}
         <DetailRow
           label={t('import.duplicates')}
           value={formatNumber(duplicateCount)}

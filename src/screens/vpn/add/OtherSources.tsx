@@ -8,7 +8,7 @@ import { useAppNavigation } from '../../../navigation/routes';
 interface OtherSourcesProps {
   isBusy: boolean;
   onScan: () => void;
-  onImportFile: () => void;
+  onImportFile: (mimeType?: string) => void;
   onAddSubscription: () => void;
 }
 
@@ -30,11 +30,18 @@ export function OtherSources({
         onPress={onScan}
       />
       <ListRow
+        icon="image-search"
+        title={t('import.image')}
+        note={t('import.imageNote')}
+        isDisabled={isBusy}
+        onPress={() => onImportFile('image/*')}
+      />
+      <ListRow
         icon="file-open"
         title={t('import.file')}
         note={t('import.fileNote')}
         isDisabled={isBusy}
-        onPress={onImportFile}
+        onPress={() => onImportFile()}
       />
       <ListRow
         icon="cloud-sync"

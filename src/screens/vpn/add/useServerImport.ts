@@ -1,26 +1,31 @@
-import { useEffect, useRef, useState } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 
 import { useSave } from '../../../hooks/useSave';
+import { yieldToEventLoop } from '../../../lib/batches';
+import { MAX_LINK_BYTES } from '../../../lib/import/limits';
 import { isSubscriptionUrl } from '../../../lib/import/links/schemes';
 import { parseLink } from '../../../lib/import/parseLink';
 import {
   parseUserInput,
   type UserInput,
 } from '../../../lib/import/parseUserInput';
-import { yieldToEventLoop } from '../../../lib/batches';
-import type { SkippedEntry } from '../../../lib/import/types';
+import type { ConfigField } from '../../../lib/protocols/types';
 import { useAppNavigation } from '../../../navigation/routes';
+import { replaceServers } from '../../../reducers/servers/replacementThunks';
 import {
   type ImportCounts,
   importServers,
 } from '../../../reducers/servers/serverThunks';
 import type { ServerConfig } from '../../../types/server';
+import type { SkippedEntry } from '../../../types/skippedEntry';
 import type { ImportErrorCode } from './useImportErrorText';
+import { useReplacementPrompt } from './useReplacementPrompt';
 
 /** `text` is the link field, which also receives pasted and scanned text. */
-type ImportSource = 'text' | 'file';
+type ImportSource = 'text' | 'file' | 'image';
 
 export interface ImportSummary extends ImportCounts {
+  replacedCount: number;
   skipped: SkippedEntry[];
 }
 
@@ -29,7 +34,12 @@ type ImportState =
   | { status: 'importing'; fraction: number }
   | { status: 'subscribing'; url?: string }
   | { status: 'finished'; summary: ImportSummary }
-  | { status: 'failed'; source: ImportSource; error: ImportErrorCode };
+  | {
+      status: 'failed';
+      source: ImportSource;
+      error: ImportErrorCode;
+      field?: ConfigField;
+    };
 
 interface ServerImport {
   state: ImportState;
@@ -37,6 +47,7 @@ interface ServerImport {
   /** Opens the editor for one link, the sheet for a URL, and imports anything longer. */
   importText: (text: string, source: ImportSource) => Promise<void>;
   cancelImport: () => void;
+  replacementSheet: ReactNode;
 }
 
 /** `url` comes from another app, so it is never imported without the user. */
@@ -45,8 +56,10 @@ function getInitialState(url: string): ImportState {
     return { status: 'subscribing', url };
   }
   const result = parseLink(url);
-  return url && 'error' in result
-    ? { status: 'failed', source: 'text', error: result.error }
+  // Shared text of several lines can be a valid list, which Continue imports.
+  const isList = url.includes('\n') && url.length <= MAX_LINK_BYTES;
+  return url && !isList && 'error' in result
+    ? { status: 'failed', source: 'text', ...result }
     : { status: 'idle' };
 }
 
@@ -60,7 +73,7 @@ function getStateWithoutEntries(
   if (input.error === 'cancelled') {
     return { status: 'idle' };
   }
-  const isUnrecognized = source === 'text' && input.error === 'no_servers';
+  const isUnrecognized = source !== 'file' && input.error === 'no_servers';
   return {
     status: 'failed',
     source,
@@ -71,6 +84,7 @@ function getStateWithoutEntries(
 export function useServerImport(initialUrl: string): ServerImport {
   const navigation = useAppNavigation();
   const save = useSave();
+  const { replacementSheet, requestReplacements } = useReplacementPrompt();
   const [state, setState] = useState(() => getInitialState(initialUrl));
   const controller = useRef<AbortController>(null);
 
@@ -81,8 +95,20 @@ export function useServerImport(initialUrl: string): ServerImport {
     skipped: SkippedEntry[],
   ): Promise<void> {
     const isSaved = await save(async dispatch => {
-      const counts = await dispatch(importServers(servers));
-      setState({ status: 'finished', summary: { ...counts, skipped } });
+      const replacements = await requestReplacements(servers);
+      if (!replacements) {
+        setState({ status: 'idle' });
+        return;
+      }
+      await dispatch(replaceServers(replacements));
+      const replacingInputs = new Set(replacements.map(({ input }) => input));
+      const counts = await dispatch(
+        importServers(servers.filter(server => !replacingInputs.has(server))),
+      );
+      setState({
+        status: 'finished',
+        summary: { ...counts, replacedCount: replacements.length, skipped },
+      });
     });
     if (!isSaved) {
       setState({ status: 'idle' });
@@ -108,12 +134,13 @@ export function useServerImport(initialUrl: string): ServerImport {
     }
     const { servers, skipped } = input;
     const isSingleLink =
-      source === 'text' && servers.length + skipped.length === 1;
+      source !== 'file' && servers.length + skipped.length === 1;
     if (isSingleLink && servers[0]) {
       setState({ status: 'idle' });
       navigation.navigate('ServerEditor', { config: servers[0] });
     } else if (isSingleLink && skipped[0]) {
-      setState({ status: 'failed', source, error: skipped[0].reason });
+      const { reason, field } = skipped[0];
+      setState({ status: 'failed', source, error: reason, field });
     } else {
       await saveServers(servers, skipped);
     }
@@ -122,6 +149,7 @@ export function useServerImport(initialUrl: string): ServerImport {
   return {
     state,
     setState,
+    replacementSheet,
     importText,
     cancelImport: () => controller.current?.abort(),
   };

@@ -16,12 +16,15 @@ import { useBackupTask } from './useBackupTask';
 interface RestoreSheetProps {
   envelope: BackupEnvelope;
   onClose: () => void;
+  /** Absent means `onClose`. */
+  onRestored?: () => void;
 }
 
 /** Asks for the passphrase, then for confirmation of what the backup replaces. */
 export function RestoreSheet({
   envelope,
   onClose,
+  onRestored = onClose,
 }: RestoreSheetProps): ReactNode {
   const { t } = useTranslation();
   const { cipher } = useServices();
@@ -33,7 +36,7 @@ export function RestoreSheet({
   return (
     <Sheet title={t('backup.restore')} onClose={onClose}>
       {content ? (
-        <RestoreConfirmation content={content} onRestored={onClose} />
+        <RestoreConfirmation content={content} onRestored={onRestored} />
       ) : (
         <>
           <TextField

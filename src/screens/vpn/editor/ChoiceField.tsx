@@ -4,7 +4,8 @@ import { View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { ChipGroup } from '../../../components/ChipGroup';
-import type { FormField } from './fieldLayout';
+import { FieldError } from '../../../components/FieldError';
+import type { FormField } from '../../../lib/protocols/types';
 
 /** Names of technologies, which are the same in every language. */
 const VALUE_NAMES = new Map([
@@ -13,6 +14,7 @@ const VALUE_NAMES = new Map([
   ['grpc', 'gRPC'],
   ['httpupgrade', 'HTTPUpgrade'],
   ['xhttp', 'XHTTP'],
+  ['httpconnect', 'HTTP CONNECT'],
   ['http', 'HTTP'],
   ['tls', 'TLS'],
   ['reality', 'REALITY'],
@@ -31,6 +33,7 @@ interface ChoiceFieldProps {
   note?: string;
   choices: readonly string[];
   value: string;
+  error?: string;
   onChange: (value: string) => void;
 }
 
@@ -40,6 +43,7 @@ export function ChoiceField({
   note,
   choices,
   value,
+  error,
   onChange,
 }: ChoiceFieldProps): ReactNode {
   const { t } = useTranslation();
@@ -73,6 +77,7 @@ export function ChoiceField({
         value={value}
         onChange={onChange}
       />
+      <FieldError message={error} />
       {note !== undefined && (
         <AppText variant="note" color="textSecondary">
           {note}

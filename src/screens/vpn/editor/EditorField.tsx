@@ -4,17 +4,24 @@ import { StyleSheet, View } from 'react-native';
 
 import { SwitchRow } from '../../../components/SwitchRow';
 import { TextField, type TextFieldProps } from '../../../components/TextField';
-import { parseBoolean } from '../../../lib/import/text';
+import type { TextInputKind } from '../../../lib/protocols/types';
+import { parseBoolean } from '../../../lib/text';
 import { SPACING } from '../../../theme/tokens';
 import { ChoiceField } from './ChoiceField';
-import {
-  FIELD_LAYOUTS,
-  type FormField,
-  getChoices,
-  type TextInputKind,
-} from './fieldLayout';
+import type { FieldLayout } from './fieldLayout';
 import { PrivateKeyField } from './PrivateKeyField';
 import type { ServerForm } from './useServerForm';
+
+const FIELDS_WITH_NOTE = [
+  'allowInsecure',
+  'udpgwPort',
+  'connectionPool',
+  'headers',
+  'publicKey',
+  'localAddresses',
+  'allowedIps',
+  'tunnelDns',
+] as const;
 
 const SINGLE_LINE_PROPS = {
   returnKeyType: 'next',
@@ -38,25 +45,24 @@ function SwitchField(rowProps: ComponentProps<typeof SwitchRow>): ReactNode {
 }
 
 interface EditorFieldProps {
-  field: FormField;
+  layout: FieldLayout;
   form: ServerForm;
 }
 
-export function EditorField({ field, form }: EditorFieldProps): ReactNode {
+export function EditorField({ layout, form }: EditorFieldProps): ReactNode {
   const { t } = useTranslation();
-  const { input = 'address', placeholder } = FIELD_LAYOUTS[field];
-  const hasNote =
-    field === 'allowInsecure' ||
-    field === 'udpgwPort' ||
-    field === 'connectionPool';
+  const { field, input = 'address', placeholder, choices } = layout;
+  const notedField = FIELDS_WITH_NOTE.find(candidate => candidate === field);
   const label = t(`editor.fields.${field}`);
-  const note = hasNote ? t(`editor.notes.${field}`) : undefined;
-  const value = form.draft[field];
-  const error = form.errors[field];
-  const choices = getChoices(field, form.draft);
+  const note = notedField && t(`editor.notes.${notedField}`);
+  const value = form.draft[field] ?? '';
+  const error =
+    form.reportedError?.field === field
+      ? form.reportedError.message
+      : form.errors[field] && t(`editor.errors.${form.errors[field]}`);
   const setValue = (text: string): void => form.setValue(field, text);
 
-  if (field === 'allowInsecure') {
+  if (input === 'switch') {
     return (
       <SwitchField
         title={label}
@@ -66,12 +72,15 @@ export function EditorField({ field, form }: EditorFieldProps): ReactNode {
       />
     );
   }
-  // "Security: None" would suggest that SSH itself is not encrypted.
-  if (field === 'security' && form.draft.protocol === 'ssh') {
+  if (input === 'tlsSwitch') {
     return (
       <SwitchField
         title={t('editor.sshTls')}
-        note={t('editor.sshTlsNote')}
+        note={
+          form.draft.network === 'httpconnect'
+            ? t('editor.proxyTlsNote')
+            : t('editor.sshTlsNote')
+        }
         isOn={value === 'tls'}
         onChange={isOn => setValue(isOn ? 'tls' : 'none')}
       />
@@ -85,20 +94,21 @@ export function EditorField({ field, form }: EditorFieldProps): ReactNode {
         note={note}
         choices={choices}
         value={value}
+        error={error}
         onChange={setValue}
       />
     );
   }
-  const Field = field === 'privateKey' ? PrivateKeyField : TextField;
+  const Field = input === 'keyFile' ? PrivateKeyField : TextField;
   return (
     <Field
-      {...INPUT_PROPS[input]}
+      {...INPUT_PROPS[input === 'keyFile' ? 'multiline' : input]}
       ref={textInput => form.registerInput(field, textInput)}
       label={label}
       note={note}
       placeholder={placeholder}
       value={value}
-      error={error && t(`editor.errors.${error}`)}
+      error={error}
       onChangeText={setValue}
       onSubmitEditing={() => form.focusNextInput(field)}
     />

@@ -8,13 +8,11 @@ import { ListRow } from '../../../components/ListRow';
 import { SPACING } from '../../../theme/tokens';
 import { EditorField } from './EditorField';
 import { ExpiryRow } from './ExpiryRow';
-import {
-  FIELD_LAYOUTS,
-  listVisibleFields,
-  MAIN_SECTIONS,
-  type Section,
-} from './fieldLayout';
+import type { Section } from '../../../lib/protocols/types';
+import { listVisibleFields } from './fieldLayout';
 import type { ServerForm } from './useServerForm';
+
+const MAIN_SECTIONS = ['server', 'credentials', 'transport'] as const;
 
 export function EditorSections({ form }: { form: ServerForm }): ReactNode {
   const { t } = useTranslation();
@@ -24,9 +22,9 @@ export function EditorSections({ form }: { form: ServerForm }): ReactNode {
     return (
       <View style={styles.fields}>
         {visibleFields
-          .filter(field => FIELD_LAYOUTS[field].section === section)
-          .map(field => (
-            <EditorField key={field} field={field} form={form} />
+          .filter(layout => layout.section === section)
+          .map(layout => (
+            <EditorField key={layout.field} layout={layout} form={form} />
           ))}
       </View>
     );

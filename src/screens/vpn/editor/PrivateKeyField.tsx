@@ -10,9 +10,9 @@ import { IconTile } from '../../../components/IconTile';
 import { TextField, type TextFieldProps } from '../../../components/TextField';
 import { useServices } from '../../../contexts/ServicesContext';
 import { MAX_LINK_BYTES } from '../../../lib/import/limits';
-import { parsePrivateKey } from '../../../lib/import/privateKey';
+import { parsePrivateKey } from '../../../lib/protocols/privateKey';
 import { SPACING } from '../../../theme/tokens';
-import { pickTextFile } from '../add/pickTextFile';
+import { pickTextFile } from './pickTextFile';
 
 /** A multiline input cannot be masked, so a complete key is shown as a row instead. */
 export function PrivateKeyField({

@@ -1,28 +1,29 @@
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
-import type { ServerInput } from '../../../lib/servers/catalog';
 import {
   changeField,
   changeProtocol,
   createDraft,
   type ServerDraft,
-} from '../../../lib/validation/serverDraft';
-import {
-  type FieldErrors,
   validateServer,
-} from '../../../lib/validation/validateServer';
-import type { Protocol } from '../../../types/server';
-import {
-  FIELD_LAYOUTS,
-  type FormField,
-  listVisibleFields,
-} from './fieldLayout';
+} from '../../../lib/validation/serverDraft';
+import type { FieldErrors, FormField } from '../../../lib/protocols/types';
+import type { Protocol, ServerInput } from '../../../types/server';
+import { listVisibleFields } from './fieldLayout';
+
+interface ReportedError {
+  field: FormField;
+  message: string;
+}
 
 export interface ServerForm {
   draft: ServerDraft;
   /** Empty until the first validation. From then on it follows every edit. */
   errors: FieldErrors;
+  /** The result of a check outside the form. An edit of any field clears it. */
+  reportedError?: ReportedError;
+  reportError: (error: ReportedError) => void;
   hasChanges: boolean;
   isAdvancedOpen: boolean;
   toggleAdvanced: () => void;
@@ -41,6 +42,10 @@ export function useServerForm(initialServer?: ServerInput): ServerForm {
   const [failedValidation, setFailedValidation] = useState<{
     firstField?: FormField;
   }>();
+  const [report, setReport] = useState<{
+    error: ReportedError;
+    draft: ServerDraft;
+  }>();
   const inputs = useRef<Partial<Record<FormField, TextInput | null>>>({});
 
   // An effect, because an input under Advanced exists only after the next render.
@@ -51,7 +56,7 @@ export function useServerForm(initialServer?: ServerInput): ServerForm {
   }, [failedValidation]);
 
   function focusNextInput(field: FormField): void {
-    const fields = listVisibleFields(draft);
+    const fields = listVisibleFields(draft).map(layout => layout.field);
     const nextInput = fields
       .slice(fields.indexOf(field) + 1)
       .map(nextField => inputs.current[nextField])
@@ -63,26 +68,34 @@ export function useServerForm(initialServer?: ServerInput): ServerForm {
     }
   }
 
+  function revealFields(isInvalid: (field: FormField) => boolean): void {
+    const invalidFields = listVisibleFields(draft).filter(({ field }) =>
+      isInvalid(field),
+    );
+    if (invalidFields.some(({ section }) => section === 'advanced')) {
+      setIsAdvancedOpen(true);
+    }
+    setFailedValidation({ firstField: invalidFields[0]?.field });
+  }
+
   function validateForm(): ServerInput | undefined {
     const { server, errors } = validateServer(draft);
     if (!server) {
-      const invalidFields = listVisibleFields(draft).filter(
-        field => errors[field],
-      );
-      setIsAdvancedOpen(
-        isAdvancedOpen ||
-          invalidFields.some(
-            field => FIELD_LAYOUTS[field].section === 'advanced',
-          ),
-      );
-      setFailedValidation({ firstField: invalidFields[0] });
+      revealFields(field => errors[field] !== undefined);
     }
     return server;
+  }
+
+  function reportError(error: ReportedError): void {
+    setReport({ error, draft });
+    revealFields(field => field === error.field);
   }
 
   return {
     draft,
     errors: failedValidation ? validateServer(draft).errors : {},
+    reportedError: report?.draft === draft ? report.error : undefined,
+    reportError,
     hasChanges: JSON.stringify(draft) !== JSON.stringify(initialDraft),
     isAdvancedOpen,
     toggleAdvanced: () => setIsAdvancedOpen(!isAdvancedOpen),

@@ -1,9 +1,4 @@
-import {
-  impactAsync,
-  ImpactFeedbackStyle,
-  notificationAsync,
-  NotificationFeedbackType,
-} from 'expo-haptics';
+import { notificationAsync, NotificationFeedbackType } from 'expo-haptics';
 import { LinearGradient } from 'expo-linear-gradient';
 import { type ReactNode, useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -11,84 +6,33 @@ import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
-import { Icon, type IconName } from '../../../components/Icon';
+import { Icon } from '../../../components/Icon';
 import { RingGauge } from '../../../components/RingGauge';
 import { ScalePressable } from '../../../components/ScalePressable';
 import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { useFormatter } from '../../../hooks/useFormatter';
 import { useIsShortScreen } from '../../../hooks/useIsShortScreen';
-import { useStartSession } from '../../../hooks/useStartSession';
-import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
+import { useAppSelector } from '../../../hooks/useStore';
 import { useTheme } from '../../../hooks/useTheme';
-import { stopSession } from '../../../reducers/session/sessionThunks';
-import {
-  selectStatistics,
-  selectTunnelFailure,
-  selectTunnelState,
-} from '../../../selectors/sessionSelectors';
-import { BUTTON_SHEEN, type Tone } from '../../../theme/colors';
+import type { ShownState } from '../../../lib/session/shownState';
+import { selectStatistics } from '../../../selectors/sessionSelectors';
+import { BUTTON_SHEEN } from '../../../theme/colors';
 import {
   DISABLED_OPACITY,
   LARGE_FONT_SCALE,
   RADII,
   SPACING,
 } from '../../../theme/tokens';
-import type { SessionState } from '../../../types/session';
+import { useTunnelToggle } from '../useTunnelToggle';
 
-interface Appearance {
-  tone: Tone;
-  buttonIcon: IconName;
-  badgeIcon: IconName;
-  ringFraction: number;
-}
+const OUTCOME_FEEDBACK: Partial<Record<ShownState, NotificationFeedbackType>> =
+  {
+    connected: NotificationFeedbackType.Success,
+    limited: NotificationFeedbackType.Warning,
+    error: NotificationFeedbackType.Error,
+  };
 
-const APPEARANCES: Record<SessionState | 'limited', Appearance> = {
-  disconnected: {
-    tone: 'textSecondary',
-    buttonIcon: 'power-settings-new',
-    badgeIcon: 'remove-moderator',
-    ringFraction: 0,
-  },
-  connecting: {
-    tone: 'primary',
-    buttonIcon: 'power-settings-new',
-    badgeIcon: 'sync',
-    ringFraction: 0.28,
-  },
-  reconnecting: {
-    tone: 'warning',
-    buttonIcon: 'power-settings-new',
-    badgeIcon: 'sync',
-    ringFraction: 0.28,
-  },
-  connected: {
-    tone: 'success',
-    buttonIcon: 'verified-user',
-    badgeIcon: 'check-circle',
-    ringFraction: 1,
-  },
-  limited: {
-    tone: 'warning',
-    buttonIcon: 'gpp-maybe',
-    badgeIcon: 'warning',
-    ringFraction: 1,
-  },
-  error: {
-    tone: 'error',
-    buttonIcon: 'gpp-bad',
-    badgeIcon: 'error',
-    ringFraction: 1,
-  },
-};
-
-const OUTCOME_FEEDBACK: Partial<
-  Record<SessionState, NotificationFeedbackType>
-> = {
-  connected: NotificationFeedbackType.Success,
-  error: NotificationFeedbackType.Error,
-};
-
-function useOutcomeFeedback(state: SessionState): void {
+function useOutcomeFeedback(state: ShownState): void {
   const previousState = useRef(state);
   useEffect(() => {
     const feedback = OUTCOME_FEEDBACK[state];
@@ -122,25 +66,20 @@ export function ConnectionPanel({
 }: {
   isDisabled: boolean;
 }): ReactNode {
-  const { t } = useTranslation();
   const { colors, cardEdge } = useTheme();
-  const dispatch = useAppDispatch();
   const isCompact = useIsShortScreen();
-  const { requestStart } = useStartSession('tunnel');
-  const state = useAppSelector(selectTunnelState);
-  const hasFailure = useAppSelector(selectTunnelFailure) !== undefined;
-  const shownState = state === 'connected' && hasFailure ? 'limited' : state;
-  const { tone, buttonIcon, badgeIcon, ringFraction } = APPEARANCES[shownState];
+  const {
+    state,
+    shownState,
+    stateLabel,
+    buttonLabel,
+    toggleConnection,
+    ...appearance
+  } = useTunnelToggle();
+  const { tone, buttonIcon, badgeIcon, ringFraction } = appearance;
   const isOff = state === 'disconnected';
-  const stateLabel = t(`vpn.states.${shownState}`);
-  const buttonLabel = isOff ? t('vpn.connect') : t('vpn.disconnect');
   useAnnouncement(stateLabel);
-  useOutcomeFeedback(state);
-
-  function toggleConnection(): Promise<void> {
-    void impactAsync(ImpactFeedbackStyle.Medium);
-    return isOff ? requestStart() : dispatch(stopSession());
-  }
+  useOutcomeFeedback(shownState);
 
   return (
     <View style={[styles.panel, isCompact && styles.compactPanel]}>

@@ -10,12 +10,14 @@ import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useCopyText } from '../../../hooks/useCopyText';
+import { useAppSelector } from '../../../hooks/useStore';
 import {
   describeFailure,
   formatFailureReport,
   getStageResults,
   type StageResult,
 } from '../../../lib/session/diagnosis';
+import { selectSession } from '../../../selectors/sessionSelectors';
 import type { Tone } from '../../../theme/colors';
 import type { Server } from '../../../types/server';
 import type { ConnectionFailure } from '../../../types/session';
@@ -45,6 +47,7 @@ export function DiagnosisSheet({
   const { system } = useServices();
   const action = useFailureAction(failure, server);
   const copyText = useCopyText();
+  const { panicFrames } = useAppSelector(selectSession);
 
   function runAction(): void {
     onClose();
@@ -61,7 +64,14 @@ export function DiagnosisSheet({
             variant="secondary"
             label={t('failure.copyReport')}
             onPress={() =>
-              copyText(formatFailureReport(failure, server, system.appVersion))
+              copyText(
+                formatFailureReport(
+                  failure,
+                  server,
+                  system.appVersion,
+                  panicFrames,
+                ),
+              )
             }
           />
           <Button label={action.label} onPress={runAction} />

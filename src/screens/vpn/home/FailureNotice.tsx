@@ -1,3 +1,4 @@
+import type { TFunction } from 'i18next';
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -11,23 +12,38 @@ import {
   selectSession,
   selectTunnelFailure,
 } from '../../../selectors/sessionSelectors';
-import type { ConnectionFailure } from '../../../types/session';
+import type {
+  ConnectionFailure,
+  SessionSnapshot,
+} from '../../../types/session';
 import { DiagnosisSheet } from './DiagnosisSheet';
 import { FingerprintDialog } from './FingerprintDialog';
+
+/** Returns undefined for a limited connection, which blocks nothing. */
+function describeTraffic(
+  { state, isTunOpen }: SessionSnapshot,
+  t: TFunction,
+): string | undefined {
+  if (state === 'connected') {
+    return undefined;
+  }
+  if (!isTunOpen) {
+    return t('vpn.trafficNotTunneled');
+  }
+  return state === 'error' ? t('vpn.trafficBlocked') : t('vpn.trafficHeld');
+}
 
 function FailureBanner({ failure }: { failure: ConnectionFailure }): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
-  const { state, isTunOpen } = useAppSelector(selectSession);
+  const session = useAppSelector(selectSession);
   const server = useAppSelector(selectCurrentServer);
   const { fingerprint } = failure;
   const [overlay, setOverlay] = useState<'diagnosis' | 'fingerprint' | null>(
     fingerprint ? 'fingerprint' : null,
   );
   const closeOverlay = (): void => setOverlay(null);
-  const trafficText = isTunOpen
-    ? t('vpn.trafficBlocked')
-    : t('vpn.trafficNotTunneled');
+  const cause = describeFailure(failure, server, t);
 
   const actions: ButtonAction[] = [
     { label: t('common.details'), onPress: () => setOverlay('diagnosis') },
@@ -37,7 +53,8 @@ function FailureBanner({ failure }: { failure: ConnectionFailure }): ReactNode {
       label: t('failure.checkFingerprint'),
       onPress: () => setOverlay('fingerprint'),
     });
-  } else if (state !== 'connected') {
+  }
+  if (failure.code !== 'fingerprint_unconfirmed' || !server) {
     actions.push({
       label: t('common.retry'),
       onPress: () => dispatch(retrySession()),
@@ -47,9 +64,13 @@ function FailureBanner({ failure }: { failure: ConnectionFailure }): ReactNode {
   return (
     <>
       <Banner
-        tone={state === 'error' ? 'error' : 'warning'}
-        title={state === 'error' ? trafficText : undefined}
-        message={describeFailure(failure, server, t)}
+        tone={session.state === 'error' ? 'error' : 'warning'}
+        title={describeTraffic(session, t)}
+        message={
+          session.hasGroupFailed && server && failure.stage !== 'network'
+            ? t('automatic.noServerWorks', { name: server.name, cause })
+            : cause
+        }
         actions={actions}
       />
       {overlay === 'diagnosis' && (

@@ -8,13 +8,14 @@ import { useAppSelector } from '../../../hooks/useStore';
 import { getReminderTimeMs } from '../../../lib/expiry';
 import { selectIsReminderActive } from '../../../selectors/sessionSelectors';
 import { selectVpnSettings } from '../../../selectors/settingsSelectors';
+import { ExactAlarmHint } from './ExactAlarmHint';
 
 interface ReminderBannerProps {
   name: string;
   expiresAt: string;
 }
 
-/** Replaces the expiry notification while notifications are denied. */
+/** Offers exact timing for the expiry notification, or replaces it while it is denied. */
 export function ReminderBanner({
   name,
   expiresAt,
@@ -23,21 +24,24 @@ export function ReminderBanner({
   const { formatDateTime } = useFormatter();
   const nowMs = useNow();
   const { reminderMinutes } = useAppSelector(selectVpnSettings);
-  const isNeeded = useAppSelector(
-    state =>
-      selectIsReminderActive(state) && !state.session.hasNotificationPermission,
+  const isActive = useAppSelector(selectIsReminderActive);
+  const canNotify = useAppSelector(
+    state => state.session.hasNotificationPermission,
   );
-  const isDue =
-    nowMs >= getReminderTimeMs(expiresAt, reminderMinutes) &&
-    nowMs < Date.parse(expiresAt);
-  if (!isNeeded || !isDue) {
+  const isDue = nowMs >= getReminderTimeMs(expiresAt, reminderMinutes);
+  if (!isActive || nowMs >= Date.parse(expiresAt)) {
     return null;
   }
+  if (canNotify) {
+    return !isDue && <ExactAlarmHint />;
+  }
   return (
-    <Banner
-      tone="warning"
-      title={t('reminder.title')}
-      message={t('reminder.body', { name, time: formatDateTime(expiresAt) })}
-    />
+    isDue && (
+      <Banner
+        tone="warning"
+        title={t('reminder.title')}
+        message={t('reminder.body', { name, time: formatDateTime(expiresAt) })}
+      />
+    )
   );
 }

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
@@ -8,7 +8,27 @@ import { useAppDispatch, useAppSelector } from '../../../hooks/useStore';
 import { saveStartProfile } from '../../../reducers/session/profileThunks';
 import { selectCurrentServer } from '../../../selectors/serverSelectors';
 import { selectSession } from '../../../selectors/sessionSelectors';
+import { UnappliedRulesBanner } from '../routing/UnappliedRulesBanner';
+import { KilledSessionBanner } from './KilledSessionBanner';
 import { RemovedServerBanner } from './RemovedServerBanner';
+import { UnencryptedBanner } from './UnencryptedBanner';
+import { WorkaroundNotice } from './WorkaroundNotice';
+
+function FailoverBanner({ serverName }: { serverName: string }): ReactNode {
+  const { t } = useTranslation();
+  const [isDismissed, setIsDismissed] = useState(false);
+  return (
+    !isDismissed && (
+      <Banner
+        tone="warning"
+        message={t('vpn.failedOver', { name: serverName })}
+        actions={[
+          { label: t('vpn.dismiss'), onPress: () => setIsDismissed(true) },
+        ]}
+      />
+    )
+  );
+}
 
 /** Tells the user about each change to the session that they did not make. */
 export function SessionBanners(): ReactNode {
@@ -21,18 +41,19 @@ export function SessionBanners(): ReactNode {
   );
   return (
     <>
+      <WorkaroundNotice />
       <StartRefusalBanner mode="tunnel" />
       <RevocationBanner />
+      <KilledSessionBanner />
       {mode === 'control' && (
         <Banner tone="primary" message={t('vpn.controlRunning')} />
       )}
       {failedServerId && server && (
-        <Banner
-          tone="warning"
-          message={t('vpn.failedOver', { name: server.name })}
-        />
+        <FailoverBanner key={server.id} serverName={server.name} />
       )}
       <RemovedServerBanner />
+      <UnencryptedBanner />
+      <UnappliedRulesBanner />
       {isProfileStale && (
         <Banner
           tone="error"

@@ -1,16 +1,22 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { Button } from '../../../components/Button';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
 import { APP_NAME } from '../../../constants/app';
 import { useAppSelector } from '../../../hooks/useStore';
 import { useAppNavigation } from '../../../navigation/routes';
-import { selectSelectedServer } from '../../../selectors/serverSelectors';
+import {
+  selectHasServers,
+  selectSelectedServer,
+} from '../../../selectors/serverSelectors';
 import { selectTunnelState } from '../../../selectors/sessionSelectors';
+import { TestStatus } from '../list/TestStatus';
 import { PlanBanners } from '../subscription/PlanBanners';
 import { ConnectionPanel } from './ConnectionPanel';
 import { FailureNotice } from './FailureNotice';
+import { HomeOnlyNotice } from './HomeOnlyNotice';
 import { KillSwitchHint } from './KillSwitchHint';
 import { ReminderBanner } from './ReminderBanner';
 import { ServerCard } from './ServerCard';
@@ -23,6 +29,7 @@ export function VpnHomeScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const server = useAppSelector(selectSelectedServer);
+  const hasServers = useAppSelector(selectHasServers);
   const isRunning = useAppSelector(selectTunnelState) !== 'disconnected';
   useLiveStatistics(isRunning);
   return (
@@ -36,14 +43,26 @@ export function VpnHomeScreen(): ReactNode {
           onPress={() => navigation.navigate('VpnSettings')}
         />
       }
+      footer={
+        !hasServers && (
+          <Button
+            isLarge
+            icon="add"
+            label={t('common.add')}
+            onPress={() => navigation.navigate('AddServer')}
+          />
+        )
+      }
     >
       <ConnectionPanel isDisabled={!server && !isRunning} />
+      <HomeOnlyNotice />
       <FailureNotice />
       <SessionBanners />
       {server?.expiresAt && (
         <ReminderBanner name={server.name} expiresAt={server.expiresAt} />
       )}
       <ServerCard />
+      <TestStatus />
       <PlanBanners />
       {(server || isRunning) && <TrafficCard />}
       <SshBannerCard />

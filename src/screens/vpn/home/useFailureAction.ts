@@ -4,7 +4,16 @@ import type { ButtonAction } from '../../../components/Button';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useAppNavigation } from '../../../navigation/routes';
 import type { Server } from '../../../types/server';
-import type { ConnectionFailure } from '../../../types/session';
+import type { ConnectionFailure, FailureCode } from '../../../types/session';
+
+/** No field of the server can fix these. */
+const OTHER_SERVER_CODES: FailureCode[] = [
+  'algorithm_unsupported',
+  'server_throttled',
+  'server_offline',
+  'connection_lost',
+  'connection_frozen',
+];
 
 /** Returns the action that opens the screen on which `failure` can be fixed. */
 export function useFailureAction(
@@ -23,7 +32,16 @@ export function useFailureAction(
         system.openSettings(code === 'tun_failed' ? 'vpn' : 'network'),
     };
   }
-  if (code === 'no_installed_app' || code === 'server_offline') {
+  if (code === 'clock_incorrect') {
+    return {
+      label: t('common.openSettings'),
+      onPress: () => system.openSettings('date'),
+    };
+  }
+  if (
+    code === 'no_installed_app' ||
+    (code === 'tunnel_dns_failed' && !server?.tunnelDns)
+  ) {
     return {
       label: t('common.openSettings'),
       onPress: () => navigation.navigate('VpnSettings'),
@@ -36,7 +54,7 @@ export function useFailureAction(
         navigation.navigate('SubscriptionDetail', { subscriptionId }),
     };
   }
-  if (!server || code === 'connection_lost' || code === 'connection_frozen') {
+  if (!server || OTHER_SERVER_CODES.includes(code)) {
     return {
       label: t('vpn.chooseServer'),
       onPress: () => navigation.navigate('ServerList'),

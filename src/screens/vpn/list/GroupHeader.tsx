@@ -69,6 +69,11 @@ export function GroupHeader({
         <AppText variant="note" color="textSecondary">
           {t('serverList.serverCount', { count: servers.length })}
         </AppText>
+        {subscription?.announcement !== undefined && (
+          <AppText variant="note" numberOfLines={2}>
+            {subscription.announcement}
+          </AppText>
+        )}
         {subscription?.failure && (
           <Badge tone="error" label={t('subscription.refreshFailed')} />
         )}

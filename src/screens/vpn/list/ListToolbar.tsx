@@ -20,23 +20,22 @@ import { selectNetwork } from '../../../selectors/sessionSelectors';
 import { SPACING } from '../../../theme/tokens';
 import type { Server } from '../../../types/server';
 import { SortButton } from './SortButton';
-import type { ServerTest } from './useServerTest';
+import { useServerTest } from './useServerTest';
 
 interface ListToolbarProps {
   query: string;
   onChangeQuery: (query: string) => void;
   /** The search result, to which Test all and Select fastest apply. */
   groups: ServerGroup[];
-  serverTest: ServerTest;
 }
 
 export function ListToolbar({
   query,
   onChangeQuery,
   groups,
-  serverTest,
 }: ListToolbarProps): ReactNode {
   const { t } = useTranslation();
+  const serverTest = useServerTest();
   const { formatBytes } = useFormatter();
   const save = useSave();
   const isMetered = useAppSelector(state => selectNetwork(state).isMetered);
@@ -68,6 +67,7 @@ export function ListToolbar({
       {hasServers && (
         <ButtonRow>
           <Button
+            variant="secondary"
             label={t('serverTest.testAll')}
             isDisabled={serverTest.isRunning}
             onPress={() => serverTest.startTest(getServers())}

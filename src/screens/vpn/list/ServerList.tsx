@@ -1,9 +1,14 @@
-import { FlashList, type ListRenderItem } from '@shopify/flash-list';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
 import {
   type ReactNode,
   useCallback,
   useDeferredValue,
   useMemo,
+  useRef,
   useState,
 } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -12,29 +17,36 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { EmptyState } from '../../../components/EmptyState';
 import { useAppSelector } from '../../../hooks/useStore';
 import {
+  findSelectedIndex,
   getListItems,
+  getSearchItems,
   type ListItem,
   searchGroups,
   type ServerGroup,
 } from '../../../lib/servers/listItems';
-import { selectListOptions } from '../../../selectors/serverSelectors';
+import {
+  selectCatalog,
+  selectListOptions,
+} from '../../../selectors/serverSelectors';
 import { SPACING } from '../../../theme/tokens';
 import type { Server } from '../../../types/server';
+import { AutomaticRow } from './AutomaticRow';
 import { GroupHeader } from './GroupHeader';
 import { ListToolbar } from './ListToolbar';
 import { ServerMenuSheet } from './ServerMenuSheet';
 import { ServerRow } from './ServerRow';
-import type { ServerTest } from './useServerTest';
 
 interface ServerListProps {
   groups: ServerGroup[];
-  serverTest: ServerTest;
 }
 
-export function ServerList({ groups, serverTest }: ServerListProps): ReactNode {
+export function ServerList({ groups }: ServerListProps): ReactNode {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const { collapsedGroupIds } = useAppSelector(selectListOptions);
+  const catalog = useAppSelector(selectCatalog);
+  const { automaticGroupId } = catalog;
+  const listRef = useRef<FlashListRef<ListItem>>(null);
   const [menuServer, setMenuServer] = useState<Server | null>(null);
   const [query, setQuery] = useState('');
   const appliedQuery = useDeferredValue(query.trim());
@@ -44,31 +56,52 @@ export function ServerList({ groups, serverTest }: ServerListProps): ReactNode {
     [groups, appliedQuery],
   );
   const items = useMemo(
-    () => getListItems(matchingGroups, isSearching ? [] : collapsedGroupIds),
-    [matchingGroups, isSearching, collapsedGroupIds],
+    () =>
+      isSearching
+        ? getSearchItems(matchingGroups)
+        : getListItems(matchingGroups, collapsedGroupIds, automaticGroupId),
+    [matchingGroups, isSearching, collapsedGroupIds, automaticGroupId],
   );
   const renderItem = useCallback<ListRenderItem<ListItem>>(
-    ({ item }) =>
-      item.type === 'group' ? (
-        <GroupHeader
-          group={item.group}
-          isCollapsed={item.isCollapsed}
-          isCollapsible={!isSearching}
-        />
-      ) : (
-        <ServerRow
-          server={item.server}
-          isFirst={item.isFirst}
-          isLast={item.isLast}
-          onOpenMenu={setMenuServer}
-        />
-      ),
+    ({ item }) => {
+      switch (item.type) {
+        case 'group':
+          return (
+            <GroupHeader
+              group={item.group}
+              isCollapsed={item.isCollapsed}
+              isCollapsible={!isSearching}
+            />
+          );
+        case 'automatic':
+          return <AutomaticRow groupId={item.groupId} />;
+        case 'server':
+          return (
+            <ServerRow
+              server={item.server}
+              isFirst={item.isFirst}
+              isLast={item.isLast}
+              onOpenMenu={setMenuServer}
+            />
+          );
+      }
+    },
     [isSearching],
   );
+
+  function scrollToSelection(): void {
+    const list = listRef.current;
+    const index = findSelectedIndex(items, catalog);
+    if (list && index >= list.computeVisibleIndices().endIndex) {
+      void list.scrollToIndex({ index, viewPosition: 0.5, animated: false });
+    }
+  }
 
   return (
     <>
       <FlashList
+        ref={listRef}
+        onLoad={scrollToSelection}
         data={items}
         renderItem={renderItem}
         keyExtractor={item => item.key}
@@ -85,7 +118,6 @@ export function ServerList({ groups, serverTest }: ServerListProps): ReactNode {
             query={query}
             onChangeQuery={setQuery}
             groups={matchingGroups}
-            serverTest={serverTest}
           />
         }
         ListEmptyComponent={
@@ -102,7 +134,7 @@ export function ServerList({ groups, serverTest }: ServerListProps): ReactNode {
       {menuServer && (
         <ServerMenuSheet
           server={menuServer}
-          serverTest={serverTest}
+
           onClose={() => setMenuServer(null)}
         />
       )}

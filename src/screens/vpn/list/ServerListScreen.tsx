@@ -1,7 +1,6 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { Banner } from '../../../components/Banner';
 import { EmptyState } from '../../../components/EmptyState';
 import { IconButton } from '../../../components/IconButton';
 import { Screen } from '../../../components/Screen';
@@ -11,15 +10,14 @@ import { selectSortedGroups } from '../../../selectors/serverListSelectors';
 import { selectCatalogStatus } from '../../../selectors/serverSelectors';
 import { CatalogPlaceholder } from './CatalogPlaceholder';
 import { ServerList } from './ServerList';
-import { TestProgressCard } from './TestProgressCard';
-import { useServerTest } from './useServerTest';
+import { SessionBar } from './SessionBar';
+import { TestStatus } from './TestStatus';
 
 export function ServerListScreen(): ReactNode {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const status = useAppSelector(selectCatalogStatus);
   const groups = useAppSelector(selectSortedGroups);
-  const serverTest = useServerTest();
   const openAddServer = (): void => navigation.navigate('AddServer');
 
   function renderContent(): ReactNode {
@@ -36,21 +34,7 @@ export function ServerListScreen(): ReactNode {
         />
       );
     }
-    return <ServerList groups={groups} serverTest={serverTest} />;
-  }
-
-  function renderFooter(): ReactNode {
-    const { isRunning, failureMessage, stopTest, dismissFailure } = serverTest;
-    if (failureMessage) {
-      return (
-        <Banner
-          tone="warning"
-          message={failureMessage}
-          actions={[{ label: t('common.close'), onPress: dismissFailure }]}
-        />
-      );
-    }
-    return isRunning && <TestProgressCard onStop={stopTest} />;
+    return <ServerList groups={groups} />;
   }
 
   return (
@@ -64,7 +48,14 @@ export function ServerListScreen(): ReactNode {
         />
       }
       isScrollable={status !== 'ready' || groups.length === 0}
-      footer={renderFooter()}
+      footer={
+        groups.length > 0 && (
+          <>
+            <TestStatus />
+            <SessionBar />
+          </>
+        )
+      }
     >
       {renderContent()}
     </Screen>

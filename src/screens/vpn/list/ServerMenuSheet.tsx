@@ -5,32 +5,40 @@ import { Button } from '../../../components/Button';
 import { ListGroup } from '../../../components/ListGroup';
 import { ListRow } from '../../../components/ListRow';
 import { Sheet } from '../../../components/Sheet';
+import { useConfirmUnencrypted } from '../../../hooks/useConfirmUnencrypted';
 import { isSupportedServer } from '../../../lib/servers/eligibility';
 import { useAppNavigation } from '../../../navigation/routes';
 import type { Server } from '../../../types/server';
 import { ShareServerPanel } from './ShareServerPanel';
 import { useDeleteServer } from './useDeleteServer';
-import type { ServerTest } from './useServerTest';
+import { useServerTest } from './useServerTest';
 
 interface ServerMenuSheetProps {
   server: Server;
-  serverTest: ServerTest;
   onClose: () => void;
 }
 
 export function ServerMenuSheet({
   server,
-  serverTest,
   onClose,
 }: ServerMenuSheetProps): ReactNode {
   const { t } = useTranslation();
+  const serverTest = useServerTest();
   const navigation = useAppNavigation();
+  const confirmUnencrypted = useConfirmUnencrypted();
   const requestDeletion = useDeleteServer(server);
   const [isSharing, setIsSharing] = useState(false);
   const closeBefore = (action: () => unknown) => (): void => {
     onClose();
     action();
   };
+
+  async function requestTest(): Promise<void> {
+    if (await confirmUnencrypted(server)) {
+      await serverTest.startTest([{ ...server, isUnencryptedConfirmed: true }]);
+    }
+  }
+
   return (
     <Sheet title={server.name} onClose={onClose}>
       {isSharing ? (
@@ -50,7 +58,7 @@ export function ServerMenuSheet({
               title={t('serverTest.test')}
               trailing={null}
               isDisabled={serverTest.isRunning || !isSupportedServer(server)}
-              onPress={closeBefore(() => serverTest.startTest([server]))}
+              onPress={closeBefore(requestTest)}
             />
             <ListRow
               icon="qr-code"

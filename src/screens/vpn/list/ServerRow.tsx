@@ -1,25 +1,22 @@
-import { selectionAsync } from 'expo-haptics';
 import { memo, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { IconButton } from '../../../components/IconButton';
-import { Separator } from '../../../components/ListGroup';
-import { RadioMark } from '../../../components/RadioRow';
 import { SwipeToDelete } from '../../../components/SwipeToDelete';
+import { useConfirmServer } from '../../../hooks/useConfirmServer';
 import { useSave } from '../../../hooks/useSave';
 import { useAppSelector } from '../../../hooks/useStore';
-import { useTheme } from '../../../hooks/useTheme';
 import { selectServer } from '../../../reducers/servers/serverThunks';
+import { selectIsAutomatic } from '../../../selectors/groupSelectors';
 import { selectSelectedServer } from '../../../selectors/serverSelectors';
-import { RADII, SPACING } from '../../../theme/tokens';
 import type { Server } from '../../../types/server';
+import { CellChoice, ListCell } from './ListCell';
 import { ServerSummary } from './ServerSummary';
 import { useDeleteServer } from './useDeleteServer';
 
 interface ServerRowProps {
   server: Server;
-  /** The first and last rows of a group draw the corners of its card. */
   isFirst: boolean;
   isLast: boolean;
   onOpenMenu: (server: Server) => void;
@@ -32,43 +29,35 @@ export const ServerRow = memo(function ServerRow({
   onOpenMenu,
 }: ServerRowProps): ReactNode {
   const { t } = useTranslation();
-  const { colors } = useTheme();
   const save = useSave();
+  const confirmServer = useConfirmServer();
   const requestDeletion = useDeleteServer(server);
   const isSelected = useAppSelector(
-    state => selectSelectedServer(state)?.id === server.id,
+    state =>
+      selectSelectedServer(state)?.id === server.id &&
+      !selectIsAutomatic(state),
   );
+
+  async function requestSelection(): Promise<void> {
+    if (await confirmServer(server)) {
+      await save(selectServer(server.id));
+    }
+  }
+
   return (
-    <View
-      style={[
-        styles.cell,
-        isFirst && styles.firstCell,
-        isLast && styles.lastCell,
-        { backgroundColor: colors.card, borderColor: colors.hairline },
-      ]}
-    >
-      {!isFirst && <Separator />}
+    <ListCell isFirst={isFirst} isLast={isLast}>
       <SwipeToDelete itemId={server.id} onDelete={requestDeletion}>
         <View style={styles.row}>
-          <Pressable
-            role="radio"
-            aria-checked={isSelected}
+          <CellChoice
+            isSelected={isSelected}
+            onSelect={requestSelection}
             accessibilityActions={[
               { name: 'delete', label: t('common.delete') },
             ]}
             onAccessibilityAction={requestDeletion}
-            onPress={() => {
-              void selectionAsync();
-              void save(selectServer(server.id));
-            }}
-            style={({ pressed }) => [
-              styles.choice,
-              pressed && { backgroundColor: colors.pressed },
-            ]}
           >
-            <RadioMark isSelected={isSelected} />
             <ServerSummary server={server} />
-          </Pressable>
+          </CellChoice>
           <IconButton
             isPlain
             icon="more-vert"
@@ -77,29 +66,10 @@ export const ServerRow = memo(function ServerRow({
           />
         </View>
       </SwipeToDelete>
-    </View>
+    </ListCell>
   );
 });
 
 const styles = StyleSheet.create({
-  cell: { borderStartWidth: 1, borderEndWidth: 1, overflow: 'hidden' },
-  firstCell: {
-    borderTopWidth: 1,
-    borderTopStartRadius: RADII.card,
-    borderTopEndRadius: RADII.card,
-  },
-  lastCell: {
-    borderBottomWidth: 1,
-    borderBottomStartRadius: RADII.card,
-    borderBottomEndRadius: RADII.card,
-  },
   row: { flexDirection: 'row', alignItems: 'center' },
-  choice: {
-    flex: 1,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: SPACING.md,
-    paddingStart: SPACING.lg,
-    paddingVertical: SPACING.md,
-  },
 });

@@ -6,6 +6,7 @@ import { ListRow } from '../../../components/ListRow';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useSave } from '../../../hooks/useSave';
 import { useAppSelector } from '../../../hooks/useStore';
+import { useAppNavigation } from '../../../navigation/routes';
 import { updateSettings } from '../../../reducers/settings/settingsThunks';
 import { selectVpnSettings } from '../../../selectors/settingsSelectors';
 import type { LockdownState } from '../../../types/session';
@@ -17,6 +18,7 @@ export function ConnectionSettings({
   lockdownState: LockdownState;
 }): ReactNode {
   const { t } = useTranslation();
+  const navigation = useAppNavigation();
   const save = useSave();
   const settings = useAppSelector(selectVpnSettings);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -38,6 +40,21 @@ export function ConnectionSettings({
           note={t('vpnSettings.failoverNote')}
           isOn={settings.failover}
           onChange={failover => save(updateSettings('vpn', { failover }))}
+        />
+        <SwitchRow
+          icon="restart-alt"
+          title={t('vpnSettings.connectAfterRestart')}
+          note={t('vpnSettings.connectAfterRestartNote')}
+          isOn={settings.connectAfterRestart}
+          onChange={connectAfterRestart =>
+            save(updateSettings('vpn', { connectAfterRestart }))
+          }
+        />
+        <ListRow
+          icon="filter-alt-off"
+          title={t('strategy.title')}
+          note={t(`strategy.modes.${settings.strategy.mode}`)}
+          onPress={() => navigation.navigate('Strategy')}
         />
         <ListRow
           icon="lock"

@@ -9,14 +9,11 @@ import {
 } from '../../../components/TextSettingSheet';
 import { useAppSelector } from '../../../hooks/useStore';
 import { parseInteger } from '../../../lib/digits';
-import {
-  formatResolverInput,
-  parseResolverInput,
-} from '../../../lib/settings/resolverInput';
-import { MAX_REMINDER_MINUTES } from '../../../lib/settings/settingsSchema';
 import { useAppNavigation } from '../../../navigation/routes';
 import { updateSettings } from '../../../reducers/settings/settingsThunks';
 import { selectVpnSettings } from '../../../selectors/settingsSelectors';
+import { MAX_REMINDER_MINUTES } from '../../../types/settings';
+import { TunnelDnsSheet } from './TunnelDnsSheet';
 
 export function MoreSettings(): ReactNode {
   const { t } = useTranslation();
@@ -24,15 +21,6 @@ export function MoreSettings(): ReactNode {
   const settings = useAppSelector(selectVpnSettings);
   const [openSheet, setOpenSheet] = useState<'dns' | 'reminder' | null>(null);
   const closeSheet = (): void => setOpenSheet(null);
-
-  function checkTunnelDns(text: string): TextCheck {
-    const resolver = parseResolverInput(text);
-    if (!resolver && text.trim() !== '') {
-      return { error: t('dns.invalid') };
-    }
-    const tunnelDns = resolver ? formatResolverInput(resolver) : '';
-    return { saveValue: updateSettings('vpn', { tunnelDns }) };
-  }
 
   function checkReminderMinutes(text: string): TextCheck {
     const reminderMinutes = parseInteger(text, 1, MAX_REMINDER_MINUTES);
@@ -71,14 +59,7 @@ export function MoreSettings(): ReactNode {
         />
       </ListGroup>
       {openSheet === 'dns' && (
-        <TextSettingSheet
-          title={t('vpnSettings.tunnelDns')}
-          label={t('dns.field')}
-          note={t('vpnSettings.tunnelDnsNote')}
-          initialText={settings.tunnelDns}
-          checkText={checkTunnelDns}
-          onClose={closeSheet}
-        />
+        <TunnelDnsSheet initialText={settings.tunnelDns} onClose={closeSheet} />
       )}
       {openSheet === 'reminder' && (
         <TextSettingSheet

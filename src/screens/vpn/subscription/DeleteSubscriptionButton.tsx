@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../contexts/ConfirmContext';
-import { useSave } from '../../../hooks/useSave';
 import { useAppSelector } from '../../../hooks/useStore';
+import { useUndoableDeletion } from '../../../hooks/useUndoableDeletion';
 import { getSubscriptionName } from '../../../lib/subscriptions/plan';
 import { useAppNavigation } from '../../../navigation/routes';
 import { deleteSubscription } from '../../../reducers/subscriptions/subscriptionThunks';
@@ -23,25 +23,27 @@ export function DeleteSubscriptionButton({
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const requestConfirmation = useConfirm();
-  const save = useSave();
+  const runDeletion = useUndoableDeletion();
   const isActive = useAppSelector(state =>
     selectIsActiveSubscription(state, subscription.id),
   );
 
   async function requestDeletion(): Promise<void> {
+    const name = getSubscriptionName(subscription);
     const sentences = [
       ...(isActive ? [t('serverList.deleteActiveMessage')] : []),
       t('subscription.deleteMessage', { count: serverCount }),
     ];
     const isConfirmed = await requestConfirmation({
-      title: t('serverList.deleteTitle', {
-        name: getSubscriptionName(subscription),
-      }),
+      title: t('serverList.deleteTitle', { name }),
       message: sentences.join('\n'),
       confirmLabel: t('common.delete'),
       isDestructive: true,
     });
-    if (isConfirmed && (await save(deleteSubscription(subscription.id)))) {
+    if (
+      isConfirmed &&
+      (await runDeletion(deleteSubscription(subscription.id), name))
+    ) {
       navigation.goBack();
     }
   }

@@ -4,27 +4,29 @@ import { useTranslation } from 'react-i18next';
 import { Banner } from '../../../components/Banner';
 import type { ButtonAction } from '../../../components/Button';
 import { GroupNote } from '../../../components/ListGroup';
-import { useFormatter } from '../../../hooks/useFormatter';
 import { useAppSelector } from '../../../hooks/useStore';
-import { MAX_BODY_BYTES, MAX_SERVER_COUNT } from '../../../lib/import/limits';
 import { selectCanBypassTunnel } from '../../../selectors/subscriptionSelectors';
 import type { SubscriptionFailure } from '../../../types/subscription';
+import { SkippedEntries } from '../add/SkippedEntries';
+import { useImportErrorText } from '../add/useImportErrorText';
 import { ProviderMessages } from './ProviderMessages';
 
 interface FailureBannerProps {
   failure: SubscriptionFailure;
   title?: string;
+  announcement?: string;
   /** Repeats the request outside the tunnel. Offered only while one is open. */
   bypassAction: ButtonAction;
 }
 
 export function FailureBanner({
-  failure: { code, httpStatus, providerMessages = [] },
+  failure: { code, httpStatus, providerMessages = [], skipped = [] },
   title,
+  announcement,
   bypassAction,
 }: FailureBannerProps): ReactNode {
   const { t } = useTranslation();
-  const { formatBytes } = useFormatter();
+  const getImportErrorText = useImportErrorText();
   const canBypassTunnel = useAppSelector(selectCanBypassTunnel);
 
   function getMessage(): string {
@@ -32,11 +34,9 @@ export function FailureBanner({
       case 'no_network':
         return t('common.noInternet');
       case 'body_too_large':
-        return t('import.errors.body_too_large', {
-          size: formatBytes(MAX_BODY_BYTES),
-        });
       case 'too_many_servers':
-        return t('import.errors.too_many_servers', { limit: MAX_SERVER_COUNT });
+      case 'too_many_values':
+        return getImportErrorText(code);
       default:
         return t(`subscription.failures.${code}`, { httpStatus });
     }
@@ -51,7 +51,11 @@ export function FailureBanner({
         actions={canBypassTunnel ? [bypassAction] : []}
       />
       {canBypassTunnel && <GroupNote note={t('subscription.withoutVpnNote')} />}
-      <ProviderMessages messages={providerMessages} />
+      <ProviderMessages
+        announcement={announcement}
+        messages={providerMessages}
+      />
+      <SkippedEntries skipped={skipped} />
     </>
   );
 }

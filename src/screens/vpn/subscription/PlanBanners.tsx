@@ -19,7 +19,7 @@ function PlanBanner({
   subscription: Subscription;
 }): ReactNode {
   const { t } = useTranslation();
-  const { formatBytes, formatRelativeTime } = useFormatter();
+  const { formatQuota, formatRelativeTime } = useFormatter();
   const navigation = useAppNavigation();
   const nowMs = useNow();
   const warnings = getPlanWarnings(subscription, nowMs);
@@ -30,7 +30,7 @@ function PlanBanner({
   const sentences = warnings.map(warning =>
     t(`subscription.warnings.${warning}`, {
       relativeTime: formatRelativeTime(expiresAt, nowMs),
-      remaining: formatBytes(totalBytes - usedBytes),
+      remaining: formatQuota(totalBytes - usedBytes, totalBytes),
     }),
   );
   const hasEnded =

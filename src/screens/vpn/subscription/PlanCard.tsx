@@ -12,19 +12,17 @@ import {
   getUsedFraction,
 } from '../../../lib/subscriptions/plan';
 import { LARGE_FONT_SCALE } from '../../../theme/tokens';
-import type { Subscription } from '../../../types/subscription';
+import type { PlanUsage } from '../../../types/subscription';
 
 const QUOTA_COLORS = { quotaLow: 'warning', quotaExhausted: 'error' } as const;
 
 /** Renders nothing when the provider reports neither usage nor expiry. */
-export function PlanCard({
-  subscription,
-}: {
-  subscription: Subscription;
-}): ReactNode {
+export function PlanCard({ plan }: { plan: PlanUsage }): ReactNode {
   const { t } = useTranslation();
-  const { formatBytes, formatPercent } = useFormatter();
-  const { usedBytes, totalBytes, expiresAt } = subscription;
+  const { formatQuota, formatPercent } = useFormatter();
+  const { usedBytes, totalBytes, expiresAt } = plan;
+  const formatBytes = (byteCount: number): string =>
+    formatQuota(byteCount, totalBytes);
 
   function getUsageText(): string | null {
     if (usedBytes === undefined) {
@@ -42,8 +40,8 @@ export function PlanCard({
   if (!usageText && !expiresAt) {
     return null;
   }
-  const usedFraction = getUsedFraction(subscription);
-  const quotaWarning = getQuotaWarning(subscription);
+  const usedFraction = getUsedFraction(plan);
+  const quotaWarning = getQuotaWarning(plan);
   return (
     <Card accessible style={styles.card}>
       {usedBytes !== undefined && totalBytes !== undefined && (

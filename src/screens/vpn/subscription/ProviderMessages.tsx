@@ -6,17 +6,20 @@ import { Banner } from '../../../components/Banner';
 const MAX_MESSAGE_COUNT = 8;
 
 export function ProviderMessages({
+  announcement,
   messages,
 }: {
+  announcement?: string;
   messages: string[];
 }): ReactNode {
   const { t } = useTranslation();
+  const lines = announcement ? [announcement, ...messages] : messages;
   return (
-    messages.length > 0 && (
+    lines.length > 0 && (
       <Banner
         tone="primary"
         title={t('subscription.providerMessage')}
-        message={messages.slice(0, MAX_MESSAGE_COUNT).join('\n')}
+        message={lines.slice(0, MAX_MESSAGE_COUNT).join('\n')}
       />
     )
   );

@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
+import { IconButton } from '../../../components/IconButton';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Screen } from '../../../components/Screen';
 import { showToast } from '../../../components/Toast';
@@ -16,11 +17,16 @@ import {
   selectSubscriptionById,
   selectSubscriptionServerCount,
 } from '../../../selectors/subscriptionSelectors';
+import { SkippedEntries } from '../add/SkippedEntries';
+import { ProviderRules } from '../routing/ProviderRules';
 import { DeleteSubscriptionButton } from './DeleteSubscriptionButton';
 import { FailureBanner } from './FailureBanner';
 import { PlanCard } from './PlanCard';
 import { ProviderMessages } from './ProviderMessages';
+import { ServerChanges } from './ServerChanges';
 import { SubscriptionFields } from './SubscriptionFields';
+import { SubscriptionSheet } from './SubscriptionSheet';
+import { SupportLink } from './SupportLink';
 
 export function SubscriptionDetailScreen(): ReactNode {
   const { t } = useTranslation();
@@ -36,6 +42,8 @@ export function SubscriptionDetailScreen(): ReactNode {
     selectIsRefreshing(state, subscriptionId),
   );
   const [progress, setProgress] = useState(0);
+  const [isEditing, setIsEditing] = useState(false);
+  const closeSheet = (): void => setIsEditing(false);
 
   function requestRefresh({ bypassesTunnel = false } = {}): void {
     void save(async dispatch => {
@@ -53,6 +61,13 @@ export function SubscriptionDetailScreen(): ReactNode {
   return (
     <Screen
       title={getSubscriptionName(subscription)}
+      actions={
+        <IconButton
+          icon="edit"
+          label={t('subscription.edit')}
+          onPress={() => setIsEditing(true)}
+        />
+      }
       footer={
         <>
           {progress > 0 && (
@@ -72,26 +87,41 @@ export function SubscriptionDetailScreen(): ReactNode {
         <FailureBanner
           title={t('subscription.refreshFailed')}
           failure={subscription.failure}
+          announcement={subscription.announcement}
           bypassAction={{
             label: t('subscription.refreshWithoutVpn'),
             onPress: () => requestRefresh({ bypassesTunnel: true }),
           }}
         />
       ) : (
-        <ProviderMessages messages={subscription.providerMessages} />
+        <ProviderMessages
+          announcement={subscription.announcement}
+          messages={subscription.providerMessages}
+        />
       )}
-      <PlanCard subscription={subscription} />
+      <PlanCard plan={subscription} />
+      <SupportLink url={subscription.supportUrl} />
       <SubscriptionFields
         subscription={subscription}
         serverCount={serverCount}
       />
+      <ServerChanges subscription={subscription} />
+      <SkippedEntries skipped={subscription.skipped ?? []} />
       {serverCount === 0 && (
         <EmptyState icon="dns" title={t('subscription.noServers')} />
       )}
+      <ProviderRules subscription={subscription} />
       <DeleteSubscriptionButton
         subscription={subscription}
         serverCount={serverCount}
       />
+      {isEditing && (
+        <SubscriptionSheet
+          subscription={subscription}
+          onClose={closeSheet}
+          onSaved={closeSheet}
+        />
+      )}
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { IconButton } from '../../../components/IconButton';
 import { ListGroup } from '../../../components/ListGroup';
 import { useFormatter } from '../../../hooks/useFormatter';
 import type { Subscription } from '../../../types/subscription';
+import { UserAgentRow } from './UserAgentRow';
 
 interface SubscriptionFieldsProps {
   subscription: Subscription;
@@ -13,9 +14,10 @@ interface SubscriptionFieldsProps {
 }
 
 export function SubscriptionFields({
-  subscription: { url, lastRefreshAt, skippedCount },
+  subscription,
   serverCount,
 }: SubscriptionFieldsProps): ReactNode {
+  const { url, lastRefreshAt, skippedCount } = subscription;
   const { t } = useTranslation();
   const { formatDateTime, formatNumber } = useFormatter();
   const [isRevealed, setIsRevealed] = useState(false);
@@ -34,6 +36,7 @@ export function SubscriptionFields({
           />
         }
       />
+      <UserAgentRow subscription={subscription} />
       <DetailRow
         label={t('subscription.lastRefresh')}
         value={formatDateTime(lastRefreshAt)}
