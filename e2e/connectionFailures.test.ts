@@ -4,7 +4,6 @@ import type { Server } from '../src/types/server';
 import type { ConnectionFailure } from '../src/types/session';
 import { setUpFixture } from './jest/fixture';
 import {
-  ADDRESSES,
   type Certificate,
   createCertificate,
   createTunnelProfile,
@@ -316,8 +315,8 @@ describe('traffic', () => {
     async (protocol, code) => {
       const server = await startServer(protocol);
       await fixture.network.hosts.server.addFirewallRules('output', [
-        `ip daddr ${ADDRESSES.resolver.ipv4} reject with tcp reset`,
-        `ip6 daddr ${ADDRESSES.resolver.ipv6} reject with tcp reset`,
+        'tcp dport { 53, 443 } reject with tcp reset',
+        'udp dport 53 reject',
       ]);
 
       expect(await getFirstFailure(server)).toMatchObject({ code });

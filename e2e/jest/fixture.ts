@@ -2,10 +2,10 @@ import type { TunnelProfile } from '../../src/types/profile';
 import {
   createTestNetwork,
   createTunnelProfile,
-  type DebianProtocol,
   type LinkedVpnServer,
   type NetworkOptions,
   type Phone,
+  type ServerKind,
   startPhone,
   startVpnServer,
   type TestNetwork,
@@ -27,13 +27,13 @@ export function setUpFixture(options?: NetworkOptions): Fixture {
   return fixture;
 }
 
-/** Starts Debian's server for `protocol`, and connects the phone to it. */
+/** Starts a server of `kind`, and connects the phone to it. */
 export async function connectToNewServer(
   { network, phone }: Fixture,
-  protocol: DebianProtocol,
+  kind: ServerKind,
   settings?: Partial<TunnelProfile>,
 ): Promise<LinkedVpnServer> {
-  const vpnServer = await startVpnServer(network, protocol);
+  const vpnServer = await startVpnServer(network, kind);
   await phone.connect(createTunnelProfile(network, vpnServer.server, settings));
   return vpnServer;
 }

@@ -2,7 +2,7 @@ import { configure } from '@testing-library/react-native';
 
 import { renderApp } from '../../__tests__/support/renderApp';
 import { DNS_PROVIDERS } from '../../src/constants/dnsProviders';
-import { createAppHttp, HOSTNAMES } from '../support';
+import { createAppHttp, HOSTNAMES, PROBE_HOSTS } from '../support';
 import type { Fixture } from './fixture';
 
 configure({ asyncUtilTimeout: 45_000 });
@@ -21,6 +21,7 @@ export function renderOnPhone({ network, phone }: Fixture, platform = {}) {
         id,
         name,
       })),
+      probeHosts: PROBE_HOSTS,
       ...platform,
     },
   });

@@ -32,6 +32,14 @@ export const HOSTNAMES = {
   lanHost: 'printer.lan',
 };
 
+/** The HTTPS port of this address proves a server's internet access. */
+export const PROBE_HOSTS = [
+  {
+    hostname: 'probe.example.com',
+    addresses: Object.values(ADDRESSES.secondDestination),
+  },
+];
+
 export function formatEndpoint(host: string, port: number): string {
   return host.includes(':') ? `[${host}]:${port}` : `${host}:${port}`;
 }

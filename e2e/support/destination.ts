@@ -3,7 +3,7 @@ import { createServer, type RequestListener } from 'node:http';
 import { HOSTNAMES } from './addresses';
 import type { Host } from './host';
 import type { Service } from './service';
-import type { NetworkBase, TestNetwork } from './testNetwork';
+import type { NetworkBase } from './networkBase';
 
 /** The services of the destination host and of the LAN host. */
 export const DESTINATION_PORTS = {
@@ -45,7 +45,7 @@ export interface HttpService extends Service {
 
 /** Serves `listener`, which runs in this process, on a port of the destination. */
 export async function serveHttp(
-  network: TestNetwork,
+  network: NetworkBase,
   listener: RequestListener,
   scheme: 'http' | 'https' = 'https',
 ): Promise<HttpService> {
@@ -66,7 +66,7 @@ export async function serveHttp(
 
 /** Starts the real backend on the destination host. */
 export async function startBackend(
-  network: TestNetwork,
+  network: NetworkBase,
   environment: Record<string, string> = {},
 ): Promise<HttpService> {
   const port = network.allocatePort();

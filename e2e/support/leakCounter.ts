@@ -32,16 +32,18 @@ const RULES = [
   `ip daddr { ${server.ipv4}, ${ipv4Server.ipv4} } accept`,
   `ip6 daddr ${server.ipv6} accept`,
   `meta mark ${PROTECTED_MARK} ip daddr { ${wifi.dnsServer}, ${mobile.dnsServer} } th dport 53 accept`,
-  'counter',
 ];
 
+/** `directFlows` holds nftables matches for what routing rules let the core send. */
 export async function startLeakCounter(
   network: TestNetwork,
+  directFlows: string[] = [],
 ): Promise<LeakCounter> {
-  const rules = await network.hosts.phone.addFirewallRules(
-    'postrouting',
-    RULES,
-  );
+  const rules = await network.hosts.phone.addFirewallRules('postrouting', [
+    ...RULES,
+    ...directFlows.map(match => `${match} accept`),
+    'counter',
+  ]);
   const earlierQueryCount = network.networkResolver.getQueriedNames().length;
   return {
     getLeaks: async () => {

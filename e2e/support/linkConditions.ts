@@ -10,6 +10,8 @@ export interface LinkConditions {
   rateMbps?: number;
   /** The length of the queue in front of `rateMbps`. The default is 50 ms. */
   queueMs?: number;
+  /** Further arguments of `nettool relay`, which `startFilter` sets. */
+  filterArguments?: string[];
 }
 
 const MIN_BURST_BYTES = 4000;
@@ -28,10 +30,16 @@ export function formatRateLimit(
 /** The relay's devices and routes disappear with it, which restores wan0. */
 async function startRelay(
   { router, backbone }: Hosts,
-  { rttMs = 0, lossPct = 0 }: LinkConditions,
+  { rttMs = 0, lossPct = 0, filterArguments = [] }: LinkConditions,
 ): Promise<Service> {
   const relay = await router.startService(
-    ['nettool', 'relay', `-delay=${rttMs / 2}ms`, `-loss=${lossPct}`],
+    [
+      'nettool',
+      'relay',
+      `-delay=${rttMs / 2}ms`,
+      `-loss=${lossPct}`,
+      ...filterArguments,
+    ],
     { readyText: 'ready' },
   );
   await router.runScript('ip link set delay1 netns backbone');
@@ -53,9 +61,10 @@ export function createLinkController(
 ): (conditions: LinkConditions) => Promise<void> {
   let relay: Service | undefined;
   return async conditions => {
-    const { rttMs, lossPct, rateMbps, queueMs } = conditions;
+    const { rttMs, lossPct, rateMbps, queueMs, filterArguments } = conditions;
     await relay?.stop();
-    relay = rttMs || lossPct ? await startRelay(hosts, conditions) : undefined;
+    const needsRelay = rttMs || lossPct || filterArguments;
+    relay = needsRelay ? await startRelay(hosts, conditions) : undefined;
     const command = rateMbps
       ? formatRateLimit(relay ? 'delay0' : 'wan0', rateMbps, queueMs)
       : 'tc qdisc replace dev wan0 root noqueue';

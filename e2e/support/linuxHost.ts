@@ -8,8 +8,13 @@ import type { RunningProcess } from './runningProcess';
 export type HostMethod =
   | 'setNetwork'
   | 'saveStartProfile'
+  | 'writeBlob'
+  | 'setScreenOn'
+  | 'simulateSuspend'
   | 'startSession'
   | 'startStoredSession'
+  | 'recoverSession'
+  | 'takeKillReport'
   | 'retrySession'
   | 'stopSession'
   | 'revokeSession'
@@ -52,6 +57,13 @@ export interface SystemStatus {
     launchUrl: string;
   };
   reminder?: ExpiryReminder;
+}
+
+/** contract.DeviceState. */
+export interface DeviceState {
+  bootCount: number;
+  appUpdateTimeMs: number;
+  isOtherVpnActive: boolean;
 }
 
 /** The value of a `vpn` message, which is null once the TUN is closed. */

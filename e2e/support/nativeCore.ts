@@ -22,6 +22,8 @@ export function createNativeCore(
     cancelProbe: bindMethod('cancelProbe'),
     requestVpnConsent: () => Promise.resolve(true),
     saveStartProfile: bindMethod('saveStartProfile'),
+    writeBlob: bindMethod('writeBlob'),
+    takeKillReport: async () => (await callHost('takeKillReport')) === 'true',
     getLockdownState: () =>
       callHost('getLockdownState') as Promise<LockdownState>,
     addEventListener,

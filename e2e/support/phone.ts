@@ -13,6 +13,7 @@ import { APPS, installApps, type InstalledApps } from './apps';
 import {
   type CallHost,
   connectLinuxHost,
+  type DeviceState,
   type HostMessage,
   type SystemStatus,
   type VpnInterface,
@@ -39,8 +40,9 @@ export interface PhoneOptions {
 export class Phone {
   private readonly eventEmitter = createEmitter<string>();
   private readonly installedApps: InstalledApps;
-  private readonly startProfilePath: string;
+  private readonly blobDirectory: string;
   private networkState = createNetworkState('wifi');
+  private deviceState: Partial<DeviceState> = {};
 
   /** The linuxhost process. */
   process!: RunningProcess;
@@ -67,7 +69,7 @@ export class Phone {
   ) {
     this.installedApps = installApps(network);
     this.apps = this.installedApps.runners;
-    this.startProfilePath = network.createPath('start-profile.json');
+    this.blobDirectory = network.createPath('blobs');
     this.setVpn(undefined);
     this.events.subscribe(event => {
       if (event.type === 'state') {
@@ -85,7 +87,8 @@ export class Phone {
       [
         'linuxhost',
         `-packages=${JSON.stringify(Object.fromEntries(packageUids))}`,
-        `-start-profile=${this.startProfilePath}`,
+        `-blob-directory=${this.blobDirectory}`,
+        `-device-state=${JSON.stringify(this.deviceState)}`,
         `-root-certificates=${this.network.authority.certificatePath}`,
         `-profile-heap=${this.options.isHeapProfiled ?? false}`,
       ],
@@ -100,14 +103,16 @@ export class Phone {
     await this.reportNetwork({});
   }
 
-  /** Kills the process. The start profile and the lockdown setting remain. */
+  /** Kills the process. The blobs and the lockdown setting remain. */
   async killProcess(): Promise<void> {
     await this.process.kill();
     this.setVpn(undefined);
   }
 
-  async restartProcess(): Promise<void> {
+  /** `changes` make it a reboot or an update, or start another app's VPN meanwhile. */
+  async restartProcess(changes: Partial<DeviceState> = {}): Promise<void> {
     await this.killProcess();
+    this.deviceState = { ...this.deviceState, ...changes };
     await this.startProcess();
   }
 
@@ -168,11 +173,15 @@ export class Phone {
     );
   }
 
+  /** Also waits for `systemStatus`, which a polled snapshot can precede. */
   waitForState(
     state: SessionState,
     timeoutMs?: number,
   ): Promise<SessionSnapshot> {
-    return this.waitForSession(session => session.state === state, timeoutMs);
+    return this.waitForSession(
+      session => session.state === state && this.systemStatus?.state === state,
+      timeoutMs,
+    );
   }
 
   /** Moves the phone to `uplink`, or to airplane mode, and tells the core. */
@@ -190,6 +199,15 @@ export class Phone {
 
   setLockdown(isEnabled: boolean): Promise<void> {
     return setLockdown(this.network.hosts.phone, isEnabled);
+  }
+
+  async setScreenOn(isScreenOn: boolean): Promise<void> {
+    await this.callHost('setScreenOn', String(isScreenOn));
+  }
+
+  /** Returns at once. Only the core's elapsed real time advances. */
+  async simulateSuspend(durationMs: number): Promise<void> {
+    await this.callHost('simulateSuspend', String(durationMs));
   }
 
   private handleMessage({ type, value }: HostMessage): void {

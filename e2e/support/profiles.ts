@@ -6,7 +6,7 @@ import type {
   TunnelProfile,
 } from '../../src/types/profile';
 import type { Server } from '../../src/types/server';
-import { HOSTNAMES } from './addresses';
+import { HOSTNAMES, PROBE_HOSTS } from './addresses';
 import type { TestNetwork } from './testNetwork';
 
 export const SYSTEM_TEXT: SystemText = {
@@ -68,6 +68,7 @@ export function createTunnelProfile(
       splitMode: 'off',
       splitApps: [],
       resolvers: [network.resolver.plain],
+      probeHosts: PROBE_HOSTS,
       reminder: null,
       ...settings,
     },

@@ -20,9 +20,13 @@ const DEBIAN_PACKAGES = {
   'ss-server': 'shadowsocks-libev',
   sshd: 'openssh-server',
   sysctl: 'procps',
+  tinyproxy: 'tinyproxy-bin',
   trojan: 'trojan',
   unbound: 'unbound',
   v2ray: 'v2ray',
+  websockify: 'websockify',
+  wg: 'wireguard-tools',
+  'wireguard-go': 'wireguard-go',
 };
 
 /** Returns the absolute path of `program`, or throws an error that names it. */
@@ -50,6 +54,15 @@ export function checkPrerequisites(): void {
   }
 }
 
+/** Runs the go command in core/, and returns its stdout. */
+export function runGo(...goArguments: string[]): string {
+  return execFileSync(requireProgram('go', 'golang'), goArguments, {
+    cwd: path.join(PROJECT_DIRECTORY, 'core'),
+    encoding: 'utf8',
+    maxBuffer: Infinity,
+  });
+}
+
 /**
  * Builds the Go programs once and returns their directory. E2E_PROGRAM_DIRECTORY
  * passes it to Jest's workers, and skips the build when it is already set.
@@ -57,17 +70,14 @@ export function checkPrerequisites(): void {
 export function buildPrograms(): string {
   if (!process.env.E2E_PROGRAM_DIRECTORY) {
     const directory = path.join(PROJECT_DIRECTORY, 'build/e2e/');
-    execFileSync(
-      requireProgram('go', 'golang'),
-      [
-        'build',
-        '-buildvcs=false',
-        '-ldflags=-w',
-        '-o',
-        directory,
-        ...GO_PACKAGES,
-      ],
-      { cwd: path.join(PROJECT_DIRECTORY, 'core'), stdio: 'inherit' },
+    runGo('generate', './internal/routing/countries');
+    runGo(
+      'build',
+      '-buildvcs=false',
+      '-ldflags=-w',
+      '-o',
+      directory,
+      ...GO_PACKAGES,
     );
     process.env.E2E_PROGRAM_DIRECTORY = directory;
   }

@@ -2,7 +2,7 @@ import type { Resolver } from '../../src/types/profile';
 import { ADDRESSES, HOSTNAMES } from './addresses';
 import type { Host } from './host';
 import type { Service } from './service';
-import type { NetworkBase } from './testNetwork';
+import type { NetworkBase } from './networkBase';
 
 export interface DnsService extends Service {
   /** Returns the name of each query since the last start, without the final dot. */
@@ -45,7 +45,7 @@ const BASE_RECORDS = [
   `thirdresolver.example.net. A ${ADDRESSES.thirdResolver.ipv4}`,
 ];
 
-async function startUnbound(
+export async function startUnbound(
   network: NetworkBase,
   host: Host,
   settings: string[],
@@ -88,8 +88,10 @@ export async function startPublicResolver(
 /** Starts the resolver that WiFi and mobile data assign to the phone. */
 export function startNetworkResolver(
   network: NetworkBase,
+  extraSettings: string[] = [],
 ): Promise<DnsService> {
   return startUnbound(network, network.hosts.router, [
+    ...extraSettings,
     `interface: ${ADDRESSES.lan.router}`,
     `interface: ${ADDRESSES.mobileGateway.ipv4}`,
     'local-zone: "lan." static',

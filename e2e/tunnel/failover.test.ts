@@ -83,3 +83,23 @@ test('failover skips better candidates that do not work', async () => {
 
   expect((await waitForFailover()).activeServerId).toBe(working.server.id);
 });
+
+test.each(['wireguard', 'anytls'])(
+  'Automatic chooses a working %s server over a stopped one',
+  async kind => {
+    const { network, phone } = fixture;
+    const stopped = await startVpnServer(network, kind);
+    const { server } = await startVpnServer(network, kind);
+    await stopped.stop();
+
+    await phone.startSession(
+      createTunnelProfile(network, stopped.server, {
+        isAutomatic: true,
+        failoverServers: [server],
+      }),
+    );
+
+    const { activeServerId } = await phone.waitForState('connected');
+    expect(activeServerId).toBe(server.id);
+  },
+);

@@ -11,12 +11,16 @@ import {
   formatTarget,
   formatUdpClientCommand,
   getTcpPeerAddress,
+  HOSTNAMES,
   type LeakCounter,
   NO_LEAKS,
   startBackgroundTraffic,
+  startFilter,
   startHysteria2Server,
   startLeakCounter,
   startRealityServer,
+  startSshBehindHttpProxy,
+  startSshBehindWebSocket,
   startVpnServer,
 } from '../support';
 
@@ -33,6 +37,8 @@ const TARGETS = [
   ...FAMILIES.map(family => formatTarget('udp', destination[family])),
   formatTarget('dns', lan.router),
 ];
+
+const PROTOCOLS = [...DEBIAN_PROTOCOLS, 'wireguard', 'anytls'];
 
 const fixture = setUpFixture();
 let leakCounter: LeakCounter;
@@ -102,7 +108,7 @@ describe('the leak counter', () => {
   });
 });
 
-describe.each(DEBIAN_PROTOCOLS)('with %s, nothing leaks', protocol => {
+describe.each(PROTOCOLS)('with %s, nothing leaks', protocol => {
   async function connectWithTraffic(settings = {}) {
     const vpnServer = await connectToNewServer(fixture, protocol, settings);
     const traffic = startTraffic();
@@ -117,7 +123,7 @@ describe.each(DEBIAN_PROTOCOLS)('with %s, nothing leaks', protocol => {
 
     await phone.startSession(createTunnelProfile(network, vpnServer.server));
     const traffic = startTraffic();
-    await phone.waitForState('reconnecting');
+    await phone.waitForSession(({ failure }) => Boolean(failure));
     await traffic.waitForRequests();
 
     expect(await leakCounter.getLeaks()).toEqual(NO_LEAKS);
@@ -198,6 +204,8 @@ describe.each(DEBIAN_PROTOCOLS)('with %s, nothing leaks', protocol => {
 test.each([
   { name: 'REALITY', startServer: startRealityServer },
   { name: 'Hysteria2', startServer: startHysteria2Server },
+  { name: 'SSH over WebSocket', startServer: startSshBehindWebSocket },
+  { name: 'SSH through a proxy', startServer: startSshBehindHttpProxy },
 ])(
   'with $name, nothing leaks across a network change',
   async ({ startServer }) => {
@@ -213,3 +221,30 @@ test.each([
     expect(await leakCounter.getLeaks()).toEqual(NO_LEAKS);
   },
 );
+
+test("during a search, only the server's name leaves, over DoH", async () => {
+  const { network, phone } = fixture;
+  const { server } = await startVpnServer(network, 'vless');
+  const name = HOSTNAMES.server;
+  const dns = { name, forgedAddress: ADDRESSES.ipv4Server.ipv4 };
+  const serverName = { name, action: 'reset', reassembly: 'records' } as const;
+  await startFilter(network, { dns, serverName });
+  const searchLeakCounter = await startLeakCounter(
+    network,
+    [`ip daddr ${resolver.ipv4}`, `ip6 daddr ${resolver.ipv6}`].map(
+      match => `${match} tcp dport 443`,
+    ),
+  );
+
+  await phone.startSession(
+    createTunnelProfile(network, server, { resolvers: [network.resolver.doh] }),
+  );
+  const traffic = startTraffic();
+  await phone.waitForSession(({ failure }) => failure !== undefined);
+  const namesSentOutside = new Set(network.resolver.getQueriedNames());
+  await network.setLinkConditions({});
+  await traffic.waitForResponses();
+
+  expect([...namesSentOutside]).toEqual([name]);
+  expect(await searchLeakCounter.getLeaks()).toEqual(NO_LEAKS);
+});

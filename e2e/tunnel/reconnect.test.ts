@@ -54,7 +54,7 @@ test('a scheduled retry finds a restarted server without any traffic', async () 
   const vpnServer = await startVpnServer(network, 'trojan');
   await vpnServer.stop();
   await phone.startSession(createTunnelProfile(network, vpnServer.server));
-  await phone.waitForState('reconnecting');
+  await phone.waitForSession(({ failure }) => Boolean(failure));
 
   await vpnServer.start();
 

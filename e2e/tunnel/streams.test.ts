@@ -12,6 +12,7 @@ import {
   formatEndpoint,
   getUdpPeerAddress,
   HOSTNAMES,
+  SERVER_KINDS,
   startBackgroundTraffic,
   startVpnServer,
   TCP_ECHO_TARGET,
@@ -36,10 +37,9 @@ describe.each(DEBIAN_PROTOCOLS)('%s', protocol => {
     await phone.waitForSession(session => session.failure !== undefined);
     await traffic.waitForRounds(15);
 
-    expect(phone.getStateChanges()).toEqual([
-      'connecting',
-      expect.stringMatching(/^(reconnecting|error)$/),
-    ]);
+    expect(phone.getStateChanges()).toEqual(
+      protocol === 'ssh' ? ['connecting', 'error'] : ['connecting'],
+    );
   });
 
   test('an upload followed by an immediate close arrives whole', async () => {
@@ -74,7 +74,7 @@ describe.each(DEBIAN_PROTOCOLS)('%s', protocol => {
 });
 
 // VLESS and VMess frame datagrams to the ports of DNS and QUIC in another way.
-test.each(DEBIAN_PROTOCOLS.filter(protocol => protocol !== 'ssh'))(
+test.each(SERVER_KINDS.filter(kind => !kind.startsWith('ssh')))(
   '%s carries UDP over both families, DNS and QUIC included',
   async protocol => {
     await connectToNewServer(fixture, protocol);
