@@ -12,6 +12,7 @@ import { useDiscardGuard } from '../../hooks/useDiscardGuard';
 import { useInstalledApps } from '../../hooks/useInstalledApps';
 import { useSave } from '../../hooks/useSave';
 import { useAppSelector } from '../../hooks/useStore';
+import { hasSameMembers } from '../../lib/sameMembers';
 import { getInitialSelection } from '../../lib/settings/appLists';
 import { sortByKey } from '../../lib/sortByKey';
 import { useAppNavigation, useRouteParams } from '../../navigation/routes';
@@ -31,8 +32,7 @@ export function AppPickerScreen(): ReactNode {
   const [packages, setPackages] = useState(initialPackages);
   const [isRefused, setIsRefused] = useState(false);
   const allowLeaving = useDiscardGuard(
-    packages.length !== initialPackages.length ||
-      packages.some(name => !initialPackages.includes(name)),
+    !hasSameMembers(packages, initialPackages),
   );
   const isLoaded = Array.isArray(apps);
   // The rule of an uninstalled app is kept for its return, but does not count.

@@ -1,6 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { Keyboard, type TextInput } from 'react-native';
 
+import { hasSameMembers } from '../../../lib/sameMembers';
 import {
   changeField,
   changeProtocol,
@@ -33,6 +34,13 @@ export interface ServerForm {
   focusNextInput: (field: FormField) => void;
   /** Returns the server, or else marks each invalid field and focuses the first. */
   validateForm: () => ServerInput | undefined;
+}
+
+/** An empty field equals an absent one, so it is omitted. */
+function listValues(draft: ServerDraft): string[] {
+  return Object.entries(draft)
+    .filter(([, value]) => value)
+    .map(entry => entry.join('='));
 }
 
 export function useServerForm(initialServer?: ServerInput): ServerForm {
@@ -96,7 +104,7 @@ export function useServerForm(initialServer?: ServerInput): ServerForm {
     errors: failedValidation ? validateServer(draft).errors : {},
     reportedError: report?.draft === draft ? report.error : undefined,
     reportError,
-    hasChanges: JSON.stringify(draft) !== JSON.stringify(initialDraft),
+    hasChanges: !hasSameMembers(listValues(draft), listValues(initialDraft)),
     isAdvancedOpen,
     toggleAdvanced: () => setIsAdvancedOpen(!isAdvancedOpen),
     setProtocol: protocol =>

@@ -14,6 +14,7 @@ import { useDiscardGuard } from '../../../hooks/useDiscardGuard';
 import { useSave } from '../../../hooks/useSave';
 import { useAppSelector } from '../../../hooks/useStore';
 import { searchCountries } from '../../../lib/routing/countrySearch';
+import { hasSameMembers } from '../../../lib/sameMembers';
 import { useAppNavigation } from '../../../navigation/routes';
 import { saveCountries } from '../../../reducers/routing/routingThunks';
 import { selectRouting } from '../../../selectors/routingSelectors';
@@ -28,7 +29,7 @@ export function CountryPickerScreen(): ReactNode {
   const storedCodes = useAppSelector(selectRouting).countries;
   const [codes, setCodes] = useState(storedCodes);
   const [query, setQuery] = useState('');
-  const allowLeaving = useDiscardGuard(codes !== storedCodes);
+  const allowLeaving = useDiscardGuard(!hasSameMembers(codes, storedCodes));
   const countries = useMemo(
     () => searchCountries(countryNames, query, storedCodes, i18n.language),
     [countryNames, query, storedCodes, i18n.language],

@@ -35,12 +35,19 @@ export function StrategyScreen(): ReactNode {
   const [editedTexts, setEditedTexts] = useState<Record<string, string>>({});
   const [showsErrors, setShowsErrors] = useState(false);
   const markSaved = useDiscardGuard(
-    mode !== stored.mode || Object.keys(editedTexts).length > 0,
+    mode !== stored.mode ||
+      STRATEGY_FIELDS[mode].some(
+        field => getText(field) !== getInitialText(field),
+      ),
   );
 
-  function getText({ id, name, defaultValue }: StrategyField): string {
+  function getInitialText({ name, defaultValue }: StrategyField): string {
     const storedValue = mode === stored.mode ? stored[name] : undefined;
-    return editedTexts[id] ?? formatRange(storedValue ?? defaultValue);
+    return formatRange(storedValue ?? defaultValue);
+  }
+
+  function getText(field: StrategyField): string {
+    return editedTexts[field.id] ?? getInitialText(field);
   }
 
   async function saveStrategy(): Promise<void> {
