@@ -24,6 +24,17 @@ test('typing another site clears the result', async () => {
   expect(screen.queryByText(SUCCESS_TEXT)).toBeNull();
 });
 
+test('correcting an invalid site clears its error', async () => {
+  const app = await checkSite();
+  await app.enterText('Site or address', 'example..org');
+  await app.press('Check');
+  await screen.findByText(/^Enter a site such as/);
+
+  await app.enterText('Site or address', 'example.org');
+
+  expect(screen.queryByText(/^Enter a site such as/)).toBeNull();
+});
+
 test('a disconnect marks the result as outdated', async () => {
   const app = await checkSite();
 

@@ -78,6 +78,24 @@ test('a very long paste becomes a list', async () => {
   expect(screen.getByText('Rules: 1,001')).toBeOnTheScreen();
 });
 
+test('the search for a rule ignores accents', async () => {
+  const app = await openRouting();
+  const lines = Array.from({ length: 20 }, (_, index) => `10.0.0.${index}`);
+  await addRules(app, [...lines, 'météo.example'].join('\n'));
+
+  await app.enterText('Search rules', 'meteo');
+
+  expect(screen.getByText(/météo\.example/)).toBeOnTheScreen();
+});
+
+test('a list that will go direct says what its sites see', async () => {
+  const app = await openRouting();
+
+  await app.press('Import a list');
+
+  expect(screen.getByText(/^These sites will see your real/)).toBeOnTheScreen();
+});
+
 test('an imported file shows its counts', async () => {
   const app = await openRouting();
   await app.platform.files.shareFile('hosts.txt', '0.0.0.0 ads.example\n???');

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { StorageError } from '../services/storage/storageError';
@@ -7,8 +7,10 @@ export interface Task {
   isRunning: boolean;
   errorMessage: string | null;
   setErrorMessage: (message: string | null) => void;
-  /** Does nothing while another task runs. */
-  runTask: (task: () => Promise<void>) => Promise<void>;
+  /** Does nothing while another task runs. Unmounting aborts `signal`. */
+  runTask: (task: (signal: AbortSignal) => Promise<void>) => Promise<void>;
+  /** Aborts a running task and clears the error, for a change of the input. */
+  resetTask: () => void;
 }
 
 /**
@@ -21,6 +23,8 @@ export function useTask(
   const { t } = useTranslation();
   const [isRunning, setIsRunning] = useState(false);
   const [errorMessage, setErrorMessage] = useState<string | null>(null);
+  const abortController = useRef<AbortController>(null);
+  useEffect(() => () => abortController.current?.abort(), []);
 
   function getErrorMessage(error: unknown): string {
     return error instanceof StorageError
@@ -28,15 +32,31 @@ export function useTask(
       : (describeError(error) ?? t('crash.title'));
   }
 
-  async function runTask(task: () => Promise<void>): Promise<void> {
+  const runTask: Task['runTask'] = async task => {
     if (isRunning) {
       return;
     }
+    abortController.current = new AbortController();
+    const { signal } = abortController.current;
     setIsRunning(true);
     setErrorMessage(null);
-    await task().catch(error => setErrorMessage(getErrorMessage(error)));
+    try {
+      await task(signal);
+    } catch (error) {
+      if (!signal.aborted) {
+        setErrorMessage(getErrorMessage(error));
+      }
+    }
+    if (!signal.aborted) {
+      setIsRunning(false);
+    }
+  };
+
+  function resetTask(): void {
+    abortController.current?.abort();
     setIsRunning(false);
+    setErrorMessage(null);
   }
 
-  return { isRunning, errorMessage, setErrorMessage, runTask };
+  return { isRunning, errorMessage, setErrorMessage, runTask, resetTask };
 }

@@ -8,12 +8,16 @@ import { SubscriptionError } from './subscriptionError';
 export type RuleListErrorCode =
   | 'file_unreadable'
   | 'download_failed'
+  | 'http_status'
   | 'too_large'
   | 'no_rules'
   | 'too_many_rules';
 
 export class RuleListError extends Error {
-  constructor(readonly code: RuleListErrorCode) {
+  constructor(
+    readonly code: RuleListErrorCode,
+    readonly httpStatus?: number,
+  ) {
     super(`rule list import failed with code ${code}`);
   }
 }
@@ -44,8 +48,9 @@ export async function pickRuleList({
 export async function downloadRuleList(
   { http, system }: Platform,
   url: string,
+  signal: AbortSignal,
 ): Promise<RuleListContent> {
-  const request = { url, appVersion: system.appVersion };
+  const request = { url, signal, appVersion: system.appVersion };
   const { status, body } = await followRedirects(http, request).catch(
     (error: unknown) => {
       const isTooLarge =
@@ -55,7 +60,7 @@ export async function downloadRuleList(
     },
   );
   if (status !== HttpStatusCode.Ok) {
-    throw new RuleListError('download_failed');
+    throw new RuleListError('http_status', status);
   }
   const { hostname, pathname } = new URL(url);
   return { name: pathname.split('/').at(-1) || hostname, text: body, url };

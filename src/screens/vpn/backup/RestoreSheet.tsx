@@ -28,7 +28,7 @@ export function RestoreSheet({
 }: RestoreSheetProps): ReactNode {
   const { t } = useTranslation();
   const { cipher } = useServices();
-  const { isRunning, errorMessage, runTask } = useBackupTask();
+  const { isRunning, errorMessage, runTask, resetTask } = useBackupTask();
   const [passphrase, setPassphrase] = useState('');
   const [content, setContent] = useState<BackupContent | null>(null);
   const openBackup = (): Promise<void> =>
@@ -45,7 +45,10 @@ export function RestoreSheet({
             returnKeyType="go"
             value={passphrase}
             error={errorMessage}
-            onChangeText={setPassphrase}
+            onChangeText={text => {
+              resetTask();
+              setPassphrase(text);
+            }}
             onSubmitEditing={openBackup}
           />
           <Button

@@ -1,7 +1,6 @@
 import { type ReactNode, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
-import { AppText } from '../../../components/AppText';
 import { Button } from '../../../components/Button';
 import { Sheet } from '../../../components/Sheet';
 import { TextField } from '../../../components/TextField';
@@ -35,12 +34,16 @@ export function AddRulesSheet({
   const dispatch = useAppDispatch();
   const confirmDiscard = useConfirmDiscard();
   const storedCount = useAppSelector(selectRouting).rules.length;
-  const { isRunning, errorMessage, setErrorMessage, runTask } = useRuleTask();
+  const { isRunning, errorMessage, setErrorMessage, runTask, resetTask } =
+    useRuleTask();
   const [text, setText] = useState(initialText);
   const [route, setRoute] = useState(initialRoute);
 
-  async function addRules(): Promise<void> {
-    const parsed = await parseRules({ text, route, isTyped: true });
+  async function addRules(signal: AbortSignal): Promise<void> {
+    const parsed = await parseRules({ text, route, isTyped: true }, { signal });
+    if (signal.aborted) {
+      return;
+    }
     const count = parsed.rules.length;
     const line = parsed.firstSkippedLine?.slice(0, MAX_QUOTED_LENGTH);
     const isTooLong = count > 0 && storedCount + count > MAX_TYPED_RULE_COUNT;
@@ -62,7 +65,7 @@ export function AddRulesSheet({
   }
 
   async function requestClose(): Promise<void> {
-    if (!isRunning && (text === initialText || (await confirmDiscard()))) {
+    if (text === initialText || (await confirmDiscard())) {
       onClose(false);
     }
   }
@@ -87,14 +90,18 @@ export function AddRulesSheet({
         note={t('routing.ruleFieldNote')}
         value={text}
         error={errorMessage}
-        onChangeText={setText}
+        onChangeText={newText => {
+          resetTask();
+          setText(newText);
+        }}
       />
-      <RouteChips value={route} onChange={setRoute} />
-      {route === 'direct' && (
-        <AppText variant="note" color="textSecondary">
-          {t('routing.directNote')}
-        </AppText>
-      )}
+      <RouteChips
+        value={route}
+        onChange={newRoute => {
+          resetTask();
+          setRoute(newRoute);
+        }}
+      />
     </Sheet>
   );
 }

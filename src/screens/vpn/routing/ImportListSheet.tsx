@@ -11,7 +11,11 @@ import { useConfirm } from '../../../contexts/ConfirmContext';
 import { useServices } from '../../../contexts/ServicesContext';
 import { useConfirmDiscard } from '../../../hooks/useDiscardGuard';
 import { useAppSelector } from '../../../hooks/useStore';
-import { parseUrlInput } from '../../../lib/settings/urlInput';
+import { describeUrlError } from '../../../lib/settings/urlError';
+import {
+  addDefaultScheme,
+  parseUrlInput,
+} from '../../../lib/settings/urlInput';
 import { selectRouting } from '../../../selectors/routingSelectors';
 import {
   downloadRuleList,
@@ -31,8 +35,14 @@ export function ImportListSheet({
   const requestConfirmation = useConfirm();
   const confirmDiscard = useConfirmDiscard();
   const { lists } = useAppSelector(selectRouting);
-  const { isRunning, progress, errorMessage, setErrorMessage, importList } =
-    useListImport(onClose);
+  const {
+    isRunning,
+    progress,
+    errorMessage,
+    setErrorMessage,
+    importList,
+    resetTask,
+  } = useListImport(onClose);
   const [urlText, setUrlText] = useState('');
   const [route, setRoute] = useState<RuleRoute>('direct');
 
@@ -45,16 +55,18 @@ export function ImportListSheet({
     });
 
   async function importUrl(): Promise<void> {
-    const parsed = parseUrlInput(
-      urlText.includes('://') ? urlText : `https://${urlText.trim()}`,
-    );
+    const parsed = parseUrlInput(addDefaultScheme(urlText));
     if (!parsed) {
-      setErrorMessage(t('routing.invalidListUrl'));
+      setErrorMessage(
+        describeUrlError(urlText, t) ?? t('routing.invalidListUrl'),
+      );
     } else if (parsed.isSecure || (await confirmInsecureUrl())) {
       const url = parsed.origin + parsed.path;
       const stored = lists.find(list => list.url === url);
       const id = stored?.id ?? services.cipher.generateUuid();
-      await importList({ id, route }, () => downloadRuleList(services, url));
+      await importList({ id, route }, signal =>
+        downloadRuleList(services, url, signal),
+      );
     }
   }
 
@@ -64,7 +76,7 @@ export function ImportListSheet({
   }
 
   async function requestClose(): Promise<void> {
-    if (!isRunning && (urlText === '' || (await confirmDiscard()))) {
+    if (urlText === '' || (await confirmDiscard())) {
       onClose();
     }
   }
@@ -96,13 +108,22 @@ export function ImportListSheet({
         returnKeyType="go"
         value={urlText}
         error={errorMessage}
-        onChangeText={setUrlText}
+        onChangeText={text => {
+          resetTask();
+          setUrlText(text);
+        }}
         onSubmitEditing={importUrl}
       />
       {progress > 0 && (
         <ProgressBar label={t('common.loading')} fraction={progress} />
       )}
-      <RouteChips value={route} onChange={setRoute} />
+      <RouteChips
+        value={route}
+        onChange={newRoute => {
+          resetTask();
+          setRoute(newRoute);
+        }}
+      />
       <AppText variant="bodySmall" color="textSecondary">
         {t('routing.listFormats')}
       </AppText>

@@ -20,8 +20,6 @@ import { RouteCheckResult } from './RouteCheckResult';
 import { UnappliedRulesBanner } from './UnappliedRulesBanner';
 
 interface CheckedSite {
-  /** What the user had typed. */
-  text: string;
   /** The value of selectConnectionKey at the start of the check. */
   connectionKey: string;
   check: RouteCheck;
@@ -32,29 +30,36 @@ export function RouteCheckScreen(): ReactNode {
   const { probes } = useServices();
   const [typedText, setTypedText] = useState('');
   const connectionKey = useAppSelector(selectConnectionKey);
-  const [lastSite, setLastSite] = useState<CheckedSite | null>(null);
-  const site = lastSite?.text === typedText ? lastSite : null;
+  const [site, setSite] = useState<CheckedSite | null>(null);
   const [isAdding, setIsAdding] = useState(false);
-  const { isRunning, errorMessage, setErrorMessage, runTask } = useTask(
-    error =>
+  const { isRunning, errorMessage, setErrorMessage, runTask, resetTask } =
+    useTask(error =>
       error instanceof ProbeError && error.code === 'no_network'
         ? t('common.noInternet')
         : t('routeCheck.interrupted'),
-  );
+    );
 
-  const checkSite = (text: string): Promise<void> =>
-    runTask(async () => {
+  const checkSite = (): Promise<void> =>
+    runTask(async signal => {
       Keyboard.dismiss();
-      setLastSite(null);
-      const check = await checkRoute(probes, text);
-      setLastSite(check && { text, connectionKey, check });
-      setErrorMessage(check ? null : t('routeCheck.invalidSite'));
+      setSite(null);
+      const check = await checkRoute(probes, typedText);
+      if (!signal.aborted) {
+        setSite(check && { connectionKey, check });
+        setErrorMessage(check ? null : t('routeCheck.invalidSite'));
+      }
     });
+
+  function editText(text: string): void {
+    resetTask();
+    setSite(null);
+    setTypedText(text);
+  }
 
   function closeRuleSheet(isSaved: boolean): void {
     setIsAdding(false);
-    if (isSaved && site) {
-      void checkSite(site.text);
+    if (isSaved) {
+      void checkSite();
     }
   }
 
@@ -69,13 +74,13 @@ export function RouteCheckScreen(): ReactNode {
           returnKeyType="go"
           value={typedText}
           error={errorMessage}
-          onChangeText={setTypedText}
-          onSubmitEditing={() => checkSite(typedText)}
+          onChangeText={editText}
+          onSubmitEditing={checkSite}
         />
         <Button
           label={t('routeCheck.check')}
           isLoading={isRunning}
-          onPress={() => checkSite(typedText)}
+          onPress={checkSite}
         />
       </Card>
       {isRunning && <Skeleton rowCount={3} />}

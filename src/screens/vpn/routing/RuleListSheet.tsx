@@ -56,7 +56,9 @@ export function RuleListSheet({
             label={t('subscription.refresh')}
             isLoading={isRunning}
             onPress={() =>
-              importList(list, () => downloadRuleList(services, url))
+              importList(list, signal =>
+                downloadRuleList(services, url, signal),
+              )
             }
           />
         </>

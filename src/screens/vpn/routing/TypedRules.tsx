@@ -11,6 +11,7 @@ import { TextField } from '../../../components/TextField';
 import { useSave } from '../../../hooks/useSave';
 import { useAppSelector } from '../../../hooks/useStore';
 import { formatRuleTarget } from '../../../lib/routing/targets';
+import { normalizeSearchText } from '../../../lib/searchText';
 import { deleteRule, saveRules } from '../../../reducers/routing/routingThunks';
 import { selectRouting } from '../../../selectors/routingSelectors';
 import type { Rule, RuleRoute } from '../../../types/routing';
@@ -58,8 +59,9 @@ export function TypedRules(): ReactNode {
   const [visibleCount, setVisibleCount] = useState(RULES_PER_PAGE);
   const [openTarget, setOpenTarget] = useState<string | null>(null);
   const openRule = rules.find(({ target }) => target === openTarget);
+  const searchText = normalizeSearchText(query.trim());
   const matches = rules.filter(({ target }) =>
-    formatRuleTarget(target).includes(query.trim().toLowerCase()),
+    normalizeSearchText(formatRuleTarget(target)).includes(searchText),
   );
   return (
     <>

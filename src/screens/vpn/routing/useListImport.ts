@@ -16,7 +16,7 @@ interface ListImport extends Omit<Task, 'runTask'> {
   /** `getContent` resolves to null when the user cancels. */
   importList: (
     list: Pick<RuleList, 'id' | 'route'>,
-    getContent: () => Promise<RuleListContent | null>,
+    getContent: (signal: AbortSignal) => Promise<RuleListContent | null>,
   ) => Promise<void>;
 }
 
@@ -27,16 +27,19 @@ export function useListImport(onImported: () => void): ListImport {
   const [progress, setProgress] = useState(0);
 
   const importList: ListImport['importList'] = ({ id, route }, getContent) =>
-    runTask(async () => {
-      const content = await getContent();
+    runTask(async signal => {
+      const content = await getContent(signal);
       if (!content) {
         return;
       }
       const { text, ...origin } = content;
       const parsed = await parseRules(
         { text, route, isTyped: false },
-        { onProgress: setProgress },
+        { signal, onProgress: setProgress },
       );
+      if (signal.aborted) {
+        return;
+      }
       await dispatch(saveList({ ...origin, id, route }, parsed));
       const total = parsed.rules.length;
       showToast('success', t('routing.rulesSaved', { total }));
