@@ -17,20 +17,39 @@ test.each([
   expect(screen.getByText(expectedText)).toBeOnTheScreen();
 });
 
-/** Reports `lines` as every layout of a text at 200%, and returns its final limit. */
-function getMaxFontScale(lines) {
-  jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(2);
+test.each(['2001:4860:4860::8888', '2001:db8::/32', '[2001:db8::1]:443'])(
+  'right-to-left text keeps the IPv6 address %s in order',
+  address => {
+    render(
+      <ServicesContext value={{ system: { isRightToLeft: () => true } }}>
+        <AppText>{`لم يستجب ${address}.`}</AppText>
+      </ServicesContext>,
+    );
+
+    expect(
+      screen.getByText(`لم يستجب \u2066${address}\u2069.`),
+    ).toBeOnTheScreen();
+  },
+);
+
+/** Reports `lines` as every layout of a text, and returns its final props. */
+function layOutText(lines, { fontScale = 2, ...props } = {}) {
+  jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(fontScale);
   render(
     <ServicesContext value={{ system: { isRightToLeft: () => false } }}>
-      <AppText testID="text">{lines.join('')}</AppText>
+      <AppText testID="text" {...props}>
+        {lines.join('')}
+      </AppText>
     </ServicesContext>,
   );
   const nativeEvent = { lines: lines.map(text => ({ text })) };
   for (let layoutCount = 0; layoutCount < 10; layoutCount++) {
     fireEvent(screen.getByTestId('text'), 'textLayout', { nativeEvent });
   }
-  return screen.getByTestId('text').props.maxFontSizeMultiplier;
+  return screen.getByTestId('text').props;
 }
+
+const getMaxFontScale = lines => layOutText(lines).maxFontSizeMultiplier;
 
 test('large text shrinks while a word breaks, but not below its default size', () => {
   expect(getMaxFontScale(['Конфиденциаль', 'ность'])).toBe(1);
@@ -48,4 +67,30 @@ test.each([
   ['inside Chinese text', ['隐私政', '策']],
 ])('large text that wraps %s keeps its size', (_description, lines) => {
   expect(getMaxFontScale(lines)).toBeUndefined();
+});
+
+test.each([
+  [['vpn.exam', 'ple.com'], 'vpn.\u200bexample.\u200bcom'],
+  [['192.0.2.1', '28'], '192.\u200b0.\u200b2.\u200b128'],
+  [['2001:d', 'b8::1'], '2001:\u200bdb8::\u200b1'],
+])('the address in %j wraps after its separators', (lines, expectedText) => {
+  expect(layOutText(lines).children).toBe(expectedText);
+});
+
+test('a long address also wraps after its separators at the default size', () => {
+  const { children } = layOutText(['accounts.exam', 'ple'], { fontScale: 1 });
+
+  expect(children).toBe('accounts.\u200bexample');
+});
+
+test('an address that fits on a line stays whole', () => {
+  expect(layOutText(['Using ', 'example.com']).children).toBe(
+    'Using example.com',
+  );
+});
+
+test('selectable text gets no invisible character', () => {
+  const { children } = layOutText(['exam', 'ple.com'], { selectable: true });
+
+  expect(children).toBe('example.com');
 });

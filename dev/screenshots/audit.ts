@@ -41,6 +41,18 @@ function findOverflowingTexts(elements: HTMLElement[]): string[] {
     .map(element => `text overflows: ${JSON.stringify(element.innerText)}`);
 }
 
+function findClippedPlaceholders(inputs: HTMLInputElement[]): string[] {
+  const context = document.createElement('canvas').getContext('2d')!;
+  return inputs
+    .filter(input => {
+      const { font, paddingLeft } = getComputedStyle(input);
+      context.font = font;
+      const { width } = context.measureText(input.placeholder);
+      return width > input.clientWidth - 2 * parseFloat(paddingLeft);
+    })
+    .map(input => `placeholder is clipped: "${input.placeholder}"`);
+}
+
 /** Addresses, and scripts that wrap between any two characters, are exempt. */
 function findBrokenWords(elements: HTMLElement[]): string[] {
   const wordPattern =
@@ -68,10 +80,12 @@ export async function auditPage(page: Page): Promise<string[]> {
     `:is([tabindex="0"]:not(:empty), button, input, textarea):not([data-testid=simulation-label])${isExposed}`,
   );
   const texts = page.locator(`[dir=auto]:not(input, textarea)${isExposed}`);
+  const inputs = page.locator(`input:placeholder-shown${isExposed}`);
   const faults = await Promise.all([
     targets.evaluateAll(findTargetFaults, MIN_TARGET_SIZE),
     texts.evaluateAll(findOverflowingTexts),
     texts.evaluateAll(findBrokenWords),
+    inputs.evaluateAll(findClippedPlaceholders),
   ]);
   return [...new Set(faults.flat())];
 }

@@ -10,6 +10,7 @@ import { TYPOGRAPHY } from '../theme/tokens';
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 const RIGHT_TO_LEFT_MARK = '\u200f';
+const IPV6_ADDRESS = /\[?[\da-f]{0,4}(:[\da-f]{0,4}){2,}(\]:\d+|\/\d+)?/gi;
 const LATIN_THEN_ARABIC = /^[a-z].*[\u0621-\u064a]/i;
 
 interface AppTextProps extends TextProps {
@@ -27,17 +28,20 @@ export function isolateLeftToRight(text: string): string {
   return LEFT_TO_RIGHT_ISOLATE + text + POP_DIRECTIONAL_ISOLATE;
 }
 
-/** Android takes a paragraph's direction from its first letter, not the layout. */
 function addDirectionMarks(
   content: ReactNode,
   isLeftToRight = false,
 ): ReactNode {
-  if (isLeftToRight) {
-    return [LEFT_TO_RIGHT_ISOLATE, content, POP_DIRECTIONAL_ISOLATE];
+  if (typeof content !== 'string') {
+    return content;
   }
-  return typeof content === 'string' && LATIN_THEN_ARABIC.test(content)
-    ? RIGHT_TO_LEFT_MARK + content
-    : content;
+  if (isLeftToRight) {
+    return isolateLeftToRight(content);
+  }
+  // Right-to-left text would reorder the groups of an IPv6 address.
+  const text = content.replace(IPV6_ADDRESS, isolateLeftToRight);
+  // Android takes a paragraph's direction from its first letter, not the layout.
+  return LATIN_THEN_ARABIC.test(content) ? RIGHT_TO_LEFT_MARK + text : text;
 }
 
 export function AppText({
@@ -52,7 +56,12 @@ export function AppText({
 }: AppTextProps): ReactNode {
   const { colors } = useTheme();
   const { system } = useServices();
-  const wordFit = useWordFit(children, textProps.maxFontSizeMultiplier);
+  const wordFit = useWordFit({
+    ...textProps,
+    children: system.isRightToLeft()
+      ? addDirectionMarks(children, isLeftToRight)
+      : children,
+  });
   return (
     <Text
       // Android 14 scales non-linearly, so a step may leave the lines unchanged.
@@ -67,11 +76,7 @@ export function AppText({
         isTabular && styles.tabular,
         style,
       ]}
-    >
-      {system.isRightToLeft()
-        ? addDirectionMarks(children, isLeftToRight)
-        : children}
-    </Text>
+    />
   );
 }
 

@@ -1,8 +1,7 @@
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 import { Pressable, StyleSheet, View } from 'react-native';
 
-import { useCopyText } from '../hooks/useCopyText';
+import { useCopyGesture } from '../hooks/useCopyGesture';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { useTheme } from '../hooks/useTheme';
 import { MIN_TARGET_SIZE, SPACING } from '../theme/tokens';
@@ -29,18 +28,14 @@ export function DetailRow({
   isMonospace,
   trailing,
 }: DetailRowProps): ReactNode {
-  const { t } = useTranslation();
   const { colors } = useTheme();
-  const copyText = useCopyText();
+  const copyGesture = useCopyGesture(value);
   const isStacked = useIsLargeText() || value.length > MAX_INLINE_VALUE_LENGTH;
   return (
     <View style={styles.container}>
       <Pressable
-        tabIndex={-1}
+        {...copyGesture}
         accessibilityLabel={`${label}, ${value}`}
-        accessibilityActions={[{ name: 'longpress', label: t('common.copy') }]}
-        onAccessibilityAction={() => copyText(value)}
-        onLongPress={() => copyText(value)}
         style={({ pressed }) => [
           styles.row,
           !isStacked && styles.inlineRow,

@@ -24,5 +24,5 @@ export function FieldError({
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', gap: 6 },
-  message: { flex: 1 },
+  message: { flex: 1, minWidth: 0 },
 });

@@ -1,12 +1,20 @@
 import { type ReactNode, type Ref, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import {
+  StyleSheet,
+  Text,
+  TextInput,
+  type TextInputProps,
+  View,
+} from 'react-native';
 
 import { useTheme } from '../hooks/useTheme';
 import { MIN_TARGET_SIZE, RADII, SPACING, TYPOGRAPHY } from '../theme/tokens';
 import { AppText } from './AppText';
 import { FieldError } from './FieldError';
 import { IconButton } from './IconButton';
+
+const INPUT_PADDING = 14;
 
 export interface TextFieldProps extends TextInputProps {
   label: string;
@@ -24,6 +32,7 @@ export function TextField({
   error,
   note,
   kind = 'text',
+  placeholder = kind === 'search' ? label : undefined,
   onFocus,
   onBlur,
   ...inputProps
@@ -32,8 +41,15 @@ export function TextField({
   const { colors } = useTheme();
   const [isFocused, setIsFocused] = useState(false);
   const [isRevealed, setIsRevealed] = useState(false);
+  const [inputWidth, setInputWidth] = useState(0);
+  const [placeholderWidth, setPlaceholderWidth] = useState(0);
   const validBorderColor = isFocused ? colors.primary : colors.outline;
   const isLeftToRight = kind === 'address' || kind === 'secret';
+  // A single line cannot wrap or scroll its placeholder, which must therefore fit.
+  const maxFontScale =
+    inputProps.value === '' && placeholderWidth > 0
+      ? Math.max(1, (inputWidth - 2 * INPUT_PADDING) / placeholderWidth)
+      : undefined;
   return (
     <View style={styles.container}>
       {kind !== 'search' && (
@@ -56,17 +72,32 @@ export function TextField({
           },
         ]}
       >
+        {placeholder !== undefined && !inputProps.multiline && (
+          <Text
+            aria-hidden
+            allowFontScaling={false}
+            numberOfLines={1}
+            onLayout={event =>
+              setPlaceholderWidth(event.nativeEvent.layout.width)
+            }
+            style={styles.measuredPlaceholder}
+          >
+            {placeholder}
+          </Text>
+        )}
         <TextInput
           accessibilityLabel={label}
           accessibilityHint={error ?? undefined}
           autoCapitalize={kind === 'text' ? 'sentences' : 'none'}
           autoCorrect={kind === 'text'}
           importantForAutofill="no"
-          placeholder={kind === 'search' ? label : undefined}
+          maxFontSizeMultiplier={maxFontScale}
+          placeholder={placeholder}
           placeholderTextColor={colors.textTertiary}
           cursorColor={colors.primary}
           secureTextEntry={kind === 'secret' && !isRevealed}
           {...inputProps}
+          onLayout={event => setInputWidth(event.nativeEvent.layout.width)}
           onFocus={event => {
             setIsFocused(true);
             onFocus?.(event);
@@ -124,9 +155,16 @@ const styles = StyleSheet.create({
     flex: 1,
     minWidth: 0,
     minHeight: MIN_TARGET_SIZE,
-    paddingHorizontal: 14,
+    paddingHorizontal: INPUT_PADDING,
     fontFamily: TYPOGRAPHY.body.fontFamily,
     fontSize: TYPOGRAPHY.body.fontSize,
+  },
+  measuredPlaceholder: {
+    ...TYPOGRAPHY.body,
+    position: 'absolute',
+    opacity: 0,
+    // Android rounds a font size up to whole pixels.
+    paddingEnd: SPACING.xs,
   },
   multilineInput: {
     minHeight: 88,

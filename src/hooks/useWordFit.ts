@@ -1,39 +1,53 @@
-import { type ReactNode, useState } from 'react';
-import { PixelRatio, type TextProps } from 'react-native';
+import { useState } from 'react';
+import { PixelRatio, type TextLayoutEvent, type TextProps } from 'react-native';
 
-import { hasBrokenWord } from '../lib/brokenWord';
+import {
+  addAddressBreaks,
+  hasBrokenAddress,
+  hasBrokenWord,
+} from '../lib/brokenWord';
 
 const FONT_SCALE_STEP = 0.15;
-
-type WordFit = Pick<TextProps, 'maxFontSizeMultiplier' | 'onTextLayout'>;
+/** At the default size, the lines of other texts are not worth measuring. */
+const LONG_ADDRESS = /[\w.:/]{16}/;
 
 /**
- * Returns Text props that enlarge `content` only as far as its longest word fits
- * on a line. The text never becomes smaller than its default size.
+ * Returns Text props that keep each word of `children` on one line. The text is
+ * enlarged only as far as its longest word fits, and never becomes smaller than
+ * its default size. An address that does not fit wraps after its separators.
  */
-export function useWordFit(
-  content: ReactNode,
-  maxFontScale?: number | null,
-): WordFit {
-  const [fit, setFit] = useState<{ content: string; fontScale: number }>();
+export function useWordFit({
+  children: text,
+  maxFontSizeMultiplier: maxFontScale,
+  selectable,
+}: TextProps): TextProps {
+  const [fit, setFit] = useState<{ text: string; fontScale: number }>();
+  const [textWithBrokenAddress, setTextWithBrokenAddress] = useState('');
+  if (typeof text !== 'string') {
+    return { children: text };
+  }
   const maxFontSizeMultiplier =
-    fit && fit.content === content ? fit.fontScale : maxFontScale;
+    fit?.text === text ? fit.fontScale : maxFontScale;
   const fontScale = Math.min(
     PixelRatio.getFontScale(),
     maxFontSizeMultiplier ?? Infinity,
   );
-  if (typeof content !== 'string' || fontScale <= 1) {
-    return { maxFontSizeMultiplier };
-  }
+
+  const checkLines = ({ nativeEvent }: TextLayoutEvent): void => {
+    const lines = nativeEvent.lines.map(line => line.text);
+    // A selection would copy the invisible breaks.
+    if (!selectable && hasBrokenAddress(lines)) {
+      setTextWithBrokenAddress(text);
+    }
+    if (fontScale > 1 && hasBrokenWord(lines)) {
+      setFit({ text, fontScale: Math.max(1, fontScale - FONT_SCALE_STEP) });
+    }
+  };
+
   return {
+    children: text === textWithBrokenAddress ? addAddressBreaks(text) : text,
     maxFontSizeMultiplier,
-    onTextLayout: ({ nativeEvent: { lines } }) => {
-      if (hasBrokenWord(lines.map(line => line.text))) {
-        setFit({
-          content,
-          fontScale: Math.max(1, fontScale - FONT_SCALE_STEP),
-        });
-      }
-    },
+    onTextLayout:
+      fontScale > 1 || LONG_ADDRESS.test(text) ? checkLines : undefined,
   };
 }

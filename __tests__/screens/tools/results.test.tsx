@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 
 import probeMessages from '../../fixtures/probe-messages.json';
 import { openFakeTool, openTool } from '../../support/openTool';
@@ -117,4 +117,17 @@ test('Speed Test shows the cause of a failed direction above the gauge', async (
   await screen.findByText('Copy result');
   const [firstText] = screen.getAllByText(/^(Too many requests|Download)/);
   expect(firstText).toHaveTextContent(/^Too many requests/);
+});
+
+test.each([
+  ['DNS Lookup', runOn('example.com'), '203.0.113.80'],
+  ['IP Info', () => {}, '203.0.113.7'],
+])('a long press copies an address of %s', async (name, startRun, address) => {
+  const app = await openFakeTool(name);
+  await startRun(app);
+
+  fireEvent(await screen.findByText(address), 'longPress');
+
+  await screen.findByText('Copied');
+  expect(await app.platform.clipboard.getText()).toBe(address);
 });

@@ -1,11 +1,12 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { Pressable, StyleSheet, View } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Badge } from '../../../components/Badge';
 import { FieldError } from '../../../components/FieldError';
 import { Icon } from '../../../components/Icon';
 import { ListGroup } from '../../../components/ListGroup';
+import { useCopyGesture } from '../../../hooks/useCopyGesture';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useTheme } from '../../../hooks/useTheme';
 import {
@@ -137,7 +138,7 @@ function RecordCell({
   const { t } = text;
   return (
     <View style={sideLabel === undefined && styles.cell}>
-      <AppText variant="label" isLeftToRight selectable>
+      <AppText variant="label" isLeftToRight>
         {record?.value ?? MISSING_VALUE}
       </AppText>
       {record && (
@@ -163,6 +164,7 @@ const MAX_COLUMN_VALUE_LENGTH = 20;
 function RecordRow({ row }: { row: DnsRow }): ReactNode {
   const { t } = useTextContext();
   const { colors } = useTheme();
+  const copyGesture = useCopyGesture((row.device ?? row.backend)?.value ?? '');
   const isStacked =
     useIsLargeText() ||
     SIDES.some(
@@ -172,8 +174,8 @@ function RecordRow({ row }: { row: DnsRow }): ReactNode {
     side => row[side] && t(`dnsLookup.sides.${side}`),
   );
   return (
-    <View
-      accessible
+    <Pressable
+      {...copyGesture}
       accessibilityLabel={joinParts(
         row.key,
         ...sideLabels,
@@ -193,7 +195,7 @@ function RecordRow({ row }: { row: DnsRow }): ReactNode {
           isDifferent={row.isDifferent}
         />
       ))}
-    </View>
+    </Pressable>
   );
 }
 

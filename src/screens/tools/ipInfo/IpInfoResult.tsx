@@ -1,10 +1,11 @@
 import type { ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { Pressable, StyleSheet } from 'react-native';
 
 import { AppText } from '../../../components/AppText';
 import { Card } from '../../../components/Card';
 import { ScalePressable } from '../../../components/ScalePressable';
 import { useServices } from '../../../contexts/ServicesContext';
+import { useCopyGesture } from '../../../hooks/useCopyGesture';
 import { getCountryName } from '../../../lib/diagnostics/countryName';
 import { MISSING_VALUE } from '../../../lib/format/formatter';
 import { MIN_TARGET_SIZE, SPACING } from '../../../theme/tokens';
@@ -43,16 +44,19 @@ function IpInfoResult({ payload }: ResultViewProps<IpInfo>): ReactNode {
   const { t } = text;
   const { system } = useServices();
   const { ip, attribution } = payload;
+  const copyGesture = useCopyGesture(ip);
   return (
     <>
-      <Card accessible style={styles.addressCard}>
-        <AppText variant="label" color="textSecondary" isCentered>
-          {t('diagnose.publicIp')}
-        </AppText>
-        <AppText variant="heading" isCentered isLeftToRight selectable>
-          {ip}
-        </AppText>
-      </Card>
+      <Pressable {...copyGesture}>
+        <Card style={styles.addressCard}>
+          <AppText variant="label" color="textSecondary" isCentered>
+            {t('diagnose.publicIp')}
+          </AppText>
+          <AppText variant="heading" isCentered isLeftToRight>
+            {ip}
+          </AppText>
+        </Card>
+      </Pressable>
       <FieldGroup
         fields={listFields(payload, text)}
         note={t('ipInfo.approximate')}
