@@ -228,3 +228,19 @@ test.each([
     expect((await saveServer(app)).name).toBe(expectedName);
   },
 );
+
+test('the second unnamed server of an address is labelled with its edited host', async () => {
+  const app = await renderApp();
+  for (const password of ['first', 'second']) {
+    const { config } = parseLink(`trojan://${password}@old.example.com:443`);
+    await app.dispatch(addServer(config));
+  }
+  await app.press(/^old\.example\.com:443/);
+  await app.press('Options for old.example.com:443 (2)');
+  await app.press('Edit');
+
+  await app.enterText('Host', 'new.example.com');
+  await app.press('Save');
+
+  expect(await screen.findByText('new.example.com:443')).toBeOnTheScreen();
+});

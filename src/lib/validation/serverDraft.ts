@@ -3,6 +3,7 @@ import { decodePercent, encodePercent } from '../encoding';
 import { DESCRIPTORS, forEachField } from '../protocols/descriptors';
 import { getFieldValues } from '../protocols/fieldValues';
 import type { FieldValues, FormField } from '../protocols/types';
+import { removeNameNumber } from '../servers/uniqueNames';
 import { formatHostPort } from '../settings/urlInput';
 import { validateFields, type Validation } from './validateFields';
 
@@ -38,7 +39,7 @@ export function createDraft(server?: ServerInput): ServerDraft {
     protocol: server.protocol,
     // An empty name follows the address, where a generated one would outlive it.
     name:
-      server.name === formatHostPort(server.host, server.port)
+      removeNameNumber(server).name === formatHostPort(server.host, server.port)
         ? ''
         : server.name,
     security: server.security ?? 'none',
