@@ -51,7 +51,9 @@ export function useTextContext(): TextContext {
 export function joinParts(
   ...parts: (string | false | null | undefined)[]
 ): string {
-  return parts.filter(Boolean).join(' · ');
+  // Beside a Persian digit, a middle dot reads as a zero.
+  const separator = /[۰-۹]/.test(parts.join('')) ? '، ' : ' · ';
+  return parts.filter(Boolean).join(separator);
 }
 
 export function formatField({ label, value }: Field): string {
