@@ -139,6 +139,17 @@ test('the Control tab says that Android revoked Control', async () => {
   expect(screen.getByText(/Android turned this VPN off/)).toBeOnTheScreen();
 });
 
+test('the notice of a revocation can be dismissed', async () => {
+  const { platform, press } = await renderApp();
+  await act(async () =>
+    platform.nativeCore.session.update({ isRevoked: true }),
+  );
+
+  await press('Dismiss');
+
+  expect(screen.queryByText(/Android turned this VPN off/)).toBeNull();
+});
+
 test('an empty allow list from always-on or a restore asks for an app', async () => {
   await renderRunningControl({ appMode: 'allow' });
 

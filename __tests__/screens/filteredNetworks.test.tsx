@@ -35,6 +35,18 @@ test('Details says what the network did and what worked', async () => {
   expect(screen.getByText('Look like Firefox')).toBeOnTheScreen();
 });
 
+test('the notice of a workaround can be dismissed', async () => {
+  const app = await renderSession({
+    workaround: { interferences: ['handshake_reset'], strategies: ['firefox'] },
+  });
+  const notice = screen.getByText(/found another/);
+
+  // The hint about the kill switch follows with the same button.
+  await app.user.press(screen.getAllByRole('button', { name: 'Dismiss' })[0]);
+
+  expect(notice).not.toBeOnTheScreen();
+});
+
 test('a failure names the filter that the evidence shows', async () => {
   const failure = {
     code: 'port_refused',

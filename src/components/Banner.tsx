@@ -1,4 +1,5 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { useTheme } from '../hooks/useTheme';
@@ -13,6 +14,8 @@ interface BannerProps {
   title?: string;
   message: string;
   actions?: ButtonAction[];
+  /** For a past event. A dismissed banner stays hidden until it is mounted again. */
+  isDismissible?: boolean;
 }
 
 /** An inline notice that stays for as long as its cause does. */
@@ -20,9 +23,20 @@ export function Banner({
   tone,
   title,
   message,
-  actions = [],
+  actions: ownActions = [],
+  isDismissible,
 }: BannerProps): ReactNode {
+  const { t } = useTranslation();
   const { colors } = useTheme();
+  const [isDismissed, setIsDismissed] = useState(false);
+  if (isDismissed) {
+    return null;
+  }
+  const dismissAction = {
+    label: t('vpn.dismiss'),
+    onPress: () => setIsDismissed(true),
+  };
+  const actions = isDismissible ? [dismissAction, ...ownActions] : ownActions;
   return (
     <View style={[styles.banner, { backgroundColor: colors.card }]}>
       <View style={{ backgroundColor: getTint(colors[tone]) }}>

@@ -8,5 +8,9 @@ import { Banner } from './Banner';
 export function RevocationBanner(): ReactNode {
   const { t } = useTranslation();
   const isRevoked = useAppSelector(state => selectSession(state).isRevoked);
-  return isRevoked && <Banner tone="warning" message={t('vpn.revoked')} />;
+  return (
+    isRevoked && (
+      <Banner isDismissible tone="warning" message={t('vpn.revoked')} />
+    )
+  );
 }

@@ -15,11 +15,11 @@ export function KilledSessionBanner(): ReactNode {
   }
   return (
     <Banner
+      isDismissible
       tone="warning"
       title={t('killedSession.title')}
       message={t('killedSession.message')}
       actions={[
-        { label: t('vpn.dismiss'), onPress: () => setIsVisible(false) },
         {
           label: t('killedSession.openBatterySettings'),
           onPress: () => system.openSettings('battery'),

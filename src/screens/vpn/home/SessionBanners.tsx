@@ -1,4 +1,4 @@
-import { type ReactNode, useState } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Banner } from '../../../components/Banner';
@@ -13,22 +13,6 @@ import { KilledSessionBanner } from './KilledSessionBanner';
 import { RemovedServerBanner } from './RemovedServerBanner';
 import { UnencryptedBanner } from './UnencryptedBanner';
 import { WorkaroundNotice } from './WorkaroundNotice';
-
-function FailoverBanner({ serverName }: { serverName: string }): ReactNode {
-  const { t } = useTranslation();
-  const [isDismissed, setIsDismissed] = useState(false);
-  return (
-    !isDismissed && (
-      <Banner
-        tone="warning"
-        message={t('vpn.failedOver', { name: serverName })}
-        actions={[
-          { label: t('vpn.dismiss'), onPress: () => setIsDismissed(true) },
-        ]}
-      />
-    )
-  );
-}
 
 /** Tells the user about each change to the session that they did not make. */
 export function SessionBanners(): ReactNode {
@@ -49,7 +33,12 @@ export function SessionBanners(): ReactNode {
         <Banner tone="primary" message={t('vpn.controlRunning')} />
       )}
       {failedServerId && server && (
-        <FailoverBanner key={server.id} serverName={server.name} />
+        <Banner
+          key={server.id}
+          isDismissible
+          tone="warning"
+          message={t('vpn.failedOver', { name: server.name })}
+        />
       )}
       <RemovedServerBanner />
       <UnencryptedBanner />

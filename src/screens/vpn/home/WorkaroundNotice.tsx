@@ -54,6 +54,7 @@ function WorkaroundBanner(workaround: Workaround): ReactNode {
   return (
     <>
       <Banner
+        isDismissible
         tone="primary"
         message={t('workaround.found')}
         actions={[
