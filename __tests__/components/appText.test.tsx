@@ -89,6 +89,10 @@ test('an address that fits on a line stays whole', () => {
   );
 });
 
+test('an address that already wraps at a separator gets no further break', () => {
+  expect(layOutText(['example.com', '/a']).children).toBe('example.com/a');
+});
+
 test('selectable text gets no invisible character', () => {
   const { children } = layOutText(['exam', 'ple.com'], { selectable: true });
 

@@ -19,8 +19,7 @@ export function hasBrokenWord(lines: string[]): boolean {
 /** Returns whether a line break divides a label or a number of an address. */
 export function hasBrokenAddress(lines: string[]): boolean {
   return lines.some(
-    (line, index) =>
-      /\S\w$/.test(line) && /^[\w.:/]/.test(lines[index + 1] ?? ''),
+    (line, index) => /\S\w$/.test(line) && /^\w/.test(lines[index + 1] ?? ''),
   );
 }
 
