@@ -102,6 +102,17 @@ test('Test all marks an unreachable server, and Select fastest leaves it', async
   await waitFor(() => expect(getRow(/Oslo/)).toBeChecked());
 });
 
+test('the offline notice of Test all ends when the network returns', async () => {
+  const app = await renderServerList();
+  await act(async () => app.simulation.setOptions({ isOffline: true }));
+  await app.press('Test all');
+  await screen.findByText('No internet connection');
+
+  await act(async () => app.simulation.setOptions({ isOffline: false }));
+
+  expect(screen.queryByText('No internet connection')).toBeNull();
+});
+
 describe('a running test', () => {
   let app;
   beforeEach(async () => {

@@ -7,6 +7,7 @@ import {
   setTestFailure,
   stopTest,
 } from '../../../reducers/serverTests/serverTestsSlice';
+import { selectHasNetwork } from '../../../selectors/sessionSelectors';
 import { TestProgressCard } from './TestProgressCard';
 
 /** The progress of a server test, or why it ended early. */
@@ -14,7 +15,8 @@ export function TestStatus(): ReactNode {
   const { t } = useTranslation();
   const dispatch = useAppDispatch();
   const failure = useAppSelector(state => state.serverTests.failure);
-  if (!failure) {
+  const hasNetwork = useAppSelector(selectHasNetwork);
+  if (!failure || (failure === 'no_network' && hasNetwork)) {
     return <TestProgressCard onStop={() => dispatch(stopTest())} />;
   }
   return (
