@@ -83,16 +83,23 @@ test('the details of a missing network open the network settings', async () => {
   expect(openSettings).toHaveBeenCalledWith('network');
 });
 
-test('the details of an expired plan lead to its subscription', async () => {
-  const { store, press, user } = await renderApp({
-    options: { failure: { code: 'plan_expired' } },
-  });
-  store.dispatch(addSubscription({ url: SAMPLE_SUBSCRIPTION_URL, name: '' }));
-  await screen.findByText('Automatic');
-  await press('Connect');
-  await press('Details');
+test.each([
+  ['plan_expired', 'Open subscription', 'Last refresh'],
+  ['no_response', 'Open subscription', 'Last refresh'],
+  ['timeout', 'Choose a server', 'Test all'],
+])(
+  "the details of %s offer %s for a provider's server",
+  async (code, action, expectedText) => {
+    const { store, press, user } = await renderApp({
+      options: { failure: { code } },
+    });
+    store.dispatch(addSubscription({ url: SAMPLE_SUBSCRIPTION_URL, name: '' }));
+    await screen.findByText('Automatic');
+    await press('Connect');
+    await press('Details');
 
-  await user.press(screen.getByRole('button', { name: 'Open subscription' }));
+    await user.press(screen.getByRole('button', { name: action }));
 
-  expect(await screen.findByText('Last refresh')).toBeOnTheScreen();
-});
+    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  },
+);

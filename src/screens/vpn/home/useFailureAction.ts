@@ -14,6 +14,19 @@ const OTHER_SERVER_CODES: FailureCode[] = [
   'connection_lost',
   'connection_frozen',
 ];
+/** For a provider's server, an outage or a filter is more likely than a typo. */
+const UNREACHABLE_CODES: FailureCode[] = [
+  'name_not_found',
+  'port_refused',
+  'timeout',
+  'handshake_reset',
+];
+/** Only the provider can replace the login of its server. */
+const LOGIN_CODES: FailureCode[] = [
+  'login_rejected',
+  'no_response',
+  'plan_expired',
+];
 
 /** Returns the action that opens the screen on which `failure` can be fixed. */
 export function useFailureAction(
@@ -47,14 +60,18 @@ export function useFailureAction(
       onPress: () => navigation.navigate('VpnSettings'),
     };
   }
-  if (code === 'plan_expired' && subscriptionId) {
+  if (subscriptionId && LOGIN_CODES.includes(code)) {
     return {
       label: t('failure.openSubscription'),
       onPress: () =>
         navigation.navigate('SubscriptionDetail', { subscriptionId }),
     };
   }
-  if (!server || OTHER_SERVER_CODES.includes(code)) {
+  if (
+    !server ||
+    OTHER_SERVER_CODES.includes(code) ||
+    (subscriptionId && UNREACHABLE_CODES.includes(code))
+  ) {
     return {
       label: t('vpn.chooseServer'),
       onPress: () => navigation.navigate('ServerList'),
