@@ -31,8 +31,9 @@ type tcpFlow struct {
 
 	control  outbound.StreamControl
 	lifetime lifetime
-	// backlog belongs to the upload, and discardedByteCount to the download.
+	// backlog and hasCloseNotify belong to the upload, and discardedByteCount to the download.
 	backlog            uploadBacklog
+	hasCloseNotify     bool
 	discardedByteCount int
 	closeOnce          sync.Once
 }
@@ -82,6 +83,11 @@ func (connection *tcpFlow) copyUpload() {
 
 // flushUpload ends an upload of which the server may still hold a part.
 func (connection *tcpFlow) flushUpload() {
+	if connection.hasCloseNotify {
+		// The destination needs no FIN to see the end, and closes once it has read it all.
+		connection.lifetime.updateState(func(state *flowState) { state.upload, state.drainTime = uploadEnded, abandonTimeout })
+		return
+	}
 	connection.lifetime.updateState(func(state *flowState) { state.upload, state.drainTime = uploadEnded, maxFlushTime })
 	startTime := connection.relay.config.Clock.Now()
 	connection.control.Flush(connection.ctx)
@@ -99,6 +105,7 @@ func (connection *tcpFlow) copyUploadChunk() uploadState {
 		return uploadReset
 	}
 	connection.lifetime.updateState(func(state *flowState) { state.isReplyPending = true })
+	connection.hasCloseNotify = endsWithCloseNotify(buffer[:size])
 	startTime := connection.relay.config.Clock.Now()
 	size, err = connection.stream.Write(buffer[:size])
 	connection.backlog.recordWrite(size, startTime, connection.relay.config.Clock.Now())
