@@ -65,3 +65,60 @@ func TestPausedDownloadsDoNotBlockAnotherQUICStream(t *testing.T) {
 		requireEcho(t, dialStream(t, client, testserver.StartTCPEcho(t)), 1<<20)
 	})
 }
+
+// startStalledUpload returns once a write to a destination that reads nothing has blocked.
+func startStalledUpload(t *testing.T, dialer outbound.Dialer) {
+	const blockDuration = 3 * time.Second
+	stream := dialStream(t, dialer, testserver.StartTCP(t, func(net.Conn) { <-t.Context().Done() }))
+	require.NoError(t, stream.SetDeadline(time.Time{}))
+	ctx, cancel := context.WithCancelCause(t.Context())
+	defer cancel(nil)
+	timer := time.AfterFunc(testTimeout, func() { cancel(nil) })
+	go func() {
+		chunk := make([]byte, 64<<10)
+		for {
+			if _, err := stream.Write(chunk); err != nil {
+				cancel(err)
+				return
+			}
+			timer.Reset(blockDuration)
+		}
+	}()
+	<-ctx.Done()
+	require.Equal(t, context.Canceled, context.Cause(ctx))
+}
+
+func TestStalledUploadsDoNotBlockAnOpenFlow(t *testing.T) {
+	t.Parallel()
+	templates := map[string]contract.Server{
+		"Hysteria2":         streamTemplates["Hysteria2"],
+		"XHTTP over HTTP 2": {Protocol: "vless", Network: "xhttp", Security: "tls", Mode: "stream-one", XHTTPOptions: `{"xmux":{"maxConnections":1}}`},
+		"XHTTP over HTTP 3": {Protocol: "vless", Network: "xhttp", Security: "tls", Mode: "stream-one", ALPN: "h3"},
+	}
+	runConcurrently(t, templates, func(t *testing.T, template contract.Server) {
+		client := newProxy(t, testserver.Start(t, template))
+		stream := dialStream(t, client, testserver.StartTCPEcho(t))
+
+		for range 3 {
+			startStalledUpload(t, client)
+		}
+
+		require.NoError(t, stream.SetDeadline(time.Now().Add(testTimeout)))
+		requireEcho(t, stream, 1<<20)
+	})
+}
+
+func TestFlowsOpenBeyondTheStreamLimitOfAQUICConnection(t *testing.T) {
+	type testCase struct {
+		template    contract.Server
+		streamLimit int
+	}
+	cases := map[string]testCase{"Hysteria2": {streamTemplates["Hysteria2"], 1024}, "XHTTP": {optionTemplates["XHTTP over HTTP 3"], 100}}
+	runConcurrently(t, cases, func(t *testing.T, current testCase) {
+		client, destination := newProxy(t, testserver.Start(t, current.template, testserver.CloseOnEOF())), testserver.StartTCPEcho(t)
+
+		for range current.streamLimit + 1 {
+			requireEcho(t, dialStream(t, client, destination), 1)
+		}
+	})
+}

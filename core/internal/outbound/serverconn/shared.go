@@ -16,10 +16,16 @@ type Reusable interface {
 	IsClosed() bool
 }
 
+// Shareable is a multiplexed connection.
+type Shareable interface {
+	comparable
+	Reusable
+}
+
 // Shared holds one multiplexed connection. Concurrent callers share one attempt,
 // and a closed connection is replaced on demand. A refused login or fingerprint
 // is final, because servers ban clients that repeat a login.
-type Shared[Connection Reusable] struct {
+type Shared[Connection Shareable] struct {
 	connector *Connector
 	connect   func(ctx context.Context) (Connection, error)
 	// hasConnected means that the furthest step of connector is that of an earlier connection.
@@ -37,7 +43,7 @@ type attempt[Connection Reusable] struct {
 }
 
 // NewShared returns a Shared that has not connected yet.
-func NewShared[Connection Reusable](connector *Connector, connect func(ctx context.Context) (Connection, error)) *Shared[Connection] {
+func NewShared[Connection Shareable](connector *Connector, connect func(ctx context.Context) (Connection, error)) *Shared[Connection] {
 	return &Shared[Connection]{connector: connector, connect: connect}
 }
 
@@ -71,11 +77,14 @@ func (shared *Shared[Connection]) PeekConnection() (connection Connection, isOpe
 	return current.connection, !current.connection.IsClosed()
 }
 
-// DiscardConnection makes the next call connect again. The caller closes the old connection.
-func (shared *Shared[Connection]) DiscardConnection() {
+// RetireConnection makes the next call connect again, unless connection has already been
+// replaced. It does not close connection.
+func (shared *Shared[Connection]) RetireConnection(connection Connection) {
 	shared.mutex.Lock()
 	defer shared.mutex.Unlock()
-	shared.current = nil
+	if current := shared.current; current != nil && current.isDone() && current.connection == connection {
+		shared.current = nil
+	}
 }
 
 func (shared *Shared[Connection]) getAttempt(retryInterval time.Duration) *attempt[Connection] {

@@ -39,3 +39,27 @@ func TestSilentServerAfterAnEarlierLoginIsATimeout(t *testing.T) {
 		require.Equal(t, contract.FailureTimeout, GetFailureCode(err))
 	})
 }
+
+// openConnection is the index of the attempt that opened it.
+type openConnection int
+
+func (openConnection) IsClosed() bool { return false }
+
+func TestRetiringAConnectionAgainKeepsItsReplacement(t *testing.T) {
+	connector, attemptCount := NewConnector(underlay.New(&testplatform.Platform{})), 0
+	defer connector.Close()
+	shared := NewShared(connector, func(context.Context) (openConnection, error) {
+		attemptCount++
+		return openConnection(attemptCount), nil
+	})
+	first, err := shared.GetConnection(t.Context())
+	require.NoError(t, err)
+
+	for range 2 {
+		shared.RetireConnection(first)
+		_, err = shared.GetConnection(t.Context())
+		require.NoError(t, err)
+	}
+
+	require.Equal(t, 2, attemptCount)
+}

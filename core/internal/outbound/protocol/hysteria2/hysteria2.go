@@ -24,6 +24,9 @@ import (
 	"homeport/core/internal/outbound/transport/quic"
 )
 
+// maxFlowCount stays below the 1,024 streams that a server allows on a connection by default.
+const maxFlowCount = 1000
+
 // Options are the contract.Server fields of the same names.
 type Options struct {
 	Password string
@@ -51,7 +54,7 @@ func New(connector *serverconn.Connector, dialer *quic.Dialer, options Options) 
 }
 
 func (proxy *proxy) ListenUDP(ctx context.Context, _ netip.AddrPort) (outbound.PacketConn, error) {
-	session, release, err := quic.AcquireSession(ctx, proxy.shared)
+	session, release, err := quic.AcquireSession(ctx, proxy.shared, maxFlowCount)
 	if err != nil {
 		return nil, err
 	}
@@ -117,7 +120,7 @@ func (client *client) Prepare(ctx context.Context) error {
 }
 
 func (client *client) Dial(ctx context.Context) (*serverconn.Conn, error) {
-	session, release, err := quic.AcquireSession(ctx, client.shared)
+	session, release, err := quic.AcquireSession(ctx, client.shared, maxFlowCount)
 	if err != nil {
 		return nil, err
 	}
@@ -126,7 +129,8 @@ func (client *client) Dial(ctx context.Context) (*serverconn.Conn, error) {
 		release()
 		return nil, request.NormalizeError(err)
 	}
-	return serverconn.NewStreamConn(downloadStream{stream, session}, uploadStream{stream}, func() {
+	upload := serverconn.DetectUploadStalls(stream, func() { client.shared.RetireConnection(session) })
+	return serverconn.NewStreamConn(downloadStream{stream, session}, uploadStream{upload, stream}, func() {
 		// Unlike CancelWrite, this unblocks a write and still delivers earlier ones.
 		_ = stream.SetWriteDeadline(time.Now())
 		stream.Close()
@@ -140,9 +144,12 @@ type downloadStream struct {
 	serverconn.InteractionRecorder
 }
 
-type uploadStream struct{ *quicgo.Stream }
+type uploadStream struct {
+	io.WriteCloser
+	stream *quicgo.Stream
+}
 
-func (stream uploadStream) Reset() { stream.CancelWrite(0) }
+func (upload uploadStream) Reset() { upload.stream.CancelWrite(0) }
 
 func (client *client) openRequest(ctx context.Context, destination xnet.Destination) (*request.Request, error) {
 	return request.Open(ctx, client.Dial, func(conn *serverconn.Conn, output request.Output) (request.Codec, error) {

@@ -11,9 +11,9 @@ import (
 // time for its answer. Idle flows cause one keepalive per two intervals.
 const silenceInterval = 30 * time.Second
 
-// runKeepAlive closes the session when it stays silent, and sends nothing while it has
-// no flow. Any received byte counts as an answer, because on a saturated link the real
-// one queues behind downloads.
+// runKeepAlive sends nothing while the session has no flow. It leaves a silent session
+// open, since TCP outlives an outage. Any received byte counts as an answer, because on a
+// saturated link the real one queues behind downloads.
 func (session *session) runKeepAlive(ctx context.Context) {
 	isAnswerPending := false
 	for {
@@ -28,9 +28,9 @@ func (session *session) runKeepAlive(ctx context.Context) {
 		switch {
 		case session.conn.receivedCount.Load() > previousCount:
 			isAnswerPending = false
+			session.isSilent.Store(false)
 		case isAnswerPending:
-			session.client.Close()
-			return
+			session.isSilent.Store(true)
 		case isUsed:
 			isAnswerPending = true
 			go func() { _ = sendKeepAlive(session.client) }()

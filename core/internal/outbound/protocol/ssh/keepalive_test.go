@@ -73,12 +73,13 @@ func TestIdleFlowCausesOneKeepAlivePerMinute(t *testing.T) {
 	require.EqualValues(t, 10, conn.requestCount.Load())
 }
 
-func TestUnansweredKeepAliveClosesSession(t *testing.T) {
+func TestUnansweredKeepAliveMarksTheSessionAndLeavesItOpen(t *testing.T) {
 	conn := &fakeSSHConn{}
 
-	createIdleSession(t, conn, 1)
+	silent := createIdleSession(t, conn, 1)
 
-	require.True(t, conn.isClosed.Load())
+	require.True(t, silent.isSilent.Load())
+	require.False(t, conn.isClosed.Load())
 }
 
 func TestUnusedSessionSendsNoKeepAlive(t *testing.T) {

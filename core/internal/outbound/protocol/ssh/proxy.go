@@ -71,7 +71,7 @@ func (proxy *proxy) DialTCP(ctx context.Context, address string) (outbound.Strea
 	if _, _, err := underlay.SplitHostPort(address); err != nil {
 		return nil, err
 	}
-	proxy.checkSessionsAfterSuspend()
+	proxy.retireUnresponsiveSessions()
 	primary, err := proxy.primary.GetConnection(ctx)
 	if err != nil {
 		return nil, err

@@ -1,15 +1,18 @@
 package ssh
 
 import (
+	"context"
 	"fmt"
 	"io"
 	"net"
 	"sync/atomic"
 	"testing"
+	"time"
 
 	"github.com/stretchr/testify/require"
 
 	"homeport/core/internal/contract"
+	"homeport/core/internal/outbound"
 	"homeport/core/internal/outbound/serverconn"
 	"homeport/core/internal/testplatform"
 	"homeport/core/internal/testserver"
@@ -37,22 +40,44 @@ func startNAT(t *testing.T, serverPort int) (port int, dropMappings func()) {
 	return int(address.Port()), func() { generation.Add(1) }
 }
 
-func TestFlowOpensOnANewLoginWhenTheUnusedOneWasDropped(t *testing.T) {
+// loginBehindNAT returns a proxy, its login and the dropMappings of startNAT.
+func loginBehindNAT(t *testing.T) (client outbound.Proxy, login *session, dropMappings func()) {
 	server := testserver.Start(t, contract.Server{Protocol: "ssh"})
 	port, dropMappings := startNAT(t, server.Port)
 	connector := serverconn.NewConnector(underlay.New(&testplatform.Platform{}))
-	defer connector.Close()
+	t.Cleanup(func() { connector.Close() })
 	endpoint := &serverconn.Endpoint{Connector: connector, Host: "127.0.0.1", Port: port}
 	client, err := New(connector, endpoint, Options{User: server.User, Password: server.Password, ConfirmedHostKey: server.ConfirmedHostKey})
 	require.NoError(t, err)
-	unused, err := client.(*proxy).primary.GetConnection(t.Context())
+	login, err = client.(*proxy).primary.GetConnection(t.Context())
 	require.NoError(t, err)
-	require.NoError(t, sendKeepAlive(unused.client))
+	require.NoError(t, sendKeepAlive(login.client))
+	return client, login, dropMappings
+}
+
+func TestFlowOpensOnANewLoginWhenTheUnusedOneWasDropped(t *testing.T) {
+	client, unused, dropMappings := loginBehindNAT(t)
 	dropMappings()
 	unused.unverifiedCount.Store(unused.conn.receivedCount.Load())
 
-	_, err = client.DialTCP(t.Context(), testserver.StartTCPEcho(t).String())
+	_, err := client.DialTCP(t.Context(), testserver.StartTCPEcho(t).String())
 
 	require.NoError(t, err)
 	require.True(t, unused.IsClosed())
+}
+
+func TestFlowOpensOnANewLoginBesideASilentOneThatHasFlows(t *testing.T) {
+	client, silent, dropMappings := loginBehindNAT(t)
+	destination := testserver.StartTCPEcho(t).String()
+	ctx, cancel := context.WithTimeout(t.Context(), time.Minute)
+	defer cancel()
+	_, err := client.DialTCP(ctx, destination)
+	require.NoError(t, err)
+	dropMappings()
+	silent.isSilent.Store(true)
+
+	_, err = client.DialTCP(ctx, destination)
+
+	require.NoError(t, err)
+	require.False(t, silent.IsClosed())
 }

@@ -21,6 +21,8 @@ type session struct {
 	flowCount atomic.Int32
 	// isRetired is true once the session gets no new flows.
 	isRetired atomic.Bool
+	// isSilent is true when a keepalive has had no answer for silenceInterval.
+	isSilent atomic.Bool
 	// unverifiedCount is conn.receivedCount as of the last keepalive that was skipped.
 	unverifiedCount atomic.Int64
 	isChecking      atomic.Bool

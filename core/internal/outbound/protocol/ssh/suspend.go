@@ -10,19 +10,21 @@ import (
 // wakeCheckTimeout includes the time in which a mobile radio leaves its idle state.
 const wakeCheckTimeout = 1500 * time.Millisecond
 
-// checkSessionsAfterSuspend retires the logins that no longer answer. No keepalive
-// is sent during suspend, so a NAT may have dropped them.
-func (proxy *proxy) checkSessionsAfterSuspend() {
+// retireUnresponsiveSessions checks the logins that have left a keepalive unanswered.
+// After a suspend it checks all, since a NAT may have dropped them for lack of keepalives.
+func (proxy *proxy) retireUnresponsiveSessions() {
 	proxy.wakeCheckMutex.Lock()
 	defer proxy.wakeCheckMutex.Unlock()
-	if proxy.suspendDetector.TakeSuspendedTime() == 0 {
-		return
-	}
+	hasSuspended := proxy.suspendDetector.TakeSuspendedTime() > 0
 	var checks sync.WaitGroup
 	for _, shared := range append([]*serverconn.Shared[*session]{proxy.primary}, proxy.extras...) {
+		session, isOpen := shared.PeekConnection()
+		if !isOpen || (!session.isSilent.Swap(false) && !hasSuspended) {
+			continue
+		}
 		checks.Go(func() {
-			if session, isOpen := shared.PeekConnection(); isOpen && !session.answersWithin(wakeCheckTimeout) {
-				shared.DiscardConnection()
+			if !session.answersWithin(wakeCheckTimeout) {
+				shared.RetireConnection(session)
 				session.isRetired.Store(true)
 				session.closeIfDrained()
 			}

@@ -2,49 +2,16 @@ package httpclient
 
 import (
 	"context"
-	"crypto/tls"
-	"errors"
-	"io"
-	"net"
 	"net/http"
 	"net/http/httptrace"
 	"sync"
 	"sync/atomic"
-	"time"
-
-	"golang.org/x/net/http2"
 
 	"homeport/core/internal/outbound/serverconn"
 )
 
-// IdleTimeout ends an HTTP connection that carries no request, before its first TCP keepalive.
-const IdleTimeout = 270 * time.Second
-
-// pingTimeout outlasts a short outage together with the retransmission backoff after it.
-const pingTimeout = time.Minute
-
 // grpcStatusUnimplemented is the answer to a wrong gRPC service name.
 const grpcStatusUnimplemented = "12"
-
-// NewHTTP2Transport returns a client that pings after keepAlivePeriod of
-// silence, or never if that is 0. An unused connection ends before its first ping.
-//
-//nolint:staticcheck // Its successor http.Transport dials once per waiting request.
-func NewHTTP2Transport(dialer serverconn.Dialer, keepAlivePeriod time.Duration) *http2.Transport {
-	idleTimeout := IdleTimeout
-	if keepAlivePeriod > 0 {
-		idleTimeout = min(idleTimeout, serverconn.GetUnusedTimeout(keepAlivePeriod))
-	}
-	return &http2.Transport{
-		AllowHTTP:       true,
-		IdleConnTimeout: idleTimeout,
-		ReadIdleTimeout: keepAlivePeriod,
-		PingTimeout:     pingTimeout,
-		DialTLSContext: func(ctx context.Context, _, _ string, _ *tls.Config) (net.Conn, error) {
-			return dialer.Dial(ctx)
-		},
-	}
-}
 
 // Exchange is an HTTP request whose response may arrive only after its upload began.
 type Exchange struct {
@@ -124,27 +91,4 @@ func (exchange *Exchange) RecordInteraction() {
 	} else if body, canRecord := exchange.body.Load().(serverconn.InteractionRecorder); canRecord {
 		body.RecordInteraction()
 	}
-}
-
-// UploadPipe is the streamed body of an exchange.
-type UploadPipe struct {
-	*io.PipeWriter
-	Exchange *Exchange
-}
-
-// NewUploadPipe returns the two ends of a request body that the end of ctx closes.
-func NewUploadPipe(ctx context.Context) (io.ReadCloser, *UploadPipe) {
-	reader, writer := io.Pipe()
-	context.AfterFunc(ctx, func() { writer.CloseWithError(net.ErrClosed) })
-	return reader, &UploadPipe{PipeWriter: writer}
-}
-
-// Write reports the failure of the exchange, which is why its body was closed.
-func (pipe *UploadPipe) Write(payload []byte) (int, error) {
-	length, err := pipe.PipeWriter.Write(payload)
-	if err != nil {
-		<-pipe.Exchange.done
-		err = errors.Join(pipe.Exchange.err, err)
-	}
-	return length, err
 }

@@ -24,15 +24,15 @@ func startUsageCounter(keepAlivePeriod time.Duration, onExpiry func()) *usageCou
 	return &usageCounter{timeout: timeout, timer: time.AfterFunc(timeout, onExpiry)}
 }
 
-// addFlow returns false after the expiry.
-func (counter *usageCounter) addFlow() (isAdded bool) {
+// addFlow returns the new number of flows, which is 0 after the expiry.
+func (counter *usageCounter) addFlow() (flowCount int) {
 	counter.mutex.Lock()
 	defer counter.mutex.Unlock()
 	if counter.flowCount == 0 && !counter.timer.Stop() {
-		return false
+		return 0
 	}
 	counter.flowCount++
-	return true
+	return counter.flowCount
 }
 
 func (counter *usageCounter) removeFlow() {
@@ -52,21 +52,27 @@ func (conn *Conn) getConn() *Conn { return conn }
 
 // Session is a Conn, or a type that embeds one.
 type Session interface {
-	serverconn.Reusable
+	serverconn.Shareable
 	getConn() *Conn
 }
 
 // AcquireSession returns the connection of shared, which counts as used until release
-// is called. release is idempotent.
-func AcquireSession[S Session](ctx context.Context, shared *serverconn.Shared[S]) (session S, release func(), err error) {
+// is called. release is idempotent. A connection that reaches maxFlowCount gets no
+// further flows, since they would wait at the server's stream limit.
+func AcquireSession[S Session](ctx context.Context, shared *serverconn.Shared[S], maxFlowCount int) (session S, release func(), err error) {
 	for {
 		if session, err = shared.GetConnection(ctx); err != nil {
 			return session, nil, err
 		}
 		conn := session.getConn()
-		if conn.usage.addFlow() {
+		switch flowCount := conn.usage.addFlow(); {
+		case flowCount == 0:
+			conn.Close()
+		case flowCount > maxFlowCount:
+			conn.usage.removeFlow()
+			shared.RetireConnection(session)
+		default:
 			return session, sync.OnceFunc(conn.usage.removeFlow), nil
 		}
-		conn.Close()
 	}
 }

@@ -18,8 +18,8 @@ func runWithUsageCounter(t *testing.T, run func(t *testing.T, counter *usageCoun
 
 func TestConnectionWithAFlowNeverExpires(t *testing.T) {
 	runWithUsageCounter(t, func(t *testing.T, counter *usageCounter, isExpired *atomic.Bool) {
-		require.True(t, counter.addFlow())
-		require.True(t, counter.addFlow())
+		require.Equal(t, 1, counter.addFlow())
+		require.Equal(t, 2, counter.addFlow())
 		counter.removeFlow()
 
 		time.Sleep(time.Hour)
@@ -30,12 +30,12 @@ func TestConnectionWithAFlowNeverExpires(t *testing.T) {
 
 func TestUnusedConnectionExpiresBeforeItsFirstKeepAlive(t *testing.T) {
 	runWithUsageCounter(t, func(t *testing.T, counter *usageCounter, isExpired *atomic.Bool) {
-		require.True(t, counter.addFlow())
+		require.Equal(t, 1, counter.addFlow())
 		counter.removeFlow()
 
 		time.Sleep(keepAlivePeriod - time.Millisecond)
 
 		require.True(t, isExpired.Load())
-		require.False(t, counter.addFlow())
+		require.Zero(t, counter.addFlow())
 	})
 }

@@ -67,7 +67,7 @@ func newEndpoint(server contract.Server, connector *serverconn.Connector, config
 		HMaxRequestTimes: config.Xmux.HMaxRequestTimes,
 		HMaxReusableSecs: config.Xmux.HMaxReusableSecs,
 	}, func() splithttp.XmuxConn {
-		return xmuxConn{httpclient.NewSuspendAwareTransport(connector.Network, newTransport)}
+		return xmuxConn{httpclient.NewRotatingTransport(connector.Network, newTransport)}
 	})
 	return endpoint, nil
 }
@@ -85,7 +85,7 @@ func (endpoint *endpoint) configureTCP(server contract.Server) (func() httpclien
 	endpoint.prepare = dialer.Prepare
 	if !endpoint.isHTTP1 {
 		keepAlivePeriod := cmp.Or(time.Duration(endpoint.config.Xmux.HKeepAlivePeriod)*time.Second, xnet.ChromeH2KeepAlivePeriod)
-		return func() httpclient.Transport { return httpclient.NewHTTP2Transport(dialer, max(keepAlivePeriod, 0)) }, nil
+		return func() httpclient.Transport { return httpclient.NewHTTP2Transport(dialer.Dial, max(keepAlivePeriod, 0)) }, nil
 	}
 	dial := func(ctx context.Context, _, _ string) (net.Conn, error) {
 		// http.Transport continues a dial after its request was cancelled.

@@ -6,18 +6,23 @@ import (
 	"net/http/httptrace"
 
 	"homeport/core/internal/outbound/serverconn"
+	"homeport/core/internal/outbound/transport/httpclient"
 	"homeport/core/internal/outbound/transport/quic"
 )
+
+// maxHTTP3RequestCount stays below the 100 streams that Xray allows on a connection.
+const maxHTTP3RequestCount = 90
 
 type sharedHTTP3Transport struct {
 	shared *serverconn.Shared[*quic.Conn]
 }
 
 func (client sharedHTTP3Transport) RoundTrip(request *http.Request) (*http.Response, error) {
-	conn, release, err := quic.AcquireSession(request.Context(), client.shared)
+	conn, release, err := quic.AcquireSession(request.Context(), client.shared, maxHTTP3RequestCount)
 	if err != nil {
 		return nil, err
 	}
+	httpclient.AddStallHandler(request, func() { client.shared.RetireConnection(conn) })
 	if trace := httptrace.ContextClientTrace(request.Context()); trace != nil && trace.GotConn != nil {
 		trace.GotConn(httptrace.GotConnInfo{})
 	}
