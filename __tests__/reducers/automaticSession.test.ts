@@ -4,6 +4,7 @@ import {
   deleteServer,
   importServers,
   selectAutomatic,
+  updateServer,
 } from '../../src/reducers/servers/serverThunks';
 import { getProfile } from '../../src/reducers/session/profileThunks';
 import {
@@ -83,14 +84,24 @@ test('a refresh that leaves one new server keeps the profile automatic', async (
   });
 });
 
-test('the reminder names the active server, not the best ranked one', async () => {
-  await connectToOslo();
-  await subscriber.refreshWith(BODY, RENEWED_PLAN);
+test('the profile has one reminder for each expiry in the group', async () => {
+  await subscriber.subscribeTo(BODY, RENEWED_PLAN);
+  const server = getServer('bern');
+  const expiresAt = '2090-01-01T00:00:00.000Z';
 
-  const measurements = { [getServer('bern').id]: { latencyMs: 40 } };
-  await dispatch(commitCatalog({ measurements }));
+  await dispatch(updateServer(server.id, { ...server, expiresAt }));
 
-  expect((await getTunnelProfile()).reminder.body).toContain('oslo');
+  const body = expect.stringContaining('{{name}} expires');
+  expect((await getTunnelProfile()).reminders).toEqual({
+    [getServer('oslo').expiresAt]: expect.objectContaining({
+      expiryTimeMs: 4_000_000_000_000,
+      body,
+    }),
+    [expiresAt]: expect.objectContaining({
+      expiryTimeMs: Date.parse(expiresAt),
+      body,
+    }),
+  });
 });
 
 test('a server that rejected the login takes part again after a renewal', async () => {

@@ -25,9 +25,9 @@ test('a changed setting moves the reminder of the start profile', async () => {
   await dispatch(updateSettings('vpn', { reminderMinutes: 11 }));
 
   await waitFor(() =>
-    expect(platform.nativeCore.getStartProfile().tunnel.reminder.timeMs).toBe(
-      startMs + MINUTE_MS,
-    ),
+    expect(
+      Object.values(platform.nativeCore.getStartProfile().tunnel.reminders),
+    ).toMatchObject([{ timeMs: startMs + MINUTE_MS }]),
   );
 });
 

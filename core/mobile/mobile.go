@@ -95,6 +95,14 @@ func GetSessionJSON() string {
 	return contract.EncodeJSON(snapshot)
 }
 
+// TakeReminderUpdateJSON returns a contract.ReminderUpdate. The host calls it after
+// each system status and at the alarm, with its permission to post notifications.
+func TakeReminderUpdateJSON(canNotify bool) string {
+	var update contract.ReminderUpdate
+	notifyCore(func(c *core) { update = c.controller.TakeReminderUpdate(canNotify) })
+	return contract.EncodeJSON(update)
+}
+
 // SetStatisticsEnabled turns the statistics event of each second on or off.
 func SetStatisticsEnabled(isEnabled bool) {
 	notifyCore(func(c *core) { c.controller.SetStatisticsEnabled(isEnabled) })

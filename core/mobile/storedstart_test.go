@@ -65,15 +65,3 @@ func TestStoredStartFailsWithoutAProfileOrAServer(t *testing.T) {
 
 	assert.ErrorContains(t, StartStoredSession("tile"), "no server")
 }
-
-func TestHostSchedulesTheReminderFromConnectUntilDisconnect(t *testing.T) {
-	h := newTunnelHost(t, "vless")
-	h.profile.Tunnel.Reminder = &contract.Reminder{TimeMs: 1}
-	h.storeProfile()
-	h.startSession()
-	h.statuses.waitFor(t, func(status contract.SystemStatus) bool { return status.Reminder != nil })
-
-	StopSession()
-
-	h.statuses.waitFor(t, func(status contract.SystemStatus) bool { return status.Reminder == nil })
-}

@@ -69,7 +69,6 @@ export function createTunnelProfile(
       splitApps: [],
       resolvers: [network.resolver.plain],
       probeHosts: PROBE_HOSTS,
-      reminder: null,
       ...settings,
     },
   };

@@ -11,10 +11,10 @@ import {
 const fixture = setUpFixture();
 
 /** Stores a profile, then starts a process that the app has never called. */
-async function restartWithStoredProfile(settings = {}) {
+async function restartWithStoredProfile() {
   const { network, phone } = fixture;
   const { server } = await startVpnServer(network, 'trojan');
-  await phone.saveStartProfile(createTunnelProfile(network, server, settings));
+  await phone.saveStartProfile(createTunnelProfile(network, server));
   await phone.restartProcess();
   return server;
 }
@@ -51,20 +51,27 @@ test('always-on restores traffic under the kill switch after process death', asy
 });
 
 test('a start without JavaScript hands the expiry reminder to the system', async () => {
-  const { phone } = fixture;
+  const { network, phone } = fixture;
+  const { server } = await startVpnServer(network, 'trojan');
+  const expiresAt = '2090-01-01T00:00:00.000Z';
   const reminder = {
-    timeMs: Date.now() + 3_600_000,
+    timeMs: Date.parse(expiresAt) - 600_000,
+    expiryTimeMs: Date.parse(expiresAt),
     title: 'Expiring',
-    body: 'In 10 minutes',
+    body: '{{name}} in 10 minutes',
     channelName: 'Reminders',
   };
-  await restartWithStoredProfile({ reminder });
+  const reminders = { [expiresAt]: reminder };
+  await phone.saveStartProfile(
+    createTunnelProfile(network, { ...server, expiresAt }, { reminders }),
+  );
+  await phone.restartProcess();
 
   await phone.connectWithoutApp('tile');
 
   expect(
     await waitUntil('a reminder', () => phone.systemStatus?.reminder),
-  ).toEqual(reminder);
+  ).toEqual({ ...reminder, body: `${server.name} in 10 minutes` });
 });
 
 test('a start without a stored profile fails and opens no TUN', async () => {

@@ -24,7 +24,6 @@ interface ProfileServers {
   server: Server | null;
   failoverServers: Server[];
   isAutomatic?: true;
-  reminderServer?: Server | null;
 }
 
 export function selectIsAutomatic(state: RootState): boolean {
@@ -101,11 +100,6 @@ export function selectProfileServers(state: RootState): ProfileServers {
   const [server, ...failoverServers] = selectRaceCandidates(state);
   // Without a candidate, the selected server's failure tells the user what to fix.
   return server
-    ? {
-        server,
-        failoverServers,
-        isAutomatic: true,
-        reminderServer: selectedServer,
-      }
+    ? { server, failoverServers, isAutomatic: true }
     : { server: selectedServer, failoverServers };
 }

@@ -32,6 +32,8 @@ export interface ProbeHost {
 export interface ExpiryReminder {
   /** Epoch time at which to notify. */
   timeMs: number;
+  /** Epoch time from which it is too late to notify. */
+  expiryTimeMs: number;
   title: string;
   body: string;
   channelName: string;
@@ -52,7 +54,11 @@ export interface TunnelProfile {
   resolvers: Resolver[];
   /** Replaces the core's default hosts. */
   probeHosts?: ProbeHost[];
-  reminder: ExpiryReminder | null;
+  /**
+   * One per `expiresAt` in the group, which is its key. The core takes that of the
+   * active server, and puts the server's name in place of `{{name}}` in the body.
+   */
+  reminders?: Record<string, ExpiryReminder>;
   /** Absent means `automatic`. */
   strategy?: StrategySetting;
 }

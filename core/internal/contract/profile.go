@@ -76,8 +76,11 @@ type TunnelProfile struct {
 	SplitApps       []string        `json:"splitApps"`
 	ProbeHosts      []ProbeHost     `json:"probeHosts,omitempty"`
 	Resolvers       []Resolver      `json:"resolvers"`
-	Reminder        *Reminder       `json:"reminder"`
 	Strategy        StrategySetting `json:"strategy,omitzero"`
+
+	Reminders map[string]*Reminder `json:"reminders,omitempty"`
+	// LegacyReminder names Server. Only a profile that an older version stored has it.
+	LegacyReminder *Reminder `json:"reminder,omitempty"`
 }
 
 // ControlProfile configures ModeControl.
@@ -92,14 +95,6 @@ type Resolver struct {
 	ID        string   `json:"id"`
 	Addresses []string `json:"addresses"`
 	DoHURL    string   `json:"dohUrl,omitempty"`
-}
-
-// Reminder is the notification that precedes a server's expiry.
-type Reminder struct {
-	TimeMs      int64  `json:"timeMs"`
-	Title       string `json:"title"`
-	Body        string `json:"body"`
-	ChannelName string `json:"channelName"`
 }
 
 // SystemText is translated text for the notification, the tile and the widget.

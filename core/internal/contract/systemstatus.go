@@ -18,8 +18,8 @@ type SystemStatus struct {
 	// Notification is absent exactly when the VPN service must stop.
 	Notification *Notification `json:"notification,omitempty"`
 	Tile         Tile          `json:"tile"`
-	// Reminder is present only while the tunnel is connected. The host schedules
-	// it, and cancels it when it is absent.
+	// Reminder is that of the active server, and present only while the tunnel is
+	// connected. The host takes a ReminderUpdate after each status.
 	Reminder *Reminder `json:"reminder,omitempty"`
 }
 

@@ -12,9 +12,10 @@ import (
 // publisher calls the host in order, on a goroutine that holds no lock and
 // exists only while calls are queued.
 type publisher struct {
-	// The lock of the Controller guards the last published values.
-	lastSnapshot contract.Session
-	lastStatus   contract.SystemStatus
+	// The lock of the Controller guards these three fields.
+	lastSnapshot    contract.Session
+	lastStatus      contract.SystemStatus
+	reminderTracker systemui.ReminderTracker
 
 	mutex        sync.Mutex
 	queue        []func() error
@@ -24,6 +25,13 @@ type publisher struct {
 // EmitEvent sends event to the app, after the events that precede it.
 func (c *Controller) EmitEvent(event any) {
 	c.publisher.enqueueCall(c.platform.OnEvent, event)
+}
+
+// TakeReminderUpdate returns the host's next calls for the expiry reminder.
+func (c *Controller) TakeReminderUpdate(canNotify bool) contract.ReminderUpdate {
+	c.mutex.Lock()
+	defer c.mutex.Unlock()
+	return c.publisher.reminderTracker.TakeUpdate(c.publisher.lastStatus, c.clock.Now().UnixMilli(), canNotify)
 }
 
 func (c *Controller) publishChanges() {
@@ -84,9 +92,10 @@ func (c *Controller) getLastMode() contract.Mode {
 func (c *Controller) buildSystemStatus(snapshot contract.Session) contract.SystemStatus {
 	input := systemui.Input{Session: snapshot, Text: c.text, HasStoredServer: c.storedProfile != nil && c.storedProfile.Tunnel != nil}
 	if c.active != nil {
-		input.ServerName = c.active.getStatus().ActiveServer.Name
+		server := c.active.getStatus().ActiveServer
+		input.ServerName = server.Name
 		if input.HasStoredServer {
-			input.Reminder = c.storedProfile.Tunnel.Reminder
+			input.Reminder = c.storedProfile.Tunnel.BuildReminder(server)
 		}
 	}
 	return systemui.BuildStatus(input)

@@ -53,7 +53,7 @@ func TestProfileWithTheSameConnectionDoesNotReconnect(t *testing.T) {
 		f.startWith(working)
 
 		f.profile.Server.Name, f.profile.Server.ExpiresAt = "Renamed", "2031-01-01T00:00:00Z"
-		f.profile.Reminder, f.profile.FailoverServers = &contract.Reminder{}, []contract.Server{{ID: "second"}}
+		f.profile.Reminders, f.profile.FailoverServers = map[string]*contract.Reminder{f.profile.Server.ExpiresAt: {}}, []contract.Server{{ID: "second"}}
 		f.applyProfile()
 
 		assert.Len(t, f.proxies, 1)

@@ -19,19 +19,19 @@ import { isUnconfirmedUnencrypted } from '../servers/encryption';
 import { parseResolverInput } from '../settings/resolverInput';
 import { getServerProblem } from '../validation/serverProblem';
 
+/** The core replaces it with the name of the active server. */
+const SERVER_NAME_PLACEHOLDER = '{{name}}';
+
 export interface ProfileInput {
   mode: SessionMode;
   server: Server | null;
   failoverServers: Server[];
   isAutomatic?: boolean;
-  /** The server in use, which under Automatic need not be `server`. */
-  reminderServer?: Server | null;
   settings: Settings;
   routingRevision?: string;
   dnsProviders: DnsProvider[];
   probeHosts?: ProbeHost[];
   backendUrl: string;
-  nowMs: number;
   language: string;
   t: TFunction;
 }
@@ -64,19 +64,29 @@ function getControlResolvers(
 }
 
 function buildReminder(
-  server: Server,
-  { settings, nowMs, language, t }: ProfileInput,
-): ExpiryReminder | null {
-  if (!server.expiresAt || Date.parse(server.expiresAt) <= nowMs) {
-    return null;
-  }
-  const time = createFormatter(language, t).formatDateTime(server.expiresAt);
+  expiresAt: string,
+  { settings, language, t }: ProfileInput,
+): ExpiryReminder {
+  const time = createFormatter(language, t).formatDateTime(expiresAt);
   return {
-    timeMs: getReminderTimeMs(server.expiresAt, settings.vpn.reminderMinutes),
+    timeMs: getReminderTimeMs(expiresAt, settings.vpn.reminderMinutes),
+    expiryTimeMs: Date.parse(expiresAt),
     title: t('reminder.title'),
-    body: t('reminder.body', { name: server.name, time }),
+    body: t('reminder.body', { name: SERVER_NAME_PLACEHOLDER, time }),
     channelName: t('vpnSettings.reminder'),
   };
+}
+
+function buildReminders(
+  servers: Server[],
+  input: ProfileInput,
+): Record<string, ExpiryReminder> {
+  const expiries = new Set(servers.map(({ expiresAt }) => expiresAt ?? ''));
+  return Object.fromEntries(
+    [...expiries]
+      .filter(expiresAt => Number.isFinite(Date.parse(expiresAt)))
+      .map(expiresAt => [expiresAt, buildReminder(expiresAt, input)]),
+  );
 }
 
 function buildSystemText(t: TFunction): SystemText {
@@ -137,7 +147,7 @@ export function buildProfile(input: ProfileInput): SessionProfile {
       splitApps: vpn.splitApps,
       resolvers: getTunnelResolvers(vpn.tunnelDns, dnsProviders),
       probeHosts: input.probeHosts,
-      reminder: buildReminder(input.reminderServer ?? server, input),
+      reminders: buildReminders([server, ...input.failoverServers], input),
       strategy: vpn.strategy,
     },
     control: {

@@ -45,7 +45,6 @@ export function getCurrentProfile(): AppThunk<SessionProfile> {
       dnsProviders,
       probeHosts,
       backendUrl: selectBackendUrl(state, defaultBackendUrl),
-      nowMs: Date.now(),
       language: i18n.language,
       t: i18n.t,
     });
