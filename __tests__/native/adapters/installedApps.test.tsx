@@ -6,14 +6,14 @@ import { installedApps } from '../../../src/services/device/installedApps';
 import { readModuleFiles } from '../support/sourceFiles';
 
 test.each([
-  { isDefined: false, isGranted: false, expected: true },
-  { isDefined: true, isGranted: false, expected: false },
-  { isDefined: true, isGranted: true, expected: true },
+  { isRuntime: false, isGranted: false, expected: true },
+  { isRuntime: true, isGranted: false, expected: false },
+  { isRuntime: true, isGranted: true, expected: true },
 ])(
   'hasAccess follows the permission: %j',
-  async ({ isDefined, isGranted, expected }) => {
-    expoModules.HomeportDevice.isPermissionDefined.mockResolvedValueOnce(
-      isDefined,
+  async ({ isRuntime, isGranted, expected }) => {
+    expoModules.HomeportDevice.isRuntimePermission.mockResolvedValueOnce(
+      isRuntime,
     );
     jest.spyOn(PermissionsAndroid, 'check').mockResolvedValue(isGranted);
 

@@ -28,7 +28,7 @@ export const expoModules = {
   },
   HomeportDevice: {
     getIconUri: createAsyncMock(null),
-    isPermissionDefined: createAsyncMock(false),
+    isRuntimePermission: createAsyncMock(false),
     scanImage: createAsyncMock([]),
     sendGetRequest: createAsyncMock(),
   },

@@ -9,7 +9,7 @@ const VENDOR_PERMISSION =
 
 export const installedApps: InstalledApps = {
   hasAccess: async () =>
-    !(await deviceModule.isPermissionDefined(VENDOR_PERMISSION)) ||
+    !(await deviceModule.isRuntimePermission(VENDOR_PERMISSION)) ||
     PermissionsAndroid.check(VENDOR_PERMISSION),
   requestAccess: async () =>
     (await PermissionsAndroid.request(VENDOR_PERMISSION)) === 'granted',
