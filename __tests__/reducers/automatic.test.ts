@@ -1,19 +1,19 @@
 import { commitCatalog } from '../../src/reducers/servers/catalogThunks';
+import { confirmUnencrypted } from '../../src/reducers/servers/confirmationThunks';
 import {
-  addServer,
-  confirmUnencrypted,
   selectAutomatic,
   selectServer,
+} from '../../src/reducers/servers/selectionThunks';
+import {
+  addServer,
   updateServer,
 } from '../../src/reducers/servers/serverThunks';
 import { trustGroup } from '../../src/reducers/servers/trustThunks';
 import { testServers } from '../../src/reducers/serverTests/serverTestThunks';
 import { getProfile } from '../../src/reducers/session/profileThunks';
 import { updateSettings } from '../../src/reducers/settings/settingsThunks';
-import {
-  addSubscription,
-  refreshSubscription,
-} from '../../src/reducers/subscriptions/subscriptionThunks';
+import { refreshSubscription } from '../../src/reducers/subscriptions/refreshThunks';
+import { addSubscription } from '../../src/reducers/subscriptions/subscriptionThunks';
 import {
   selectAllServers,
   selectSelectedServer,

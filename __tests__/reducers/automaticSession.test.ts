@@ -1,9 +1,11 @@
 import { commitCatalog } from '../../src/reducers/servers/catalogThunks';
 import {
   adoptActiveServer,
+  selectAutomatic,
+} from '../../src/reducers/servers/selectionThunks';
+import {
   deleteServer,
   importServers,
-  selectAutomatic,
   updateServer,
 } from '../../src/reducers/servers/serverThunks';
 import { getProfile } from '../../src/reducers/session/profileThunks';

@@ -1,8 +1,8 @@
 import {
   findReplacements,
   replaceServers,
-  selectAddedServer,
 } from '../../src/reducers/servers/replacementThunks';
+import { selectAddedServer } from '../../src/reducers/servers/selectionThunks';
 import {
   addServer,
   importServers,

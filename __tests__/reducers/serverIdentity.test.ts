@@ -3,8 +3,8 @@ import {
   confirmFingerprint,
   confirmHomeOnly,
   confirmUnencrypted,
-  selectServer,
-} from '../../src/reducers/servers/serverThunks';
+} from '../../src/reducers/servers/confirmationThunks';
+import { selectServer } from '../../src/reducers/servers/selectionThunks';
 import { startSession } from '../../src/reducers/session/sessionThunks';
 import {
   selectIsActiveServerRemoved,

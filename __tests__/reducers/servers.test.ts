@@ -1,12 +1,12 @@
 import { SAMPLE_SUBSCRIPTION_URL } from '../../dev/fakes/fakeHttp';
 import { commitCatalog } from '../../src/reducers/servers/catalogThunks';
+import { confirmFingerprint } from '../../src/reducers/servers/confirmationThunks';
+import { selectServer } from '../../src/reducers/servers/selectionThunks';
 import {
   addServer,
-  confirmFingerprint,
   deleteServer,
   importServers,
   loadServers,
-  selectServer,
   updateServer,
 } from '../../src/reducers/servers/serverThunks';
 import { startSession } from '../../src/reducers/session/sessionThunks';

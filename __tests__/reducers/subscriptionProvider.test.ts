@@ -2,11 +2,11 @@ import { upsertSubscription } from '../../src/lib/servers/catalog';
 import { restoreBackup } from '../../src/reducers/backup/backupThunks';
 import { changeCatalog } from '../../src/reducers/servers/catalogThunks';
 import { deleteServer } from '../../src/reducers/servers/serverThunks';
+import { refreshSubscription } from '../../src/reducers/subscriptions/refreshThunks';
 import {
   addSubscription,
   changeSubscriptionUrl,
   deleteSubscription,
-  refreshSubscription,
 } from '../../src/reducers/subscriptions/subscriptionThunks';
 import { createLinkBody, setUpProvider } from '../support/serverFixtures';
 import { readStoredState, startStore } from '../support/startStore';

@@ -1,11 +1,13 @@
 import { commitCatalog } from '../../src/reducers/servers/catalogThunks';
-import { confirmFingerprint } from '../../src/reducers/servers/serverThunks';
+import { confirmFingerprint } from '../../src/reducers/servers/confirmationThunks';
 import { startSession } from '../../src/reducers/session/sessionThunks';
+import {
+  refreshDueSubscriptions,
+  refreshSubscription,
+} from '../../src/reducers/subscriptions/refreshThunks';
 import {
   addSubscription,
   deleteSubscription,
-  refreshDueSubscriptions,
-  refreshSubscription,
 } from '../../src/reducers/subscriptions/subscriptionThunks';
 import {
   selectAllServers,

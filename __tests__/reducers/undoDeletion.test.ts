@@ -1,8 +1,8 @@
+import { selectServer } from '../../src/reducers/servers/selectionThunks';
 import {
   addServer,
   deleteServer,
   importServers,
-  selectServer,
 } from '../../src/reducers/servers/serverThunks';
 import { deleteSubscription } from '../../src/reducers/subscriptions/subscriptionThunks';
 import { selectSelectedServer } from '../../src/selectors/serverSelectors';

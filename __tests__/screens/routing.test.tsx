@@ -1,10 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
 
 import { MAX_TYPED_RULE_COUNT } from '../../src/lib/routing/limits';
-import {
-  addSubscription,
-  refreshSubscription,
-} from '../../src/reducers/subscriptions/subscriptionThunks';
+import { refreshSubscription } from '../../src/reducers/subscriptions/refreshThunks';
+import { addSubscription } from '../../src/reducers/subscriptions/subscriptionThunks';
 import { selectSubscriptions } from '../../src/selectors/subscriptionSelectors';
 import { renderApp } from '../support/renderApp';
 import {

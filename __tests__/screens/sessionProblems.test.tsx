@@ -1,10 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 
 import { SAMPLE_SUBSCRIPTION_URL } from '../../dev/fakes/fakeHttp';
-import {
-  addServer,
-  selectServer,
-} from '../../src/reducers/servers/serverThunks';
+import { selectServer } from '../../src/reducers/servers/selectionThunks';
+import { addServer } from '../../src/reducers/servers/serverThunks';
 import { addSubscription } from '../../src/reducers/subscriptions/subscriptionThunks';
 import { renderApp } from '../support/renderApp';
 import {

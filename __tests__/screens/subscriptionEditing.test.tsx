@@ -1,10 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
 import { SAMPLE_SUBSCRIPTION_URL } from '../../dev/fakes/fakeHttp';
-import {
-  addSubscription,
-  refreshSubscription,
-} from '../../src/reducers/subscriptions/subscriptionThunks';
+import { refreshSubscription } from '../../src/reducers/subscriptions/refreshThunks';
+import { addSubscription } from '../../src/reducers/subscriptions/subscriptionThunks';
 import { selectSelectedServer } from '../../src/selectors/serverSelectors';
 import { renderApp } from '../support/renderApp';
 import { createLinkBody } from '../support/serverFixtures';

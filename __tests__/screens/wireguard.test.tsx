@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 
+import { selectServer } from '../../src/reducers/servers/selectionThunks';
 import {
   addServer,
-  selectServer,
   updateServer,
 } from '../../src/reducers/servers/serverThunks';
 import { startSession } from '../../src/reducers/session/sessionThunks';

@@ -6,10 +6,8 @@ import {
   loadServers,
   updateServer,
 } from '../../src/reducers/servers/serverThunks';
-import {
-  addSubscription,
-  refreshSubscription,
-} from '../../src/reducers/subscriptions/subscriptionThunks';
+import { refreshSubscription } from '../../src/reducers/subscriptions/refreshThunks';
+import { addSubscription } from '../../src/reducers/subscriptions/subscriptionThunks';
 import { selectAllServers } from '../../src/selectors/serverSelectors';
 import { selectSubscriptions } from '../../src/selectors/subscriptionSelectors';
 import { getNames, setUpProvider } from './serverFixtures';

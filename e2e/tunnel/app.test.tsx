@@ -3,10 +3,8 @@ import { inspect } from 'node:util';
 
 import { createFakePlatform } from '../../dev/fakes/fakePlatform';
 import { createSimulation } from '../../dev/fakes/simulation';
-import {
-  addServer,
-  selectServer,
-} from '../../src/reducers/servers/serverThunks';
+import { selectServer } from '../../src/reducers/servers/selectionThunks';
+import { addServer } from '../../src/reducers/servers/serverThunks';
 import { stopSession } from '../../src/reducers/session/sessionThunks';
 import {
   addFatalErrorListener,

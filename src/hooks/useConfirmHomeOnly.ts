@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../contexts/ConfirmContext';
 import { getHomeRanges, isUnconfirmedHomeOnly } from '../lib/servers/homeOnly';
-import { confirmHomeOnly } from '../reducers/servers/serverThunks';
+import { confirmHomeOnly } from '../reducers/servers/confirmationThunks';
 import type { Server } from '../types/server';
 import { useSave } from './useSave';
 

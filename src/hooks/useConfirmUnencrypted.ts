@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import { useConfirm } from '../contexts/ConfirmContext';
 import { isUnconfirmedUnencrypted } from '../lib/servers/encryption';
-import { confirmUnencrypted } from '../reducers/servers/serverThunks';
+import { confirmUnencrypted } from '../reducers/servers/confirmationThunks';
 import type { Server } from '../types/server';
 import { useSave } from './useSave';
 

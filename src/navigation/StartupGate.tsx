@@ -11,7 +11,7 @@ import { setSnapshot } from '../reducers/session/sessionSlice';
 import { refreshNotificationPermission } from '../reducers/session/sessionThunks';
 import { watchSession } from '../reducers/session/watchSession';
 import { startApp } from '../reducers/startup/startupThunks';
-import { refreshDueSubscriptions } from '../reducers/subscriptions/subscriptionThunks';
+import { refreshDueSubscriptions } from '../reducers/subscriptions/refreshThunks';
 import type { AppStore } from '../store';
 import { RootNavigator } from './RootNavigator';
 

@@ -23,7 +23,7 @@ import { ProbeError } from '../../services/probeRunner';
 import type { AppThunk, RootState } from '../../store';
 import type { Server } from '../../types/server';
 import { commitCatalog, runCatalogTransaction } from '../servers/catalogThunks';
-import { selectServer } from '../servers/serverThunks';
+import { selectServer } from '../servers/selectionThunks';
 import {
   endTest,
   setTestFailure,

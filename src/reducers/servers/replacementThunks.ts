@@ -1,5 +1,4 @@
 import { MANUAL_GROUP_ID, replaceGroup } from '../../lib/servers/catalog';
-import { canBeSelectedAutomatically } from '../../lib/servers/eligibility';
 import {
   applyReplacement,
   matchReplacements,
@@ -8,19 +7,12 @@ import {
 import { sortByKey } from '../../lib/sortByKey';
 import {
   selectCatalog,
-  selectSelectedServer,
-  selectServerById,
   selectStoredMeasurements,
 } from '../../selectors/serverSelectors';
-import {
-  selectTunnelFailure,
-  selectTunnelState,
-} from '../../selectors/sessionSelectors';
 import type { AppThunk } from '../../store';
 import type { ServerInput } from '../../types/server';
 import { applyServerChange } from '../session/profileThunks';
 import { commitCatalog, runCatalogTransaction } from './catalogThunks';
-import { selectServer } from './serverThunks';
 
 /** Finds the Manual servers of which `inputs` hold new versions. The selected one is preferred. */
 export function findReplacements(
@@ -59,22 +51,4 @@ export function replaceServers(replacements: Replacement[]): AppThunk {
       }),
     );
   });
-}
-
-/** Selects a server that the user has just added, unless a tunnel runs without a failure. */
-export function selectAddedServer(serverId: string): AppThunk {
-  return async (dispatch, getState) => {
-    const state = getState();
-    const server = selectServerById(state, serverId);
-    const maySwitch =
-      selectTunnelState(state) === 'disconnected' || selectTunnelFailure(state);
-    if (
-      maySwitch &&
-      server &&
-      server.id !== selectSelectedServer(state)?.id &&
-      canBeSelectedAutomatically(server)
-    ) {
-      await dispatch(selectServer(serverId));
-    }
-  };
 }

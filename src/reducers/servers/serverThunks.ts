@@ -5,20 +5,12 @@ import {
 } from '../../lib/protocols/fieldValues';
 import {
   appendManualServers,
-  type Catalog,
-  getAutomaticSelection,
-  getGroupId,
   getManualSelection,
-  hasAutomaticRow,
   MANUAL_GROUP_ID,
   replaceServer,
-  type Selection,
 } from '../../lib/servers/catalog';
-import { applyFingerprint } from '../../lib/servers/confirmations';
 import { removeServer, undoServerDeletion } from '../../lib/servers/deletions';
-import { canBeSelectedAutomatically } from '../../lib/servers/eligibility';
 import { isUnencrypted } from '../../lib/servers/encryption';
-import type { ListOptions } from '../../lib/servers/listOptions';
 import {
   applyServerEdit,
   resetServerEdits,
@@ -28,16 +20,13 @@ import { selectIsRequiredServer } from '../../selectors/groupSelectors';
 import {
   selectCatalog,
   selectIsActiveServer,
-  selectListOptions,
   selectServerById,
   selectStoredMeasurements,
 } from '../../selectors/serverSelectors';
 import { selectTunnelState } from '../../selectors/sessionSelectors';
-import { LIST_OPTIONS_DOCUMENT } from '../../services/storage/documentFormats';
-import type { AppThunk, RootState } from '../../store';
+import type { AppThunk } from '../../store';
 import type { Cipher } from '../../types/platform';
 import type { Server, ServerConfig, ServerInput } from '../../types/server';
-import type { ObservedFingerprint } from '../../types/session';
 import { applyProfile, applyServerChange } from '../session/profileThunks';
 import { stopSession } from '../session/sessionThunks';
 import {
@@ -46,9 +35,9 @@ import {
   type DeletionThunk,
   runCatalogTransaction,
 } from './catalogThunks';
-import { setListOptions } from './serversSlice';
+import { applyDefaultSelection } from './selectionThunks';
 
-export { loadSelectedServer, loadServers } from './catalogThunks';
+export { loadServers } from './catalogThunks';
 
 const SERVERS_PER_BATCH = 200;
 
@@ -60,25 +49,6 @@ export interface ImportCounts {
 function createManualServer(input: ServerInput, cipher: Cipher): Server {
   const createdAt = new Date().toISOString();
   return { ...input, id: cipher.generateUuid(), createdAt };
-}
-
-/**
- * While nothing is selected or running, selects Automatic for the `servers` of a
- * subscription, and otherwise the first usable one.
- */
-export function applyDefaultSelection(
-  state: RootState,
-  catalog: Catalog,
-  servers: Server[],
-): Catalog {
-  if (catalog.selectedServer || selectTunnelState(state) !== 'disconnected') {
-    return catalog;
-  }
-  const selection =
-    servers[0]?.subscriptionId && hasAutomaticRow(servers)
-      ? getAutomaticSelection(servers)
-      : getManualSelection(servers.find(canBeSelectedAutomatically) ?? null);
-  return { ...catalog, ...selection };
 }
 
 /** Adds a server to Manual, and selects it unless it is unencrypted or a tunnel runs. */
@@ -142,57 +112,8 @@ export function importServers(
   });
 }
 
-/** Selects a server without applying it to the running session. */
-export function adoptActiveServer(serverId: string): AppThunk {
-  return runCatalogTransaction(async (dispatch, getState) => {
-    const current = selectCatalog(getState());
-    const selectedServer = selectServerById(getState(), serverId);
-    if (selectedServer && serverId !== current.selectedServer?.id) {
-      await dispatch(
-        commitCatalog({ catalog: { ...current, selectedServer } }),
-      );
-    }
-  });
-}
-
-function changeSelection(
-  getSelection: (state: RootState) => Partial<Selection>,
-): AppThunk {
-  return runCatalogTransaction(async (dispatch, getState) => {
-    const catalog = {
-      ...selectCatalog(getState()),
-      ...getSelection(getState()),
-    };
-    await dispatch(commitCatalog({ catalog }));
-    // Outside the transaction, adoptActiveServer could replace the selection first.
-    await dispatch(applyProfile());
-  });
-}
-
-/** Selects a server. A running tunnel reconnects through it. */
-export function selectServer(serverId: string): AppThunk {
-  return changeSelection(state => {
-    const server = selectServerById(state, serverId);
-    return server ? getManualSelection(server) : {};
-  });
-}
-
-/** Selects Automatic. A running tunnel keeps a working server of that group. */
-export function selectAutomatic(groupId: string): AppThunk {
-  return changeSelection(state => {
-    const { selectedServer, groups } = selectCatalog(state);
-    const keepsServer =
-      selectedServer &&
-      getGroupId(selectedServer) === groupId &&
-      canBeSelectedAutomatically(selectedServer);
-    return keepsServer
-      ? { automaticGroupId: groupId }
-      : getAutomaticSelection(groups[groupId] ?? []);
-  });
-}
-
 /** Stores a changed server, and drops a measurement that no longer describes it. */
-function changeServer(
+export function changeServer(
   serverId: string,
   getChangedServer: (server: Server) => Server,
 ): AppThunk {
@@ -225,30 +146,6 @@ export function resetServer(serverId: string): AppThunk {
   return changeServer(serverId, resetServerEdits);
 }
 
-export function confirmFingerprint(
-  serverId: string,
-  fingerprint: ObservedFingerprint,
-): AppThunk {
-  return changeServer(serverId, server =>
-    applyFingerprint(server, fingerprint),
-  );
-}
-
-/** Confirms the `allowedIps` that the user saw, whatever a refresh has stored since. */
-export function confirmHomeOnly({ id, allowedIps }: Server): AppThunk {
-  return changeServer(id, server => ({
-    ...server,
-    confirmedAllowedIps: allowedIps,
-  }));
-}
-
-export function confirmUnencrypted(serverId: string): AppThunk {
-  return changeServer(serverId, server => ({
-    ...server,
-    isUnencryptedConfirmed: true,
-  }));
-}
-
 /** Deletes a server. A tunnel through it disconnects, unless Automatic has another. */
 export function deleteServer(serverId: string): DeletionThunk {
   return runCatalogTransaction(async (dispatch, getState) => {
@@ -267,13 +164,5 @@ export function deleteServer(serverId: string): DeletionThunk {
     return changeCatalog(catalog =>
       undoServerDeletion(catalog, previous, serverId),
     );
-  });
-}
-
-export function updateListOptions(changes: Partial<ListOptions>): AppThunk {
-  return runCatalogTransaction(async (dispatch, getState, { documents }) => {
-    const listOptions = { ...selectListOptions(getState()), ...changes };
-    await documents.writeDocuments({ [LIST_OPTIONS_DOCUMENT]: listOptions });
-    dispatch(setListOptions(listOptions));
   });
 }

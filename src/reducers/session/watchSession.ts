@@ -16,8 +16,8 @@ import { selectTunnelState } from '../../selectors/sessionSelectors';
 import type { AppStore, AppThunk, RootState } from '../../store';
 import type { Unsubscribe } from '../../types/nativeCore';
 import { publishRules } from '../routing/publishThunks';
-import { adoptActiveServer } from '../servers/serverThunks';
-import { refreshDueSubscriptions } from '../subscriptions/subscriptionThunks';
+import { adoptActiveServer } from '../servers/selectionThunks';
+import { refreshDueSubscriptions } from '../subscriptions/refreshThunks';
 import { saveStartProfile } from './profileThunks';
 import { setStartProfileStale } from './sessionSlice';
 

@@ -2,7 +2,7 @@ import { selectSession } from '../../selectors/sessionSelectors';
 import { StorageError } from '../../services/storage/storageError';
 import type { AppThunk } from '../../store';
 import { loadPublishedRevision } from '../routing/publishThunks';
-import { loadSelectedServer } from '../servers/serverThunks';
+import { loadSelectedServer } from '../servers/catalogThunks';
 import { setSnapshot } from '../session/sessionSlice';
 import { refreshNotificationPermission } from '../session/sessionThunks';
 import { applyLanguage, loadSettings } from '../settings/settingsThunks';

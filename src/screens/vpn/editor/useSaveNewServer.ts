@@ -5,10 +5,8 @@ import { showToast } from '../../../components/Toast';
 import { useSave } from '../../../hooks/useSave';
 import { findSameConnection } from '../../../lib/servers/replacements';
 import { removeNameNumber } from '../../../lib/servers/uniqueNames';
-import {
-  replaceServers,
-  selectAddedServer,
-} from '../../../reducers/servers/replacementThunks';
+import { replaceServers } from '../../../reducers/servers/replacementThunks';
+import { selectAddedServer } from '../../../reducers/servers/selectionThunks';
 import {
   addServer,
   loadServers,

@@ -7,7 +7,7 @@ import { ListGroup } from '../../../components/ListGroup';
 import { SwitchRow } from '../../../components/SwitchRow';
 import { useSave } from '../../../hooks/useSave';
 import { getGroupId } from '../../../lib/servers/catalog';
-import { confirmFingerprint } from '../../../reducers/servers/serverThunks';
+import { confirmFingerprint } from '../../../reducers/servers/confirmationThunks';
 import type { Server } from '../../../types/server';
 import type { ObservedFingerprint } from '../../../types/session';
 import { useTrustGroup } from '../list/useTrustGroup';

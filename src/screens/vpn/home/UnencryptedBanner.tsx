@@ -5,7 +5,7 @@ import { Banner } from '../../../components/Banner';
 import { useSave } from '../../../hooks/useSave';
 import { useAppSelector } from '../../../hooks/useStore';
 import { isUnconfirmedUnencrypted } from '../../../lib/servers/encryption';
-import { confirmUnencrypted } from '../../../reducers/servers/serverThunks';
+import { confirmUnencrypted } from '../../../reducers/servers/confirmationThunks';
 import { selectSelectedServer } from '../../../selectors/serverSelectors';
 import { selectTunnelState } from '../../../selectors/sessionSelectors';
 

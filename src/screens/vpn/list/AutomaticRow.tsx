@@ -7,7 +7,7 @@ import { Icon } from '../../../components/Icon';
 import { useSave } from '../../../hooks/useSave';
 import { useAppSelector } from '../../../hooks/useStore';
 import { MANUAL_GROUP_ID } from '../../../lib/servers/catalog';
-import { selectAutomatic } from '../../../reducers/servers/serverThunks';
+import { selectAutomatic } from '../../../reducers/servers/selectionThunks';
 import { selectIsAutomatic } from '../../../selectors/groupSelectors';
 import { selectCatalog } from '../../../selectors/serverSelectors';
 import { SPACING } from '../../../theme/tokens';

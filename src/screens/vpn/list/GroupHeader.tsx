@@ -12,7 +12,7 @@ import { useTheme } from '../../../hooks/useTheme';
 import type { ServerGroup } from '../../../lib/servers/listItems';
 import { getSubscriptionName } from '../../../lib/subscriptions/plan';
 import { useAppNavigation } from '../../../navigation/routes';
-import { updateListOptions } from '../../../reducers/servers/serverThunks';
+import { updateListOptions } from '../../../reducers/servers/listOptionsThunks';
 import { selectListOptions } from '../../../selectors/serverSelectors';
 import { MIN_TARGET_SIZE, RADII, SPACING } from '../../../theme/tokens';
 

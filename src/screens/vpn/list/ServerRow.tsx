@@ -7,7 +7,7 @@ import { SwipeToDelete } from '../../../components/SwipeToDelete';
 import { useConfirmServer } from '../../../hooks/useConfirmServer';
 import { useSave } from '../../../hooks/useSave';
 import { useAppSelector } from '../../../hooks/useStore';
-import { selectServer } from '../../../reducers/servers/serverThunks';
+import { selectServer } from '../../../reducers/servers/selectionThunks';
 import { selectIsAutomatic } from '../../../selectors/groupSelectors';
 import { selectSelectedServer } from '../../../selectors/serverSelectors';
 import type { Server } from '../../../types/server';

@@ -8,7 +8,7 @@ import { Sheet } from '../../../components/Sheet';
 import { useSave } from '../../../hooks/useSave';
 import { useAppSelector } from '../../../hooks/useStore';
 import { SORT_ORDERS } from '../../../lib/servers/listOptions';
-import { updateListOptions } from '../../../reducers/servers/serverThunks';
+import { updateListOptions } from '../../../reducers/servers/listOptionsThunks';
 import { selectListOptions } from '../../../selectors/serverSelectors';
 
 export function SortButton(): ReactNode {

@@ -11,7 +11,7 @@ import { useSave } from '../../../hooks/useSave';
 import { useAppSelector } from '../../../hooks/useStore';
 import { getSubscriptionName } from '../../../lib/subscriptions/plan';
 import { useRouteParams } from '../../../navigation/routes';
-import { refreshSubscription } from '../../../reducers/subscriptions/subscriptionThunks';
+import { refreshSubscription } from '../../../reducers/subscriptions/refreshThunks';
 import {
   selectIsRefreshing,
   selectSubscriptionById,
