@@ -111,6 +111,100 @@ describe('x-hwid', () => {
   });
 });
 
+describe('x-hwid after a redirect', () => {
+  const redirector = setUpProvider();
+  const redirectTo = location => redirector.respondWith('', { location }, 302);
+  const refresh = () => dispatch(refreshSubscription(getSubscription().id));
+  let clientId;
+
+  beforeEach(async () => {
+    redirectTo(provider.url);
+    await addUrl(redirector.url);
+    [clientId] = getClientIds(provider);
+  });
+
+  test('differs between two providers behind one link shortener', async () => {
+    redirectTo(otherProvider.url);
+
+    await addUrl(`${redirector.url}-2`);
+
+    expect(getClientIds(otherProvider)).toEqual([
+      expect.stringMatching(`^(?!${clientId})[0-9a-f]{32}$`),
+    ]);
+  });
+
+  test('differs between two providers that redirect to one file host', async () => {
+    otherProvider.respondWith('', { location: `${provider.url}-2` }, 302);
+
+    await addUrl(otherProvider.url);
+
+    expect(getClientIds(provider)).toEqual([
+      clientId,
+      expect.stringMatching(`^(?!${clientId})[0-9a-f]{32}$`),
+    ]);
+  });
+
+  test("is the same for a short link to a stored subscription's provider", async () => {
+    await addUrl(otherProvider.url);
+    const [otherClientId] = getClientIds(otherProvider);
+    redirectTo(`${otherProvider.url}-renewed`);
+
+    await addUrl(`${redirector.url}-2`);
+
+    expect(getClientIds(otherProvider)).toEqual([otherClientId, otherClientId]);
+  });
+
+  test("is the same for the provider's own link", async () => {
+    await removeSubscription();
+
+    await addUrl(provider.url);
+
+    expect(getClientIds(provider)).toEqual([clientId, clientId]);
+  });
+
+  test('follows a refresh to another mirror', async () => {
+    redirectTo(otherProvider.url);
+
+    await refresh();
+
+    expect(getClientIds(otherProvider)).toEqual([clientId]);
+  });
+
+  test('follows a link that is deleted and added again to another mirror', async () => {
+    await removeSubscription();
+    redirectTo(otherProvider.url);
+
+    await addUrl(redirector.url);
+
+    expect(getClientIds(otherProvider)).toEqual([clientId]);
+  });
+
+  test.each([
+    ['stored', () => subscriber.restartApp()],
+    ['deleted', removeSubscription],
+  ])(
+    'is the same for a new link to the last mirror of a %s subscription',
+    async (_title, prepareState) => {
+      redirectTo(otherProvider.url);
+      await refresh();
+      await prepareState();
+
+      await addUrl(`${redirector.url}-2`);
+
+      expect(getClientIds(otherProvider)).toEqual([clientId, clientId]);
+    },
+  );
+
+  test('follows a new link whose token moves to another host', async () => {
+    const query = '?token=0123456789abcdef';
+    provider.respondWith('', { location: otherProvider.url + query }, 302);
+
+    await addUrl(provider.url + query);
+
+    expect(getClientIds(otherProvider)).toEqual([clientId]);
+  });
+});
+
 describe('changing the URL', () => {
   const ROTATED_BODY =
     'trojan://rotated@a.test#oslo\ntrojan://rotated@b.test#riga';

@@ -24,10 +24,10 @@ function requestWithLogin(login = 'anna:p@ß:1') {
   });
 }
 
-function redirectOnce(location) {
-  provider.handleRequest = (_request, response) => {
+function redirectOnce(location, server = provider) {
+  server.handleRequest = (_request, response) => {
     response.writeHead(302, { location }).end();
-    provider.respondWith(createLinkBody('oslo'));
+    server.respondWith(createLinkBody('oslo'));
   };
 }
 
@@ -65,6 +65,18 @@ describe('a login in the URL', () => {
 
     expect(getHeaderValues(otherServer, 'authorization')).toEqual([undefined]);
   });
+
+  test('is not sent after a relative redirect on another server', async () => {
+    redirectOnce(otherServer.url);
+    redirectOnce('moved', otherServer);
+
+    await requestWithLogin();
+
+    expect(getHeaderValues(otherServer, 'authorization')).toEqual([
+      undefined,
+      undefined,
+    ]);
+  });
 });
 
 describe('a profile with only a remote provider', () => {
@@ -93,6 +105,24 @@ describe('a profile with only a remote provider', () => {
       expect(getHeaderValues(otherServer, name)).toEqual([undefined]);
     },
   );
+
+  test('sends the x-hwid and no login to a list on the mirror that served it', async () => {
+    redirectOnce(otherServer.url);
+    otherServer.handleRequest = (_request, response) => {
+      response.end(
+        `proxy-providers:\n  main: {url: "${otherServer.url}/list"}`,
+      );
+      otherServer.respondWith(createLinkBody('oslo'));
+    };
+
+    await requestWithLogin();
+
+    const { headers } = otherServer.requests[1];
+    expect([headers['x-hwid'], headers.authorization]).toEqual([
+      'client-id-1',
+      undefined,
+    ]);
+  });
 
   test('fails when that list fails', async () => {
     otherServer.respondWith('', {}, 500);

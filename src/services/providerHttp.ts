@@ -1,8 +1,8 @@
 import type { SearchOptions } from '../types/probes';
 import type { DirectRequestConfig } from './directHttp';
+import type { HttpClient } from './httpRequest';
 import { ProbeError } from './probeRunner';
 import type { Services } from './services';
-import type { HttpClient } from './subscriptionClient';
 
 /**
  * Returns the client for subscription requests. While the tunnel runs they go

@@ -2,7 +2,7 @@ import { HttpStatusCode } from 'axios';
 
 import { MAX_BODY_BYTES } from '../lib/import/limits';
 import type { Platform } from '../types/platform';
-import { followRedirects } from './subscriptionClient';
+import { followRedirects } from './httpRequest';
 import { SubscriptionError } from './subscriptionError';
 
 export type RuleListErrorCode =

@@ -1,18 +1,11 @@
-import {
-  AxiosHeaders,
-  type AxiosRequestConfig,
-  type AxiosResponse,
-  HttpStatusCode,
-} from 'axios';
+import { HttpStatusCode } from 'axios';
 
-import { APP_NAME } from '../constants/app';
 import { processInBatches } from '../lib/batches';
-import { MAX_BODY_BYTES, MAX_SERVER_COUNT } from '../lib/import/limits';
+import { MAX_SERVER_COUNT } from '../lib/import/limits';
 import { parseMetadata } from '../lib/import/metadata';
 import { parseSubscription } from '../lib/import/parseSubscription';
 import type { ParsedSubscription } from '../lib/import/types';
 import { getConfigKey } from '../lib/protocols/fieldValues';
-import { extractLogin } from '../lib/subscriptions/subscriptionUrl';
 import type { ServerConfig } from '../types/server';
 import type { SkippedEntry } from '../types/skippedEntry';
 import {
@@ -21,133 +14,30 @@ import {
   type SubscriptionMetadata,
 } from '../types/subscription';
 import {
-  getTransportFailureCode,
-  SubscriptionError,
-} from './subscriptionError';
+  followRedirects,
+  type HttpClient,
+  type HttpRequest,
+  type HttpResponse,
+  redirectRequest,
+} from './httpRequest';
+import { SubscriptionError } from './subscriptionError';
 
-const DEFAULT_TIMEOUT_MS = 30_000;
-const MAX_REDIRECT_COUNT = 5;
 const MAX_LINKED_LIST_COUNT = 8;
 const SERVERS_PER_BATCH = 500;
-const REDIRECT_STATUSES = [301, 302, 303, 307, 308];
 const REJECTED_LINK_STATUSES = [401, 403, 404, 410];
 const DEVICE_LIMIT_HEADERS = [
   'x-hwid-max-devices-reached',
   'x-hwid-not-supported',
 ];
 
-export interface HttpClient {
-  get: (
-    url: string,
-    config: AxiosRequestConfig,
-  ) => Promise<AxiosResponse<string>>;
-}
-
-export interface SubscriptionRequest {
-  url: string;
-  /** Absent for a request that is not to a provider. */
-  clientId?: string;
-  appVersion: string;
-  /** Absent means Homeport's name and `appVersion`. */
-  userAgent?: string;
-  /** The value of the Authorization header, for the origin of `url` only. */
-  authorization?: string;
-  /** Limits each request of a redirect chain, its body included. */
-  timeoutMs?: number;
-  /** After an abort, the code of the rejection has no meaning. */
-  signal?: AbortSignal;
+export interface SubscriptionRequest extends HttpRequest {
   /** Reports the parsed part of the body, from 0 to 1. */
   onProgress?: (fraction: number) => void;
 }
 
-interface HttpResponse {
-  status: HttpStatusCode;
-  /** Names are lower case. */
-  headers: Record<string, string>;
-  body: string;
-}
-
-async function sendRequest(
-  http: HttpClient,
-  request: SubscriptionRequest,
-): Promise<HttpResponse> {
-  const { timeoutMs = DEFAULT_TIMEOUT_MS } = request;
-  // React Native's AbortController drops the reason by which axios marks a timeout.
-  let hasTimedOut = false;
-  const timer = setTimeout(() => (hasTimedOut = true), timeoutMs);
-  try {
-    const { status, headers, data } = await http.get(request.url, {
-      headers: {
-        Accept: '*/*',
-        'User-Agent': request.userAgent ?? `${APP_NAME}/${request.appVersion}`,
-        Authorization: request.authorization,
-        'x-hwid': request.clientId,
-      },
-      responseType: 'text',
-      maxRedirects: 0,
-      maxContentLength: MAX_BODY_BYTES,
-      timeout: timeoutMs,
-      signal: request.signal,
-      validateStatus: () => true,
-    });
-    return {
-      status,
-      headers: AxiosHeaders.from(headers as AxiosHeaders).toJSON(true),
-      body: data,
-    };
-  } catch (error) {
-    throw new SubscriptionError({
-      code: hasTimedOut ? 'timeout' : getTransportFailureCode(error),
-    });
-  } finally {
-    clearTimeout(timer);
-  }
-}
-
-/** Returns the request for `location`. A login goes only to its own server. */
-function redirectRequest(
-  request: SubscriptionRequest,
-  location?: string,
-): SubscriptionRequest {
-  const { url: currentUrl, authorization } = {
-    ...request,
-    ...extractLogin(request.url),
-  };
-  const target =
-    location && URL.canParse(location, currentUrl)
-      ? new URL(location, currentUrl)
-      : null;
-  if (target?.protocol !== 'https:' && target?.protocol !== 'http:') {
-    throw new SubscriptionError({ code: 'invalid_redirect' });
-  }
-  if (currentUrl.startsWith('https:') && target.protocol === 'http:') {
-    throw new SubscriptionError({ code: 'insecure_redirect' });
-  }
-  const isSameServer = target.host === new URL(currentUrl).host;
-  return {
-    ...request,
-    url: target.href,
-    authorization: isSameServer ? authorization : undefined,
-  };
-}
-
-/** Every rejection is a SubscriptionError. */
-export async function followRedirects(
-  http: HttpClient,
-  request: SubscriptionRequest,
-): Promise<HttpResponse> {
-  let current = request;
-  for (let count = 0; count <= MAX_REDIRECT_COUNT; count++) {
-    const response = await sendRequest(http, {
-      ...current,
-      ...extractLogin(current.url),
-    });
-    if (!REDIRECT_STATUSES.includes(response.status)) {
-      return response;
-    }
-    current = redirectRequest(current, response.headers.location);
-  }
-  throw new SubscriptionError({ code: 'invalid_redirect' });
+export interface SubscriptionResponse extends ParsedSubscription {
+  /** The last request of the redirect chain. */
+  finalRequest: HttpRequest;
 }
 
 /** Returns the cause that the status or a header states, if any. */
@@ -184,7 +74,7 @@ function getFailureMetadata({
 async function fetchContent(
   http: HttpClient,
   request: SubscriptionRequest,
-): Promise<ParsedSubscription> {
+): Promise<SubscriptionResponse> {
   const response = await followRedirects(http, request);
   const refusalCode = getRefusalCode(response);
   if (response.status !== HttpStatusCode.Ok) {
@@ -207,7 +97,7 @@ async function fetchContent(
       metadata: getFailureMetadata(content),
     });
   }
-  return content;
+  return { ...content, finalRequest: response.request };
 }
 
 function checkContent(content: ParsedSubscription): void {
@@ -225,24 +115,35 @@ function checkContent(content: ParsedSubscription): void {
   }
 }
 
+/** A list gets the login and the `x-hwid` only on a host that has received them. */
+function getListRequest(
+  url: string,
+  firstRequest: HttpRequest,
+  finalRequest: HttpRequest,
+): HttpRequest {
+  const sameHostRequest = [firstRequest, finalRequest].find(
+    request =>
+      URL.canParse(url) && new URL(url).host === new URL(request.url).host,
+  );
+  return {
+    ...redirectRequest(sameHostRequest ?? finalRequest, url),
+    clientId: sameHostRequest && finalRequest.clientId,
+    getTargetClientId: undefined,
+  };
+}
+
 /** Every list must load, so that a refresh never drops the servers of one that failed. */
 async function fetchLinkedLists(
   http: HttpClient,
-  request: SubscriptionRequest,
-  listUrls: string[],
+  requests: SubscriptionRequest[],
 ): Promise<
   Pick<ParsedSubscription, 'servers' | 'skipped' | 'providerMessages'>
 > {
   const serversByKey = new Map<string, ServerConfig>();
   const skipped: SkippedEntry[] = [];
   const providerMessages: string[] = [];
-  for (const url of listUrls) {
-    const isSameHost =
-      URL.canParse(url) && new URL(url).host === new URL(request.url).host;
-    const content = await fetchContent(http, {
-      ...redirectRequest(request, url),
-      clientId: isSameHost ? request.clientId : undefined,
-    });
+  for (const request of requests) {
+    const content = await fetchContent(http, request);
     checkContent(content);
     await processInBatches(content.servers, SERVERS_PER_BATCH, server =>
       serversByKey.set(getConfigKey(server), server),
@@ -260,7 +161,7 @@ async function fetchLinkedLists(
 export async function fetchSubscription(
   http: HttpClient,
   request: SubscriptionRequest,
-): Promise<ParsedSubscription> {
+): Promise<SubscriptionResponse> {
   const { listUrls = [], ...content } = await fetchContent(http, request);
   if (listUrls.length === 0 || listUrls.length > MAX_LINKED_LIST_COUNT) {
     checkContent(content);
@@ -268,8 +169,7 @@ export async function fetchSubscription(
   }
   const { servers, skipped, providerMessages } = await fetchLinkedLists(
     http,
-    request,
-    listUrls,
+    listUrls.map(url => getListRequest(url, request, content.finalRequest)),
   );
   const ownSkipped = content.skipped.filter(
     ({ reason }) => reason !== 'linked_list',

@@ -80,6 +80,8 @@ const subscriptionSchema = metadataSchema.extend({
   url: z.string(),
   /** The value of the `x-hwid` request header. */
   clientId: z.string(),
+  /** The host that served the last successful refresh, after any redirects. */
+  finalHost: z.string().optional(),
   /** Replaces Homeport's own `User-Agent` request header. */
   userAgent: z.string().optional(),
   /** The last successful refresh, as ISO 8601 in UTC. */
@@ -101,5 +103,5 @@ export const subscriptionsSchema = z.array(subscriptionSchema);
 
 export const clientIdsSchema = z.record(z.string(), z.string());
 
-/** Values of `x-hwid`, keyed by the digest of a subscription's URL or host. */
+/** Values of `x-hwid`, keyed by the digest of a subscription's URL, host or redirect. */
 export type ClientIds = z.infer<typeof clientIdsSchema>;

@@ -15,10 +15,10 @@ import { findSameConnection } from '../servers/replacements';
 import { isSameProvider } from './provider';
 import { refreshServers } from './refreshServers';
 
-/** The fields of a subscription that no response changes. */
+/** The fields of a subscription that do not come from a response's content. */
 export type SubscriptionSource = Pick<
   Subscription,
-  'id' | 'name' | 'url' | 'clientId' | 'userAgent'
+  'id' | 'name' | 'url' | 'clientId' | 'finalHost' | 'userAgent'
 >;
 
 interface Refresh {
@@ -38,6 +38,7 @@ function buildSubscription(
     name: source.name,
     url: source.url,
     clientId: source.clientId,
+    finalHost: source.finalHost,
     userAgent: source.userAgent,
     title: content.title,
     lastRefreshAt: refreshedAt,

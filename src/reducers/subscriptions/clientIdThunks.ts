@@ -3,20 +3,48 @@ import { selectSubscriptions } from '../../selectors/subscriptionSelectors';
 import { CLIENT_IDS_DOCUMENT } from '../../services/storage/documentFormats';
 import { classifyErrors } from '../../services/storage/storageError';
 import type { AppThunk } from '../../store';
-import { type ClientIds, clientIdsSchema } from '../../types/subscription';
+import {
+  type ClientIds,
+  clientIdsSchema,
+  type Subscription,
+} from '../../types/subscription';
 import { runCatalogTransaction } from '../servers/catalogThunks';
 
 const SECRET_NAME = 'homeport.clientIdSecret';
 const CLIENT_ID_LENGTH = 32;
 
+export interface ClientIdentity {
+  clientId: string;
+  /** Absent for a URL that was stored before, whose `clientId` its provider knows. */
+  getTargetClientId?: (url: string) => string;
+}
+
 interface ClientIdState {
   /** Without this phone's secret, a digest reveals nothing about `text`. */
   getDigest: (text: string) => string;
-  retainedIds: ClientIds;
+  /** The values of the stored and the removed subscriptions. */
+  knownIds: ClientIds;
+}
+
+/** An empty `host` stands for any. */
+function getRedirectKey(host: string, finalHost: string): string {
+  return `${host}>${finalHost}`;
+}
+
+function listLookupKeys({ url, finalHost }: Subscription): string[] {
+  const { host } = new URL(url);
+  return finalHost && finalHost !== host
+    ? [
+        url,
+        host,
+        getRedirectKey(host, finalHost),
+        getRedirectKey('', finalHost),
+      ]
+    : [url, host];
 }
 
 function loadClientIdState(): AppThunk<Promise<ClientIdState>> {
-  return async (_dispatch, _getState, { cipher, documents, secureStore }) => {
+  return async (_dispatch, getState, { cipher, documents, secureStore }) => {
     async function createSecret(): Promise<string> {
       const newSecret = cipher.generateKey();
       await secureStore.set(SECRET_NAME, newSecret);
@@ -32,11 +60,15 @@ function loadClientIdState(): AppThunk<Promise<ClientIdState>> {
       value => clientIdsSchema.parse(value),
       { isDisposable: true },
     );
-    return {
-      getDigest: text =>
-        cipher.computeHmac(secret, text).slice(0, CLIENT_ID_LENGTH),
-      retainedIds: retainedIds ?? {},
-    };
+    const getDigest = (text: string): string =>
+      cipher.computeHmac(secret, text).slice(0, CLIENT_ID_LENGTH);
+    const knownIds = { ...retainedIds };
+    for (const subscription of selectSubscriptions(getState())) {
+      for (const key of listLookupKeys(subscription)) {
+        knownIds[getDigest(key)] = subscription.clientId;
+      }
+    }
+    return { getDigest, knownIds };
   };
 }
 
@@ -44,38 +76,47 @@ function loadClientIdState(): AppThunk<Promise<ClientIdState>> {
  * Resolves to the `x-hwid` for `url`: the one that its provider already knows, or
  * else the digest of its host. A panel counts each new value as another device.
  */
-export function getClientId(url: string): AppThunk<Promise<string>> {
+export function getClientIdentity(
+  url: string,
+): AppThunk<Promise<ClientIdentity>> {
   return runCatalogTransaction(async (dispatch, getState) => {
     const subscriptions = selectSubscriptions(getState());
-    const { getDigest, retainedIds } = await dispatch(loadClientIdState());
-    const hostDigest = getDigest(new URL(url).host);
-    return (
-      subscriptions.find(stored => stored.url === url)?.clientId ??
-      retainedIds[getDigest(url)] ??
+    const { getDigest, knownIds } = await dispatch(loadClientIdState());
+    const findId = (key: string): string | undefined =>
+      knownIds[getDigest(key)];
+    const { host } = new URL(url);
+
+    /** Providers can share either host: a link shortener, or a file host. */
+    function getTargetClientId(targetUrl: string): string {
+      const targetHost = new URL(targetUrl).host;
+      const key = getRedirectKey(host, targetHost);
+      return (
+        findId(targetUrl) ?? findId(key) ?? findId(targetHost) ?? getDigest(key)
+      );
+    }
+
+    const urlClientId = findId(url);
+    if (urlClientId) {
+      return { clientId: urlClientId };
+    }
+    const clientId =
       subscriptions.find(stored => isSameProvider(stored.url, url))?.clientId ??
-      retainedIds[hostDigest] ??
-      hostDigest
-    );
+      findId(host) ??
+      findId(getRedirectKey('', host)) ??
+      getDigest(host);
+    return { clientId, getTargetClientId };
   });
 }
 
 /**
  * Resolves to the documents to write with a change that can remove a subscription's
- * URL. They retain each `x-hwid` that is not the digest of its host, such as one
- * from a backup. It must run inside a transaction.
+ * URL. They retain each `x-hwid`. It must run inside a transaction.
  */
 export function getClientIdDocuments(): AppThunk<
   Promise<Record<string, ClientIds>>
 > {
-  return async (dispatch, getState) => {
-    const { getDigest, retainedIds } = await dispatch(loadClientIdState());
-    for (const { url, clientId } of selectSubscriptions(getState())) {
-      const hostDigest = getDigest(new URL(url).host);
-      if (clientId !== hostDigest || hostDigest in retainedIds) {
-        retainedIds[getDigest(url)] = clientId;
-        retainedIds[hostDigest] = clientId;
-      }
-    }
-    return { [CLIENT_IDS_DOCUMENT]: retainedIds };
+  return async dispatch => {
+    const { knownIds } = await dispatch(loadClientIdState());
+    return { [CLIENT_IDS_DOCUMENT]: knownIds };
   };
 }

@@ -1,4 +1,3 @@
-import type { ParsedSubscription } from '../../lib/import/types';
 import { dropOutdatedMeasurements } from '../../lib/servers/outdatedMeasurements';
 import { getTunnelResolvers } from '../../lib/session/buildProfile';
 import { applyFailure } from '../../lib/subscriptions/applyFailure';
@@ -22,6 +21,7 @@ import { createProviderHttp } from '../../services/providerHttp';
 import {
   fetchSubscription,
   type SubscriptionRequest,
+  type SubscriptionResponse,
 } from '../../services/subscriptionClient';
 import { SubscriptionError } from '../../services/subscriptionError';
 import type { AppThunk } from '../../store';
@@ -35,6 +35,7 @@ import {
   runCatalogTransaction,
 } from '../servers/catalogThunks';
 import { applyDefaultSelection } from '../servers/selectionThunks';
+import type { ClientIdentity } from './clientIdThunks';
 import { endRefresh, startRefresh } from './subscriptionsSlice';
 
 export interface RefreshOptions extends Pick<
@@ -46,10 +47,15 @@ export interface RefreshOptions extends Pick<
 }
 
 export type RefreshResult =
-  { content: ParsedSubscription } | { failure: SubscriptionFailure };
+  { content: SubscriptionResponse } | { failure: SubscriptionFailure };
 
 export function requestContent(
-  { url, clientId, userAgent }: SubscriptionSource,
+  {
+    url,
+    clientId,
+    getTargetClientId,
+    userAgent,
+  }: SubscriptionSource & ClientIdentity,
   { bypassesTunnel, ...options }: RefreshOptions,
 ): AppThunk<Promise<RefreshResult>> {
   return async (_dispatch, getState, services) => {
@@ -59,7 +65,7 @@ export function requestContent(
     try {
       const content = await fetchSubscription(
         createProviderHttp(services, { resolvers, strategy }, bypassesTunnel),
-        { ...options, url, clientId, userAgent, appVersion },
+        { ...options, url, clientId, getTargetClientId, userAgent, appVersion },
       );
       return { content };
     } catch (error) {
@@ -75,13 +81,14 @@ export function requestContent(
 /** It must run inside a transaction. */
 export function commitContent(
   source: SubscriptionSource,
-  content: ParsedSubscription,
+  content: SubscriptionResponse,
   otherDocuments?: Record<string, unknown>,
 ): AppThunk {
   return async (dispatch, getState, { cipher }) => {
     const previous = selectCatalog(getState());
+    const { url, clientId = source.clientId } = content.finalRequest;
     const refreshed = await applyRefresh(previous, {
-      source,
+      source: { ...source, clientId, finalHost: new URL(url).host },
       content,
       refreshedAt: new Date().toISOString(),
       generateId: cipher.generateUuid,

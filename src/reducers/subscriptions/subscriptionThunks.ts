@@ -18,7 +18,7 @@ import {
   runCatalogTransaction,
 } from '../servers/catalogThunks';
 import { stopSession } from '../session/sessionThunks';
-import { getClientId, getClientIdDocuments } from './clientIdThunks';
+import { getClientIdDocuments, getClientIdentity } from './clientIdThunks';
 import {
   commitContent,
   type RefreshOptions,
@@ -40,13 +40,13 @@ export function addSubscription(
   options: RefreshOptions = {},
 ): AppThunk<Promise<RefreshResult>> {
   return async (dispatch, getState, { cipher }) => {
-    const clientId = await dispatch(getClientId(url));
+    const identity = await dispatch(getClientIdentity(url));
     const stored = selectSubscriptions(getState()).find(
       subscription => subscription.url === url,
     );
     const source = {
       id: stored?.id ?? cipher.generateUuid(),
-      clientId,
+      ...identity,
       name: name || (stored?.name ?? ''),
       userAgent: userAgent || stored?.userAgent,
       url,
@@ -85,8 +85,8 @@ export function changeSubscriptionUrl(
   options: RefreshOptions = {},
 ): AppThunk<Promise<RefreshResult>> {
   return async (dispatch, getState) => {
-    const clientId = await dispatch(getClientId(input.url));
-    const source = { ...input, id: subscriptionId, clientId };
+    const identity = await dispatch(getClientIdentity(input.url));
+    const source = { ...input, ...identity, id: subscriptionId };
     const result = await dispatch(requestContent(source, options));
     if ('content' in result && !options.signal?.aborted) {
       const storeContent: AppThunk = async () => {
