@@ -60,6 +60,9 @@ describe('another client’s link', () => {
 describe('a line that starts with #', () => {
   test.each([
     `#vless #germany ${REALITY_LINK}`,
+    `#Germany: ${REALITY_LINK}`,
+    `#vless👉${REALITY_LINK}`,
+    `#announce: ${TROJAN_LINK}\n#profile-title: ${TROJAN_LINK}\n#vless ${REALITY_LINK}`,
     `#آلمان ${REALITY_LINK}\nEnjoy it`,
     `#vless ${REALITY_LINK}\n#${TROJAN_LINK}\n# ${TROJAN_LINK}`,
   ])('gives the link after a hashtag only: %j', text =>
@@ -129,6 +132,43 @@ test('an unknown scheme is listed with its name or its line', async () => {
     { reason: 'unsupported_protocol', line: 5 },
   ]);
 });
+
+test('an unknown scheme after a link on the same line is listed', async () => {
+  expect(
+    await parseUserInput(`${TROJAN_LINK}#A snell://${ADDRESS}#B`),
+  ).toMatchObject({
+    servers: [{ name: 'A' }],
+    skipped: [{ reason: 'unsupported_protocol', name: 'B' }],
+  });
+});
+
+test('a link that directly follows the name of another is read', () =>
+  expectServers(
+    `${TROJAN_LINK}#Riga${REALITY_LINK}`,
+    `${TROJAN_LINK}#Riga`,
+    REALITY_LINK,
+  ));
+
+test.each([
+  ['ssh://sam:', '1234#ab'],
+  ['hy2://', 'ab?cd#ef'],
+])('%s with the raw password %s keeps its host', async (prefix, password) => {
+  expect(
+    await parseUserInput(`${prefix}${password}@${ADDRESS}#A`),
+  ).toMatchObject({
+    servers: [{ host: 'node.example.com', password, name: 'A' }],
+  });
+});
+
+test.each([`ss://${btoa(`aes-128-gcm:fake@${ADDRESS}`)}`, `hy2://${ADDRESS}`])(
+  'an address in the name of %s is not its host',
+  link => {
+    expect(parseLink(`${link}#me@other.example.com:80`).config).toMatchObject({
+      host: 'node.example.com',
+      name: 'me@other.example.com:80',
+    });
+  },
+);
 
 test('an unknown item of a JSON array is listed with its number', async () => {
   const { skipped } = await parseUserInput(

@@ -130,6 +130,7 @@ test.each([
 
 test.each([
   ['Here is your server', 'no_servers'],
+  ['[General]\ntest-url = http://probe.example.com/204', 'no_servers'],
   ['<html><a href="https://example.com/">Sign in</a></html>', 'no_servers'],
   [
     'Plan: https://a.example.com/sub Help: https://b.example.com/',

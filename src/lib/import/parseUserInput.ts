@@ -22,6 +22,8 @@ export type UserInput =
 
 /** JSON and markup, in which a URL is a setting and not a subscription. */
 const DOCUMENT_START = /^\s*(\{|\[\s*\{|<(?!http|ssconf))/i;
+/** The same holds for the profiles of Surge, Loon and Quantumult X. */
+const INI_SECTION = /^\[general\]/im;
 const BASE64_LINK = /^\s*\w+:\/\/[\w+/=\s-]+(#|$)/;
 
 function parseSubscriptionInput([url, ...otherUrls]: string[]): UserInput {
@@ -41,6 +43,7 @@ export async function parseUserInput(
   const isMessage =
     input.length <= MAX_LINK_BYTES &&
     !DOCUMENT_START.test(input) &&
+    !INI_SECTION.test(input) &&
     !isClashProfile(input);
   const text = isMessage ? unwrapLinks(input) : input;
   const { servers, skipped, listUrls, error } = await parseServerList(

@@ -26,7 +26,7 @@ export const HYSTERIA2: ProtocolDescriptor = {
     obfsPassword: {
       ...PASSWORD_FIELD,
       section: 'transport',
-      linkKeys: ['obfs-password', 'obfsParam'],
+      linkKeys: ['obfs-password', 'obfsPassword', 'obfsParam'],
       isApplicable: ({ obfs }) => Boolean(obfs),
       isRequired: true,
     },

@@ -69,7 +69,7 @@ export const TLS_FIELDS = {
   allowInsecure: {
     section: 'transport',
     input: 'switch',
-    linkKeys: ['allowInsecure', 'insecure', 'allow_insecure'],
+    linkKeys: ['allowInsecure', 'insecure'],
     isApplicable: hasCertificate,
     defaultValue: '0',
     parse: parseBoolean,
@@ -135,5 +135,5 @@ export const TLS_FIELDS = {
 /** `allowInsecure` in the URI schemes that name it `insecure`. */
 export const INSECURE_FIELD: FieldDescriptor = {
   ...TLS_FIELDS.allowInsecure,
-  linkKeys: ['insecure', 'allowInsecure', 'allow_insecure'],
+  linkKeys: ['insecure', 'allowInsecure'],
 };

@@ -47,7 +47,10 @@ export interface FieldDescriptor {
   placeholder?: string;
   /** What the editor offers. '' leaves the field absent, and a single choice hides it. */
   choices?: readonly string[] | ((values: FieldValues) => readonly string[]);
-  /** Query keys. The first is written, and wins over the others on reading. */
+  /**
+   * Query keys. The first is written, and wins over the others on reading. A link's
+   * keys lose their `-` and `_`, so a key with one also needs an alias without it.
+   */
   linkKeys?: string[] | ((values: FieldValues) => string[]);
   /** A field that does not apply is neither shown, checked nor stored. */
   isApplicable?: (previous: ValidFields) => boolean;

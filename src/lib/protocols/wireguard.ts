@@ -93,23 +93,23 @@ export const WIREGUARD: ProtocolDescriptor = {
     publicKey: {
       ...KEY_FIELD,
       input: 'address',
-      linkKeys: ['publickey', 'public_key', 'peer_public_key', 'peer_pk'],
+      linkKeys: ['publickey', 'peerPublicKey', 'peerPk'],
       isRequired: true,
     },
     presharedKey: {
       ...KEY_FIELD,
-      linkKeys: ['presharedkey', 'preshared_key', 'pre_shared_key', 'psk'],
+      linkKeys: ['presharedkey', 'psk'],
     },
     localAddresses: {
       ...CIDR_LIST_FIELD,
       placeholder: '10.0.0.2/32',
-      linkKeys: ['address', 'local_address', 'ip'],
+      linkKeys: ['address', 'localAddress', 'ip'],
       isRequired: true,
     },
     allowedIps: {
       ...CIDR_LIST_FIELD,
       placeholder: '0.0.0.0/0, ::/0',
-      linkKeys: ['allowedips', 'allowed_ips', 'allowed-ips'],
+      linkKeys: ['allowedips'],
     },
     tunnelDns: { ...tunnelDns, section: 'transport', linkKeys: ['dns'] },
     mtu: {
@@ -123,7 +123,7 @@ export const WIREGUARD: ProtocolDescriptor = {
     keepaliveSeconds: {
       section: 'advanced',
       input: 'number',
-      linkKeys: ['keepalive', 'persistent_keepalive'],
+      linkKeys: ['keepalive', 'persistentKeepalive'],
       parse: text =>
         /^off$/i.test(text) ? 0 : parseInteger(text, 0, MAX_KEEPALIVE_SECONDS),
     },

@@ -27,7 +27,9 @@ function readTls(proxy: JsonObject): FieldValues {
     alpn: readJoinedText(proxy.alpn),
     clientHelloFingerprint: readText(proxy['client-fingerprint']),
     allowInsecure: readText(proxy['skip-cert-verify']),
-    pinnedCertificateSha256: readText(proxy.fingerprint),
+    pinnedCertificateSha256: readText(
+      proxy.fingerprint ?? proxy['server-cert-fingerprint'],
+    ),
     certificateVerifyName: readText(proxy['name-cert-verify']),
     echConfigList: readBoolean(ech.enable)
       ? readEchConfigList(ech.config, ech['query-server-name'])
@@ -93,8 +95,8 @@ export function readClashProxy(proxy: JsonObject): EntryFields {
     host: readText(proxy.server),
     port: readText(proxy.port),
     portRanges: readText(proxy.ports),
-    user: readText(proxy.username),
-    password: readText(proxy.password),
+    user: readText(proxy.username ?? proxy.user),
+    password: readText(proxy.password ?? proxy.auth),
     uuid: readText(proxy.uuid),
     method: readText(proxy.cipher),
     encryption: readText(

@@ -40,7 +40,11 @@ function readTls(tls: JsonObject): FieldValues {
   const reality = readObject(tls.reality);
   const ech = readObject(tls.ech);
   const hasOwnCertificate = Boolean(
-    readJoinedText(tls.certificate ?? tls.certificate_public_key_sha256),
+    readJoinedText(
+      tls.certificate ??
+        tls.certificate_sha256 ??
+        tls.certificate_public_key_sha256,
+    ),
   );
   return {
     security: readBoolean(reality.enabled) ? 'reality' : 'tls',

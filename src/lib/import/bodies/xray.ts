@@ -8,6 +8,7 @@ import {
   readText,
 } from '../../json';
 import type { FieldValues } from '../../protocols/types';
+import { checkServerCount } from '../limits';
 import { appendMasks, type FreedomSettings } from '../masks';
 import type { EntryFields, Entry } from '../types';
 import {
@@ -129,18 +130,23 @@ function readNetworkSettings(stream: JsonObject, network: string): FieldValues {
   }
 }
 
+function listServers(settings: JsonObject): JsonObject[] {
+  const servers = checkServerCount(
+    readList(settings.vnext ?? settings.servers),
+  );
+  return servers.length > 0 ? servers.map(readObject) : [settings];
+}
+
 function readOutbound(
   outbound: JsonObject,
+  server: JsonObject,
   remarks: string,
   directSettingsByTag: Map<unknown, FreedomSettings>,
 ): EntryFields {
   const settings = readObject(outbound.settings);
-  const server = readObject(
-    readList(settings.vnext ?? settings.servers)[0] ?? settings,
-  );
   const user = readObject(readList(server.users)[0] ?? server);
   const stream = readObject(outbound.streamSettings);
-  const network = readText(stream.network).toLowerCase();
+  const network = readText(stream.method ?? stream.network).toLowerCase();
   const dialerTag =
     readObject(stream.sockopt).dialerProxy ||
     readObject(outbound.proxySettings).tag;
@@ -182,7 +188,10 @@ export function listXrayEntries(
       .filter(outbound => !isServer(outbound))
       .map(({ tag, settings }) => [tag, readObject(settings)]),
   );
-  return outbounds.filter(isServer).map(outbound => ({
-    readFields: () => readOutbound(outbound, remarks, directSettingsByTag),
-  }));
+  return outbounds.filter(isServer).flatMap(outbound =>
+    listServers(readObject(outbound.settings)).map(server => ({
+      readFields: () =>
+        readOutbound(outbound, server, remarks, directSettingsByTag),
+    })),
+  );
 }

@@ -3,10 +3,13 @@ import { MAX_SERVER_COUNT } from '../limits';
 import { LINK_SCHEMES, SUBSCRIPTION_SCHEMES } from './schemes';
 import { iterateLinkLines } from './wrappedLines';
 
+function getSchemeSource(schemes: string[]): string {
+  return `(?:${schemes.join('|').replaceAll('+', '\\+')})://`;
+}
+
 /** A scheme that follows one of these characters is part of a word or of another URL. */
 function createLinkStartPattern(schemes: string[]): RegExp {
-  const alternatives = schemes.join('|').replaceAll('+', '\\+');
-  return new RegExp(`(?<![a-z0-9/=%+&?#@])(?:${alternatives})://`, 'gi');
+  return new RegExp(`(?<![a-z0-9/=%+&?#@])${getSchemeSource(schemes)}`, 'gi');
 }
 
 const SERVER_LINK_START = createLinkStartPattern(LINK_SCHEMES);
@@ -14,8 +17,19 @@ const SUBSCRIPTION_URL_START = createLinkStartPattern(SUBSCRIPTION_SCHEMES);
 /** Any other scheme before userinfo, a port or base64, so that its entry is reported. */
 const UNKNOWN_LINK_START =
   /(?<![\w/=%+&?#@-])(?!https?:|ssconf:|happ:\/\/(?!crypt))[a-z][a-z0-9+-]{0,20}:\/\/(?=crypt|[^\s/?#]{1,200}(@|:\d)|[\w+/=-]{24})/gi;
-/** A hashtag, unlike a comment or a header, is a word that directly follows its `#`. */
-const COMMENT_START = /^(\/\/|#(?![^\s:#][^\s:]*\s))/;
+/** Also a link that would otherwise become part of the previous link's name. */
+const ADJACENT_LINK_START = new RegExp(
+  [
+    SERVER_LINK_START.source,
+    getSchemeSource(LINK_SCHEMES) +
+      /(?=[^\s/?#]{1,200}@|[\w+/=-]{24})(?<=\S#[^#]{1,500})/.source,
+    `(?<=\\s)${UNKNOWN_LINK_START.source}`,
+  ].join('|'),
+  'gi',
+);
+/** A `#` starts a comment before a blank, a scheme or a header's name, and otherwise a hashtag. */
+const COMMENT_START =
+  /^(\/\/|#([\s#]|[\w+]+:\/\/|(\w+-[\w-]+|announce|routing):))/i;
 
 const CLOSING_QUOTES: Record<string, string> = {
   '"': '"',
@@ -106,7 +120,11 @@ export function findServerLinks(line: string): string[] {
   if (COMMENT_START.test(text)) {
     return [];
   }
-  const links = findLinks(text, SERVER_LINK_START);
+  const hasOneScheme = text.indexOf('://') === text.lastIndexOf('://');
+  const links = findLinks(
+    text,
+    hasOneScheme ? SERVER_LINK_START : ADJACENT_LINK_START,
+  );
   return links.length > 0 ? links : findLinks(text, UNKNOWN_LINK_START);
 }
 

@@ -2,7 +2,11 @@ import { decodePercent } from '../../encoding';
 import { isObject, parseJson } from '../../json';
 import { splitAtFirst } from '../../text';
 
-/** Decoded, non-empty values by lower-case key. */
+/** Userinfo with a raw `?` or `#`. The text before that is neither a host nor a base64 link. */
+const RAW_USERINFO =
+  /^(?![\w+/=%-]{24})[^@.[?#]+[?#]\S*?(?=@[\w.:[\]-]+:\d{1,5}(?:[/?#]|$))/;
+
+/** Decoded, non-empty values by normalised key. */
 export type Query = Map<string, string>;
 
 export interface LinkParts {
@@ -31,12 +35,20 @@ function decodeExtra(encodedValue: string): string {
     : decodePercent(encodedValue.replaceAll('+', ' '));
 }
 
+/**
+ * Clients spell a key as `presharedKey`, `pre_shared_key` or `pre-shared-key`. A
+ * space in one was a line break.
+ */
+export function normalizeKey(key: string): string {
+  return key.toLowerCase().replace(/[\s_-]/g, '');
+}
+
 function parseQuery(text: string): Query {
   const query: Query = new Map();
-  for (const pair of text.split(/&(?:amp;)?/i)) {
+  // Only form encoding, in which `+` is a space, puts one after an escaped comma.
+  for (const pair of text.replaceAll('%2C+', ', ').split(/&(?:amp;)?/i)) {
     const [encodedKey, encodedValue] = splitAtFirst(pair, '=');
-    // A line break that became a space must not hide a key such as `security`.
-    const key = encodedKey.toLowerCase().replace(/\s/g, '');
+    const key = normalizeKey(encodedKey);
     if (encodedValue) {
       query.set(
         key,
@@ -52,7 +64,12 @@ function parseQuery(text: string): Query {
 /** Splits before decoding, because `URL` rejects or misreads many real links. */
 export function splitLink(link: string): LinkParts {
   const [scheme, remainder] = splitAtFirst(link, '://');
-  const [address, fragment] = splitAtFirst(remainder, '#');
+  const [address, fragment] = splitAtFirst(
+    remainder.replace(RAW_USERINFO, userinfo =>
+      userinfo.replace(/[?#]/g, encodeURIComponent),
+    ),
+    '#',
+  );
   const [payload, queryText] = splitAtFirst(address, '?');
   return {
     scheme: scheme.toLowerCase(),

@@ -94,8 +94,7 @@ function readSchemeVariants(
         ? { port: '', portRanges: port }
         : { port: port || '443' };
     case 'wireguard': {
-      const privateKey =
-        query.get('privatekey') ?? query.get('private_key') ?? query.get('pk');
+      const privateKey = query.get('privatekey') ?? query.get('pk');
       return {
         // With the private key in the query, the userinfo is the peer's public key.
         ...(privateKey && {

@@ -5,7 +5,7 @@ import type { FieldValues } from '../../protocols/types';
 import { parseBoolean, splitAtFirst } from '../../text';
 import { readPluginOptions } from '../bodies/pluginOptions';
 import { readCustomHeaders, readHostHeader } from '../bodies/transportOptions';
-import type { Query } from './linkParts';
+import { normalizeKey, type Query } from './linkParts';
 
 const XTLS_FLOWS = ['', 'xtls-rprx-direct', 'xtls-rprx-vision'];
 /** Each is a query key, with the plugin's options as base64 JSON. */
@@ -25,10 +25,10 @@ function readTransport(name: string, hostText = '', path = ''): FieldValues {
   };
 }
 
-/** Shadowrocket names the transport in `obfs`, or in the options of `plugin`. */
+/** The transport is named in the options of `plugin`, in `obfs`, or by subconverter's `ws=1`. */
 function readObfuscation(query: Query): FieldValues {
   const plugin = query.get('plugin') ?? '';
-  if (plugin.includes('obfs=websocket')) {
+  if (plugin.includes('obfs=websocket') && !plugin.startsWith('v2ray-plugin')) {
     const options = new Map(
       plugin.split(';').map(option => splitAtFirst(option, '=')),
     );
@@ -37,12 +37,12 @@ function readObfuscation(query: Query): FieldValues {
       plugin: '',
     };
   }
-  const obfs = query.get('obfs');
+  const obfs = parseBoolean(query.get('ws')) ? 'ws' : query.get('obfs');
   return obfs && (query.get('type') ?? 'none') === 'none'
     ? readTransport(
         obfs,
         query.get('obfsparam') ?? query.get('host'),
-        query.get('path'),
+        query.get('path') ?? query.get('wspath'),
       )
     : {};
 }
@@ -59,9 +59,11 @@ function readSecurity(query: Query): FieldValues {
 }
 
 function readShadowsocksPlugin(query: Query): FieldValues | null {
-  const plugin = PLUGIN_KEYS.find(key => query.has(key));
+  const plugin = PLUGIN_KEYS.find(key => query.has(normalizeKey(key)));
   if (plugin) {
-    const options = parseJson(decodeBase64(query.get(plugin) ?? '') ?? '');
+    const options = parseJson(
+      decodeBase64(query.get(normalizeKey(plugin)) ?? '') ?? '',
+    );
     return readPluginOptions(plugin, readObject(options));
   }
   const mode = query.get('obfs');

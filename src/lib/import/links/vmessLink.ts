@@ -4,7 +4,7 @@ import { isObject, parseJson, readJoinedText, readJsonText } from '../../json';
 import { getFieldValues } from '../../protocols/fieldValues';
 import { parseBoolean } from '../../text';
 import type { EntryFields } from '../types';
-import type { Query } from './linkParts';
+import { normalizeKey, type Query } from './linkParts';
 import {
   type KeyOverrides,
   listQueryPairs,
@@ -32,7 +32,7 @@ export function readVmessJson(text: string): EntryFields {
   }
   const query: Query = new Map(
     Object.entries(json).map(([key, value]) => [
-      key.toLowerCase(),
+      normalizeKey(key),
       Array.isArray(value) ? readJoinedText(value) : readJsonText(value),
     ]),
   );
