@@ -37,6 +37,15 @@ test.each([
   ['۱۹۲.۰.۲.۰/۲۴', ['192.0.2.0/24']],
   ['192.168.1.77/24', ['192.168.1.0/24']],
   ['192.168.1.0/255.255.255.0', ['192.168.1.0/24']],
+  ['192.168.1.0 255.255.255.0', ['192.168.1.0/24']],
+  [
+    'domain:a.example, full:b.example, geoip:ir',
+    ['a.example', 'full:b.example', 'geoip:IR'],
+  ],
+  ['domain:a.example:@ads,@cn', ['a.example']],
+  ['a.example @cn # note', ['a.example']],
+  ['||a.example^', ['a.example']],
+  ['server=/a.example/192.0.2.53', ['a.example']],
   ['192.0.2.4 - 192.0.2.8', ['192.0.2.4/30', '192.0.2.8/32']],
   ['http://192.168.1.1/24', ['192.168.1.1/32']],
   ['0.0.0.0/0', ['0.0.0.0/0']],
@@ -51,6 +60,9 @@ test.each([
   'my bank.example',
   '192.168.1.0/33',
   '192.168.1',
+  '192.0.2.7 office',
+  '192.0.2.0\t24',
+  'a.example@cn',
   '192.0.2.9-192.0.2.1',
   'trojan://password@vpn.example.com:443',
 ])('the typed line %j is reported, and the others are kept', async line => {
@@ -114,10 +126,53 @@ test.each([
 
 test.each([
   'a.example##.banner',
+  '||a.example^$third-party',
+  '|http://a.example/ads',
+  '@@|http://a.example',
+  '@@a.example',
   'a.example/ads/banner.js',
   '<a href="https://a.example/">Sign in</a>',
 ])('the line %j of a list gives no rule for its whole site', async line => {
   expect(await parseList([line])).toMatchObject({ rules: [], skippedCount: 1 });
+});
+
+test.each([
+  'DOMAIN-SUFFIX,a.example,extended-matching',
+  'DOMAIN-SUFFIX,a.example,NO-RESOLVE',
+  'DOMAIN-SUFFIX,a.example,no-resolve // note',
+])('the line %j of a Block list blocks', async line => {
+  expect(formatRuleText((await parseList([line], 'block')).rules)).toBe(
+    'block a.example',
+  );
+});
+
+test('a whole Clash profile gives only its rules', async () => {
+  const parsed = await parseList([
+    'dns:',
+    '  nameserver:',
+    '    - 192.0.2.53',
+    'rules:',
+    '- DOMAIN-SUFFIX,a.example,DIRECT',
+    'proxy-groups:',
+    '  - proxies:',
+    '      - US',
+  ]);
+
+  expect(parsed).toEqual({
+    rules: [{ route: 'direct', target: 'a.example' }],
+    skippedCount: 0,
+  });
+});
+
+test.each([
+  [
+    'JSON with routes of its own',
+    ['{"outboundTag": "proxy", "domain": [', '"a.example"', ']}'],
+  ],
+  ['a web page', ['<!doctype html><style>', '.info,', '.menu {}']],
+  ['a Clash profile without rules', ['proxy-groups:', '- proxies:', '  - US']],
+])('%s gives no rule', async (_title, lines) => {
+  expect((await parseList(lines)).rules).toEqual([]);
 });
 
 test('parsing stops after the rule limit', async () => {

@@ -15,6 +15,9 @@ const TARGET_PARSERS = new Map<string, TargetParser>([
   ['GEOIP', parseCountryTarget],
 ]);
 
+/** What Clash and Surge accept after a rule's value besides its policy. */
+const OPTION = /^(|no-resolve|force-remote-dns|(extended|pre)-matching)$/i;
+
 /** The upper-case type of any Clash rule, or a type of TARGET_PARSERS in any case. */
 export function isClashRule(line: string): boolean {
   const [, type = ''] = /^([a-z][a-z\d-]+) *,/i.exec(line) ?? [];
@@ -28,7 +31,7 @@ export interface ClashRule {
   policy?: string;
 }
 
-/** Parses `TYPE,value[,policy][,no-resolve]`. */
+/** Parses `TYPE,value[,policy][,option]`. */
 export function parseClashRule(line: string): ClashRule {
   const [type = '', value = '', ...parameters] = line
     .split(',')
@@ -39,6 +42,6 @@ export function parseClashRule(line: string): ClashRule {
     : TARGET_PARSERS.get(type.toUpperCase());
   return {
     targets: parseValue?.(value) ?? [],
-    policy: parameters.find(field => field !== '' && field !== 'no-resolve'),
+    policy: parameters.find(field => !OPTION.test(field)),
   };
 }

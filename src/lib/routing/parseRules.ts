@@ -1,7 +1,7 @@
 import type { Rule, RuleRoute } from '../../types/routing';
 import { processInBatches, type ProgressOptions } from '../batches';
 import { removeInvisibleMarks } from '../invisibleMarks';
-import { LIST_SEPARATOR } from '../text';
+import { LIST_SEPARATOR, truncateAt } from '../text';
 import { isClashRule, parseClashRule } from './clashRule';
 import { isGenericDomain } from './countries';
 import { MAX_LIST_RULE_COUNT } from './limits';
@@ -10,6 +10,7 @@ import {
   isPlainDomain,
   isTopLevelDomain,
   parseExactTarget,
+  parsePrefixedTarget,
   parseTarget,
 } from './targets';
 
@@ -18,7 +19,17 @@ const LINES_PER_BATCH = 500;
 const MAX_LINE_COUNT = 2 * MAX_LIST_RULE_COUNT;
 /** A line is parsed without yielding, so a longer one is skipped. */
 const MAX_LINE_LENGTH = 50_000;
-const COMMENT = /^(?:[!;]|\/\/).*|(?:^|\s)#.*/;
+/** It includes the attributes of V2Ray's lists, as in `a.example:@cn`. */
+const COMMENT =
+  /^[!;].*|(?:^|\s)(?:#|\/\/).*|(?:[\s:,]@[\w!-]+){1,8}(?:\s+#.*)?$/;
+/** The forms in which an ad blocker and dnsmasq name a domain with its subdomains. */
+const WRAPPED_DOMAIN =
+  /^\|\|([\w.-]+)\^?$|^(?:server|address|local|ipset|nftset)=\/([\w.-]+)\/[^/]*$/;
+/** In markup and in a JSON object, a line's meaning depends on the lines around it. */
+const DOCUMENT_START = /^(?:<|(?:\[\s*)?\{)/;
+const PROFILE_KEY = /^(?:proxies|proxy-groups|dns):/m;
+const TOP_LEVEL_KEY = /[\r\n][^\s#-]/;
+const SPACED_NETMASK = /^([\d.]+)\s+(?=255\.[\d.]+$)/;
 const YAML_STRUCTURE = /^(?:payload:|rules:|---)$/;
 const LIST_MARKER = /^(?:[-*•]|\d+[.)])\s+/;
 const QUOTES = /["'“”«»]/g;
@@ -26,6 +37,7 @@ const SPACED_RANGE_DASH = /([\da-f:]) ?[-–] ?(?=\d+\.\d+\.\d+\.\d+$)/i;
 const HOSTS_ADDRESS = /^(?:\d+(?:\.\d+){3}|[\da-f]*:[\da-f]*:[\w:%]*)$/i;
 /** The names that a hosts file gives to the machine itself. */
 const HOSTS_OWN_NAME = /^(?:[^.]+|localhost\.localdomain|0\.0\.0\.0)$/;
+const HOSTS_OWN_ADDRESS = /^(?:127\.|0\.|255\.|::|f[ef])/i;
 /** An ad blocker's rule for a part of a site, such as `a.example##.ad`. */
 const PARTIAL_SITE_FILTER = /^(?!https?:\/\/)[^/?#]*[a-z](?:[?#]|\/\D)/i;
 
@@ -75,6 +87,7 @@ function parseEntries(line: string, isTyped: boolean): string[][] {
     ? line.split(/[,;](?=https?:)/)
     : line
         .replace(SPACED_RANGE_DASH, '$1-')
+        .replace(SPACED_NETMASK, '$1/')
         .split(LIST_SEPARATOR)
         .filter(Boolean);
   const [first = '', ...others] = entries;
@@ -85,12 +98,13 @@ function parseEntries(line: string, isTyped: boolean): string[][] {
     !/[,;/]/.test(line) &&
     others.every(name => name === first || !HOSTS_ADDRESS.test(name));
   if (isHostsLine) {
-    return names.map(parseExactTarget);
+    const isUnderstood = names.length > 0 || HOSTS_OWN_ADDRESS.test(first);
+    return isUnderstood ? names.map(parseExactTarget) : [[]];
   }
   return entries.map(entry =>
     !isTyped && PARTIAL_SITE_FILTER.test(entry)
       ? []
-      : parseEntry(entry, entries.length === 1),
+      : (parsePrefixedTarget(entry) ?? parseEntry(entry, entries.length === 1)),
   );
 }
 
@@ -105,10 +119,11 @@ function parseLine(rawLine: string, source: RuleSource): Rule[] | null {
   }
   const line = removeInvisibleMarks(rawLine)
     .trim()
+    .replace(QUOTES, '')
     .replace(COMMENT, '')
     .replace(LIST_MARKER, '')
-    .replace(QUOTES, '')
-    .trim();
+    .trim()
+    .replace(WRAPPED_DOMAIN, '$1$2');
   if (YAML_STRUCTURE.test(line)) {
     return [];
   }
@@ -120,6 +135,15 @@ function parseLine(rawLine: string, source: RuleSource): Rule[] | null {
   return entries.every(targets => targets.length > 0)
     ? entries.flat().map(target => ({ route: lineRoute, target }))
     : null;
+}
+
+/** Returns the part of `text` in which each line is a rule, or null without one. */
+function extractRuleSection(text: string): string | null {
+  if (!PROFILE_KEY.test(text)) {
+    return DOCUMENT_START.test(text) ? null : text;
+  }
+  const start = text.search(/^rules:/m);
+  return start < 0 ? null : truncateAt(text.slice(start), TOP_LEVEL_KEY);
 }
 
 /**
@@ -150,7 +174,13 @@ export async function parseRules(
     }
   }
 
-  const lines = source.text.split(/[\r\n]+/, MAX_LINE_COUNT + 1);
+  const text = source.text.trimStart();
+  const section = extractRuleSection(text);
+  if (section === null) {
+    const firstSkippedLine = truncateAt(text, /[\r\n]/);
+    return { rules: [], skippedCount: 1, firstSkippedLine };
+  }
+  const lines = section.split(/[\r\n]+/, MAX_LINE_COUNT + 1);
   if (lines.length > MAX_LINE_COUNT) {
     return { ...parsed, isTruncated: true };
   }

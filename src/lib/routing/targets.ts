@@ -9,6 +9,8 @@ const PLAIN_DOMAIN =
   /^(?=.{1,253}$)(?:[a-z\d_](?:[a-z\d_-]{0,61}[a-z\d_])?\.)+[a-z]{2,63}$/;
 /** `*.example.com`, Clash's `+.example.com`, and `.example.com`. */
 const WILDCARD_LABEL = /^[*+]?\./;
+/** An ad blocker's exception or anchor, which `parseHostInput` would drop as a login or a title. */
+const FILTER_SYNTAX = /^[^/]*[@|]/;
 const PRIVATE_RANGES = [
   '10.0.0.0/8',
   '172.16.0.0/12',
@@ -61,7 +63,7 @@ export const parseTarget: TargetParser = text => {
     return ranges;
   }
   const parsed = parseHostInput(name);
-  if ('error' in parsed) {
+  if ('error' in parsed || FILTER_SYNTAX.test(name)) {
     return [];
   }
   const address = parseAddress(parsed.host);
@@ -83,6 +85,24 @@ export const parseCountryTarget: TargetParser = text => {
   }
   return /^[a-z]{2}$/i.test(text) ? [COUNTRY_PREFIX + text.toUpperCase()] : [];
 };
+
+/** `geosite:`, `regexp:` and `ext:` need data that is not here. */
+const PREFIX_PARSERS = new Map<string, TargetParser>([
+  ['domain', parseTarget],
+  ['full', parseExactTarget],
+  ['keyword', parseKeywordTarget],
+  ['geoip', parseCountryTarget],
+]);
+
+/** Parses Xray's `prefix:value`. Returns null when `text` has no prefix. */
+export function parsePrefixedTarget(text: string): string[] | null {
+  // A letter beyond f tells a prefix from the first group of an IPv6 address.
+  const [, prefix, value = ''] =
+    /^([a-f]{0,4}[g-z][a-z-]*):(?!\/\/)(.*)/i.exec(text) ?? [];
+  return prefix
+    ? (PREFIX_PARSERS.get(prefix.toLowerCase())?.(value) ?? [])
+    : null;
+}
 
 /** Returns `target` as a user would write it. */
 export function formatRuleTarget(target: string): string {
