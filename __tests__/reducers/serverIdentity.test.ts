@@ -107,6 +107,12 @@ test.each([
     ['p@cdn.test?type=grpc&sni=b.test#B'],
     [-1],
   ],
+  [
+    'another SNI and name behind one TLS relay',
+    ['p@relay.test?sni=a.test#A'],
+    ['p@relay.test?sni=b.test#B'],
+    [-1],
+  ],
 ])('matching: %s', async (_title, oldLinks, newLinks, expectedIndexes) => {
   await subscribeTo(formatBody(...oldLinks));
   const oldIds = getServers().map(({ id }) => id);

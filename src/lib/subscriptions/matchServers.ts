@@ -39,6 +39,15 @@ function getEndpoint(config: ServerConfig): unknown[] {
   return [getService(config), config.host, getVirtualHost(config)];
 }
 
+/** A relay can select its backend by this name. REALITY's SNI names a third party. */
+function getRoutingSni({
+  security,
+  hostHeader,
+  sni,
+}: ServerConfig): string | undefined {
+  return security === 'tls' && !hostHeader ? sni : undefined;
+}
+
 function getStableName({ name }: ServerConfig): string {
   return name.replace(PLAN_FIGURES, '');
 }
@@ -58,7 +67,7 @@ const MATCH_PASSES: MatchPass[] = [
     ],
   },
   { getValues: config => [getEndpoint(config), config.sni] },
-  { getValues: getEndpoint },
+  { getValues: config => [getEndpoint(config), getRoutingSni(config)] },
   {
     getValues: config => [
       config.protocol,
