@@ -186,9 +186,7 @@ func (s *connectedState) reportResult(t *Tunnel) {
 
 // requiresFailover applies to a limited connection.
 func (s *connectedState) requiresFailover(t *Tunnel) bool {
-	// A server chosen by hand that has always been limited may be a home server.
-	isInternetExpected := t.profile.IsAutomatic || t.lastVerifiedServerID == s.connection.server.ID
-	return isInternetExpected && (!s.connection.result.IsInternetReachable || s.limitedCount > toleratedDNSFailureCount)
+	return t.isInternetExpected() && (!s.connection.result.IsInternetReachable || s.limitedCount > toleratedDNSFailureCount)
 }
 
 func (s *connectedState) handleLoss(t *Tunnel, failure *contract.Failure) {

@@ -33,6 +33,7 @@ type connectingState struct {
 	failoverTimer timer
 	// confirmsSilence passes to the next attempt.
 	confirmsSilence bool
+	overdueState
 }
 
 func (s *connectingState) handleEvent(t *Tunnel, event event) {
@@ -52,7 +53,7 @@ func (s *connectingState) handleEvent(t *Tunnel, event event) {
 		}
 		s.attempts[len(s.attempts)-1].advancesBackoff = true
 	case trafficObserved:
-		if hasFailed && t.profile.AutoReconnect {
+		if s.isOverdue || (hasFailed && t.profile.AutoReconnect) {
 			s.requestAttempt(t)
 		}
 	case failoverExhausted:
@@ -122,7 +123,7 @@ func (s *connectingState) handleSearchProgress(t *Tunnel, event searchAdvanced) 
 
 func (s *connectingState) completeAttempt(t *Tunnel, attempt *connection, failure *contract.Failure) {
 	s.failoverTimer.stop()
-	s.attempts = removeConnection(s.attempts, attempt)
+	s.attempts, s.isOverdue = removeConnection(s.attempts, attempt), false
 	if attempt.result.IsLoginVerified {
 		t.draining, s.attempts = append(t.draining, s.attempts...), nil
 		t.enterConnected(attempt)
@@ -135,7 +136,7 @@ func (s *connectingState) completeAttempt(t *Tunnel, attempt *connection, failur
 }
 
 func (s *connectingState) activateNewestAttempt(t *Tunnel) {
-	if last := len(s.attempts) - 1; last >= 0 && s.attempts[last].upstream != nil && !s.attempts[last].holdsFlows {
+	if last := len(s.attempts) - 1; last >= 0 && s.attempts[last].upstream != nil && !s.attempts[last].holdsFlows && !s.isOverdue {
 		t.setActiveConnection(s.attempts[last])
 	} else {
 		t.setActiveConnection(nil)

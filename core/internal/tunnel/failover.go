@@ -14,6 +14,12 @@ const (
 	fastResponseThreshold = time.Second
 )
 
+// isInternetExpected is false for a server chosen by hand that has never reached
+// the internet, since it may be a home server.
+func (t *Tunnel) isInternetExpected() bool {
+	return t.profile.IsAutomatic || t.lastVerifiedServerID == t.status.ActiveServer.ID
+}
+
 // startFailover races the other servers of the group, while the state keeps
 // trying the active one, which takes one of the SSH logins.
 func (t *Tunnel) startFailover(ignoresRateLimit bool) {
@@ -45,6 +51,12 @@ func (t *Tunnel) handleFailoverResult(candidate *connection) {
 }
 
 func (t *Tunnel) completeFailover() {
+	if connecting, isConnecting := t.state.(*connectingState); isConnecting {
+		if remaining := connecting.extendDeadline(t); remaining > 0 {
+			t.startTimer(&t.failover.graceTimer, remaining, t.completeFailover)
+			return
+		}
+	}
 	best := t.failover.takeBestCandidate()
 	// The open flows of a connection that lacks only the tunnel DNS still work.
 	if connected, isConnected := t.state.(*connectedState); isConnected && connected.connection.result.IsInternetReachable {

@@ -40,6 +40,8 @@ type behavior struct {
 	isFrozen      bool
 	// confirmsLogin is true for protocols such as SSH.
 	confirmsLogin bool
+	// isAuthenticated completes a handshake at once, as QUIC does without a roundTripTime.
+	isAuthenticated bool
 	// hasSilentUpstream leaves every flow unanswered after the login.
 	hasSilentUpstream bool
 	// unreachable lists the destinations whose flows the server closes.
@@ -188,12 +190,15 @@ func (f *fixture) openFlowsFor(duration time.Duration) {
 	}
 }
 
-func (f *fixture) newProxy(server contract.Server, _ *underlay.ServerDialer) (outbound.Proxy, error) {
+func (f *fixture) newProxy(server contract.Server, dialer *underlay.ServerDialer) (outbound.Proxy, error) {
 	if server.Protocol == "unsupported" {
 		return nil, &contract.Failure{Code: contract.FailureUnsupportedFeature}
 	}
 	proxy := &fakeProxy{fixture: f, server: server, createTime: f.clock.Now()}
 	f.proxies = append(f.proxies, proxy)
+	if proxy.getBehavior().isAuthenticated {
+		dialer.RecordLogin()
+	}
 	return proxy, nil
 }
 

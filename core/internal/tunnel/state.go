@@ -121,6 +121,7 @@ func (t *Tunnel) restart() {
 		connecting := &connectingState{}
 		t.resetState(connecting, t.getPendingState(), nil)
 		connecting.startAttempt(t).advancesBackoff = true
+		connecting.startOverdueTimer(t, overdueDelay)
 	case t.profile.AutoReconnect:
 		t.resetState(offlineState{}, t.getPendingState(), t.getNetworkFailure())
 	default:
