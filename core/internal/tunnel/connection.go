@@ -27,8 +27,8 @@ type connection struct {
 	monitor *health.Monitor
 	ctx     context.Context
 	cancel  context.CancelFunc
-	// loginGate is set for the candidates of a race.
-	loginGate outbound.LoginGate
+	// loginPermit is set for the candidates of a race.
+	loginPermit *outbound.LoginPermit
 	// confirmsSilence is true for the attempt that follows an unanswered health check.
 	confirmsSilence bool
 	// candidate is the way in which proxy reaches server.
@@ -66,9 +66,7 @@ func (t *Tunnel) createProxy(c *connection, candidate strategy.Candidate) error 
 	if err != nil {
 		return err
 	}
-	if gated, isGated := proxy.(outbound.GatedProxy); isGated && c.loginGate != nil {
-		gated.SetLoginGate(c.loginGate)
-	}
+	c.loginPermit.ApplyTo(proxy)
 	lookupContext := outbound.WithResolverDial(outbound.WithReplayLimit(c.ctx, lookupReplayLimit))
 	client := dns.NewClient(lookupContext, proxy, c.server.GetResolvers(t.profile.Resolvers))
 	c.proxy, c.upstream, c.exchangeDNS = proxy, relay.NewUpstream(c.monitor.Observe(proxy)), c.monitor.ObserveLookups(client.Exchange)

@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"homeport/core/internal/contract"
+	"homeport/core/internal/outbound"
 )
 
 const (
@@ -30,7 +31,7 @@ func (t *Tunnel) startFailover(ignoresRateLimit bool) {
 	if !ignoresRateLimit {
 		servers = t.limitRaceSize(servers)
 	}
-	t.failover.start(t, servers, maxSSHLoginCount-1, t.handleFailoverResult)
+	t.failover.start(t, servers, outbound.MaxSSHLoginCount-1, t.handleFailoverResult)
 }
 
 func (t *Tunnel) handleFailoverResult(candidate *connection) {

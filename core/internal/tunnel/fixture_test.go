@@ -14,7 +14,6 @@ import (
 
 	"github.com/jonboulle/clockwork"
 	"github.com/stretchr/testify/require"
-	"golang.org/x/sync/singleflight"
 
 	"homeport/core/internal/contract"
 	"homeport/core/internal/dns"
@@ -220,7 +219,6 @@ type fakeProxy struct {
 	server            contract.Server
 	createTime        time.Time
 	loginGate         outbound.LoginGate
-	logins            singleflight.Group
 	isClosed          atomic.Bool
 	hasSentCredential atomic.Bool
 	hasProbedSockets  atomic.Bool
@@ -269,8 +267,8 @@ func (proxy *fakeProxy) waitForServer(ctx context.Context, destination netip.Add
 	if current.failure != nil {
 		return current.failure
 	}
-	if err := proxy.passLoginGate(ctx); err != nil {
-		return err
+	if proxy.server.Protocol == "ssh" && proxy.loginGate != nil && proxy.loginGate() != nil {
+		return &contract.Failure{Code: contract.FailureProtocolMismatch, Stage: contract.StageLogin}
 	}
 	proxy.hasSentCredential.Store(true)
 	if current.hasSilentUpstream {
@@ -285,14 +283,6 @@ func (proxy *fakeProxy) waitForServer(ctx context.Context, destination netip.Add
 
 func (proxy *fakeProxy) SetLoginGate(gate outbound.LoginGate) {
 	proxy.loginGate = gate
-}
-
-// passLoginGate shares one login between concurrent dials, as SSH does.
-func (proxy *fakeProxy) passLoginGate(ctx context.Context) error {
-	if proxy.server.Protocol != "ssh" || proxy.loginGate == nil {
-		return nil
-	}
-	return (<-proxy.logins.DoChan("", func() (any, error) { return nil, proxy.loginGate(ctx) })).Err
 }
 
 func (*fakeProxy) ListenUDP(context.Context, netip.AddrPort) (outbound.PacketConn, error) {

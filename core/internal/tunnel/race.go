@@ -1,9 +1,7 @@
 package tunnel
 
 import (
-	"context"
 	"slices"
-	"sync/atomic"
 	"time"
 
 	"golang.org/x/sync/semaphore"
@@ -23,8 +21,6 @@ const (
 	handshakeLoadDelay = 20 * time.Millisecond
 	// maxCandidateCount bounds memory and sockets.
 	maxCandidateCount = 256
-	// maxSSHLoginCount is low because providers lock an account with more logins.
-	maxSSHLoginCount = 2
 )
 
 // race verifies servers in order, without waiting for each one. Automatic and
@@ -74,7 +70,7 @@ func (r *race) startNextCandidate(t *Tunnel) {
 		return
 	}
 	candidate := t.newConnection(r.queue[0])
-	candidate.loginGate = newLoginGate(candidate.ctx, r.sshLogins)
+	candidate.loginPermit = outbound.NewLoginPermit(candidate.ctx, r.sshLogins)
 	r.queue, r.candidates = r.queue[1:], append(r.candidates, candidate)
 	t.verifyConnection(candidate, func(verificationEnded) { r.handleResult(t, candidate) })
 
@@ -111,9 +107,23 @@ func (r *race) takeCandidate(candidate *connection) *connection {
 
 // takeBestCandidate requires a candidate with a verified login.
 func (r *race) takeBestCandidate() *connection {
-	return r.takeCandidate(slices.MaxFunc(r.candidates, func(first, second *connection) int {
+	return r.takeCandidate(r.getBestCandidate())
+}
+
+func (r *race) getBestCandidate() *connection {
+	return slices.MaxFunc(r.candidates, func(first, second *connection) int {
 		return countVerifiedFacts(first) - countVerifiedFacts(second)
-	}))
+	})
+}
+
+// closeOutrankedCandidates frees the SSH logins of the limited candidates that cannot win.
+func (r *race) closeOutrankedCandidates() {
+	best := r.getBestCandidate()
+	for _, candidate := range slices.Clone(r.candidates) {
+		if candidate != best && candidate.result.IsLoginVerified {
+			r.takeCandidate(candidate).close()
+		}
+	}
 }
 
 func countVerifiedFacts(candidate *connection) (count int) {
@@ -130,21 +140,4 @@ func (r *race) cancel() {
 	r.graceTimer.stop()
 	closeConnections(r.candidates)
 	r.queue, r.candidates = nil, nil
-}
-
-// newLoginGate returns a gate that holds one unit of logins from the first login
-// of a candidate until candidateCtx ends.
-func newLoginGate(candidateCtx context.Context, logins *semaphore.Weighted) outbound.LoginGate {
-	var isHeld atomic.Bool
-	return func(ctx context.Context) error {
-		if isHeld.Load() {
-			return nil
-		}
-		if err := logins.Acquire(ctx, 1); err != nil {
-			return err
-		}
-		isHeld.Store(true)
-		context.AfterFunc(candidateCtx, func() { logins.Release(1) })
-		return nil
-	}
 }

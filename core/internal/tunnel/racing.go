@@ -5,6 +5,7 @@ import (
 	"time"
 
 	"homeport/core/internal/contract"
+	"homeport/core/internal/outbound"
 )
 
 // limitedGracePeriod is how long a limited candidate waits for a fully working one.
@@ -60,7 +61,7 @@ func (s *racingState) startRace(t *Tunnel, servers []contract.Server) {
 	if s.furthestFailed != nil && !t.rejectedServers[getConnectionFields(s.furthestFailed.server)] {
 		s.furthestFailed = nil
 	}
-	s.race.start(t, servers, maxSSHLoginCount, func(candidate *connection) {
+	s.race.start(t, servers, outbound.MaxSSHLoginCount, func(candidate *connection) {
 		t.handleEvent(verificationEnded{candidate, candidate.result.Failure})
 	})
 }
@@ -70,6 +71,7 @@ func (s *racingState) completeCandidate(t *Tunnel, candidate *connection) {
 	case candidate.isVerified:
 		s.connectBestCandidate(t)
 	case candidate.result.IsLoginVerified:
+		s.race.closeOutrankedCandidates()
 		if !s.race.graceTimer.isPending() {
 			t.startTimer(&s.race.graceTimer, limitedGracePeriod, func() { s.connectBestCandidate(t) })
 		}

@@ -97,7 +97,7 @@ func TestRaceHoldsAtMostTwoSSHLogins(t *testing.T) {
 		f.applyProfile()
 		f.advanceClock(2 * time.Second)
 
-		loggedIn := slices.DeleteFunc(f.proxies, func(proxy *fakeProxy) bool { return !proxy.hasSentCredential.Load() })
+		loggedIn := slices.DeleteFunc(f.proxies, func(proxy *fakeProxy) bool { return !proxy.hasSentCredential.Load() || proxy.isClosed.Load() })
 		assert.Len(t, loggedIn, 2)
 	})
 }
@@ -109,6 +109,33 @@ func TestSilentSSHServersHoldNoLogin(t *testing.T) {
 		f.advanceClock(time.Second)
 
 		f.requireConnectedTo("12")
+	})
+}
+
+func TestWaitForAnSSHLoginDoesNotUseUpTheTimeout(t *testing.T) {
+	for name, isAutomatic := range map[string]bool{"Automatic": true, "Failover": false} {
+		t.Run(name, func(t *testing.T) {
+			runTest(t, func(_ *testing.T, f *fixture) {
+				f.setGroup("ssh", append(repeatBehavior(behavior{hasSilentUpstream: true}, 6), working)...)
+				f.profile.IsAutomatic, f.profile.AutoReconnect = isAutomatic, false
+
+				f.applyProfile()
+				f.advanceClock(time.Minute)
+
+				f.requireConnectedTo("6")
+			})
+		})
+	}
+}
+
+func TestLimitedSSHServersLeaveALoginForAWorkingOne(t *testing.T) {
+	runTest(t, func(t *testing.T, f *fixture) {
+		f.setGroup("ssh", withoutInternet, withoutInternet, working)
+
+		f.applyProfile()
+		f.advanceClock(time.Minute)
+
+		assert.Equal(t, Status{State: contract.StateConnected, ActiveServer: f.profile.FailoverServers[1]}, f.status)
 	})
 }
 

@@ -84,7 +84,7 @@ func (t *Tunnel) verifyFirstCandidate(ctx context.Context, opened *connection, c
 
 func (t *Tunnel) verifyLaterCandidate(ctx context.Context, first *connection, candidate strategy.Candidate) (verifiedCandidate, *contract.Failure) {
 	later := t.newConnection(first.server)
-	later.loginGate = first.loginGate
+	later.loginPermit = first.loginPermit
 	var creationErr error
 	t.runLocked(func() { creationErr = panics.Catch(func() error { return t.createProxy(later, candidate) }) })
 	verified, failure := later.verifyProxy(ctx, creationErr)
@@ -105,7 +105,8 @@ func (c *connection) verifyProxy(ctx context.Context, creationErr error) (verifi
 	if c.confirmsSilence {
 		verify = c.verifier.ConfirmSilence
 	}
-	result := verify(ctx, attemptTimeout)
+	var result health.Result
+	c.loginPermit.RunAttempt(ctx, func() { result = verify(ctx, attemptTimeout) })
 	if !result.IsLoginVerified {
 		return verifiedCandidate{}, result.Failure
 	}

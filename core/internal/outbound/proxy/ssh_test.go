@@ -196,7 +196,7 @@ func TestSSHUsesOneLoginWithoutPool(t *testing.T) {
 func TestSSHSendsNoCredentialWhenItsLoginGateFails(t *testing.T) {
 	var credentialCount atomic.Int64
 	client := newProxy(t, startSSH(t, testserver.SSHOptions{OnCredential: func() { credentialCount.Add(1) }}))
-	client.(outbound.GatedProxy).SetLoginGate(func(context.Context) error { return context.DeadlineExceeded })
+	client.(outbound.GatedProxy).SetLoginGate(func() error { return context.DeadlineExceeded })
 
 	require.Error(t, client.Connect(t.Context()))
 

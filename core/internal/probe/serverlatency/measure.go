@@ -11,6 +11,7 @@ import (
 	"homeport/core/internal/contract"
 	"homeport/core/internal/dns"
 	"homeport/core/internal/health"
+	"homeport/core/internal/outbound"
 	"homeport/core/internal/statistics"
 	"homeport/core/internal/strategy"
 	"homeport/core/internal/underlay"
@@ -47,8 +48,12 @@ type probeFlow struct {
 // caused the failure or inflated the latency.
 func (pass *pass) measureServer(ctx context.Context, server contract.Server) (result Result, isConclusive bool) {
 	search := pass.Searcher.NewSearch(strategy.Request{Server: server, Setting: pass.Strategy, Resolvers: pass.Resolvers})
-	openCandidate := func(attemptCtx context.Context, candidate strategy.Candidate) (probeFlow, *contract.Failure) {
-		return pass.openProbeFlow(attemptCtx, ctx, candidate)
+	permitLifetime, releasePermit := context.WithCancel(ctx)
+	defer releasePermit()
+	permit := pass.loginLimits.newPermit(permitLifetime, server)
+	openCandidate := func(attemptCtx context.Context, candidate strategy.Candidate) (probe probeFlow, failure *contract.Failure) {
+		permit.RunAttempt(attemptCtx, func() { probe, failure = pass.openProbeFlow(attemptCtx, ctx, candidate, permit) })
+		return probe, failure
 	}
 	found := strategy.Connect(ctx, search, openCandidate, func(unused probeFlow) { unused.close() })
 	if found.Failure != nil {
@@ -60,7 +65,8 @@ func (pass *pass) measureServer(ctx context.Context, server contract.Server) (re
 		return Result{ServerID: server.ID, LatencyMs: &probe.latencyMs}, true
 	}
 	isConclusive = pass.refineLatency(ctx, &probe)
-	if !isConclusive || !pass.pacer.offerFlow(probe) {
+	// The monitored flow stays open, so it must not hold a login that other servers wait for.
+	if !isConclusive || permit != nil || !pass.pacer.offerFlow(probe) {
 		probe.close()
 	}
 	return Result{ServerID: server.ID, LatencyMs: &probe.latencyMs}, isConclusive
@@ -68,13 +74,14 @@ func (pass *pass) measureServer(ctx context.Context, server contract.Server) (re
 
 // openProbeFlow returns a latency that includes the handshakes. ctx bounds the
 // verification, and lifetime the flow.
-func (pass *pass) openProbeFlow(ctx, lifetime context.Context, candidate strategy.Candidate) (probe probeFlow, failure *contract.Failure) {
+func (pass *pass) openProbeFlow(ctx, lifetime context.Context, candidate strategy.Candidate, permit *outbound.LoginPermit) (probe probeFlow, failure *contract.Failure) {
 	proxy, err := pass.OpenServer(candidate)
 	if err != nil {
 		failure = &contract.Failure{Code: contract.FailureInvalidConfiguration}
 		errors.As(err, &failure)
 		return probe, failure
 	}
+	permit.ApplyTo(proxy)
 	lifetime, cancel := context.WithCancel(underlay.WithPacing(lifetime))
 	probe.close = func() {
 		cancel()

@@ -51,6 +51,7 @@ type pass struct {
 	Options
 	pacer        *pacer
 	connectivity *connectivity
+	loginLimits  loginLimits
 
 	mutex sync.Mutex
 	// deferredServers answered, and then failed while the link was congested.
@@ -79,6 +80,7 @@ func newPass(options Options) *pass {
 }
 
 func (pass *pass) reportServers(ctx context.Context, servers []contract.Server) error {
+	pass.loginLimits = newLoginLimits(servers)
 	measurements, groupCtx := errgroup.WithContext(ctx)
 	measurements.SetLimit(maxConcurrentCount)
 	for _, server := range servers {

@@ -5,6 +5,7 @@ import (
 	"errors"
 	"net/netip"
 	"slices"
+	"strconv"
 	"strings"
 	"sync"
 	"sync/atomic"
@@ -31,6 +32,7 @@ const (
 var (
 	workingServer = contract.Server{ID: "working"}
 	silentServer  = contract.Server{ID: "silent"}
+	sshServer     = contract.Server{Protocol: "ssh", User: "subscriber"}
 )
 
 func TestMain(m *testing.M) {
@@ -53,6 +55,8 @@ type simulatedLink struct {
 	openCount      atomic.Int64
 	closeCount     atomic.Int64
 	handshakeCount atomic.Int64
+	// loginCount counts the open proxies that have sent their credential.
+	loginCount, maxLoginCount int
 }
 
 func (link *simulatedLink) completeRoundTrip(ctx context.Context, transferDuration time.Duration) error {
@@ -76,13 +80,34 @@ type simulatedProxy struct {
 	server   contract.Server
 	lifetime context.Context
 	cancel   context.CancelFunc
+
+	loginGate  outbound.LoginGate
+	isLoggedIn bool
 }
 
-func (proxy simulatedProxy) Connect(ctx context.Context) error {
+func (proxy *simulatedProxy) SetLoginGate(gate outbound.LoginGate) {
+	proxy.loginGate = gate
+}
+
+func (link *simulatedLink) addLogins(count int) {
+	link.mutex.Lock()
+	defer link.mutex.Unlock()
+	link.loginCount += count
+	link.maxLoginCount = max(link.maxLoginCount, link.loginCount)
+}
+
+func (proxy *simulatedProxy) Connect(ctx context.Context) error {
 	if proxy.server.ID == silentServer.ID {
 		<-ctx.Done()
 		return ctx.Err()
 	}
+	if proxy.loginGate != nil {
+		if err := proxy.loginGate(); err != nil {
+			return err
+		}
+	}
+	proxy.isLoggedIn = true
+	proxy.link.addLogins(1)
 	defer proxy.link.handshakeCount.Add(-1)
 	if limit := proxy.link.maxHandshakeCount; proxy.link.handshakeCount.Add(1) > limit && limit > 0 {
 		waitForDuration(ctx, time.Second)
@@ -91,7 +116,7 @@ func (proxy simulatedProxy) Connect(ctx context.Context) error {
 	return proxy.link.completeRoundTrip(ctx, proxy.link.handshakeDuration)
 }
 
-func (proxy simulatedProxy) DialTCP(ctx context.Context, address string) (outbound.Stream, error) {
+func (proxy *simulatedProxy) DialTCP(ctx context.Context, address string) (outbound.Stream, error) {
 	if strings.HasSuffix(address, ":53") {
 		return dnstest.OpenResolverPipe(proxy.answerQuery), nil
 	}
@@ -101,28 +126,31 @@ func (proxy simulatedProxy) DialTCP(ctx context.Context, address string) (outbou
 	return dnstest.OpenTLSPipe(), nil
 }
 
-func (proxy simulatedProxy) answerQuery(query dnstest.Query) *wire.Msg {
+func (proxy *simulatedProxy) answerQuery(query dnstest.Query) *wire.Msg {
 	if proxy.link.completeRoundTrip(proxy.lifetime, 0) != nil {
 		return nil
 	}
 	return dnstest.AnswerAddress(query)
 }
 
-func (simulatedProxy) ListenUDP(context.Context, netip.AddrPort) (outbound.PacketConn, error) {
+func (*simulatedProxy) ListenUDP(context.Context, netip.AddrPort) (outbound.PacketConn, error) {
 	return nil, outbound.ErrUDPRefused
 }
 
-func (simulatedProxy) GetRoundTripTime() time.Duration { return 0 }
+func (*simulatedProxy) GetRoundTripTime() time.Duration { return 0 }
 
-func (simulatedProxy) ClassifyFailure(cause error) *contract.Failure {
+func (*simulatedProxy) ClassifyFailure(cause error) *contract.Failure {
 	if failure, isFailure := errors.AsType[*contract.Failure](cause); isFailure {
 		return failure
 	}
 	return &contract.Failure{Code: contract.FailureTimeout, Stage: contract.StageLogin}
 }
 
-func (proxy simulatedProxy) Close() error {
+func (proxy *simulatedProxy) Close() error {
 	proxy.cancel()
+	if proxy.isLoggedIn {
+		proxy.link.addLogins(-1)
+	}
 	proxy.link.closeCount.Add(1)
 	return nil
 }
@@ -143,7 +171,7 @@ func (link *simulatedLink) runPass(t *testing.T, servers []contract.Server) (out
 		OpenServer: func(candidate strategy.Candidate) (Proxy, error) {
 			link.openCount.Add(1)
 			lifetime, cancel := context.WithCancel(context.Background())
-			return simulatedProxy{link, candidate.Server, lifetime, cancel}, nil
+			return &simulatedProxy{link: link, server: candidate.Server, lifetime: lifetime, cancel: cancel}, nil
 		},
 		ExchangeSystemDNS: func(ctx context.Context, query []byte) ([]byte, error) {
 			if err := link.completeRoundTrip(ctx, 0); err != nil {
@@ -171,6 +199,13 @@ func (link *simulatedLink) runPass(t *testing.T, servers []contract.Server) (out
 
 func repeatServers(count int, servers ...contract.Server) []contract.Server {
 	return slices.Repeat(servers, count)
+}
+
+func listSSHServersWithOwnAccounts(count int) (servers []contract.Server) {
+	for index := range count {
+		servers = append(servers, contract.Server{Protocol: "ssh", User: strconv.Itoa(index)})
+	}
+	return servers
 }
 
 func TestLatencyExcludesTheHandshake(t *testing.T) {
@@ -217,9 +252,29 @@ func TestServersThatTimedOutInAShortOutageAreRetried(t *testing.T) {
 func TestAFailedSSHLoginIsNotRetried(t *testing.T) {
 	link := &simulatedLink{outageStart: time.Second, outageEnd: 3 * time.Second}
 
-	outcome := link.runPass(t, repeatServers(100, contract.Server{Protocol: "ssh"}))
+	outcome := link.runPass(t, listSSHServersWithOwnAccounts(100))
 
 	assert.Positive(t, outcome.failureCount)
+}
+
+func TestSSHAccountHasAtMostTwoLogins(t *testing.T) {
+	link := new(simulatedLink)
+
+	link.runPass(t, repeatServers(50, sshServer))
+
+	assert.Equal(t, 2, link.maxLoginCount)
+}
+
+func TestWaitForAnSSHLoginFailsNoServer(t *testing.T) {
+	outcome := new(simulatedLink).runPass(t, repeatServers(50, sshServer))
+
+	assert.Equal(t, slices.Repeat([]float64{150}, 50), outcome.latenciesMs)
+}
+
+func TestSeparateSSHAccountsDoNotWaitForEachOther(t *testing.T) {
+	outcome := new(simulatedLink).runPass(t, listSSHServersWithOwnAccounts(50))
+
+	assert.Less(t, outcome.duration, 5*time.Second)
 }
 
 func TestALostNetworkEndsThePassWithoutFailingServers(t *testing.T) {

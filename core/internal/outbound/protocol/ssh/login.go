@@ -56,7 +56,7 @@ func (login *login) openSession(ctx context.Context) (*session, error) {
 	conn := &observedConn{Conn: dialed}
 	var client *ssh.Client
 	err = login.connector.RunStep(ctx, serverconn.StepHandshake, conn, func() (err error) {
-		client, err = login.runHandshake(ctx, conn, authMethods)
+		client, err = login.runHandshake(conn, authMethods)
 		return err
 	})
 	if err != nil {
@@ -67,7 +67,7 @@ func (login *login) openSession(ctx context.Context) (*session, error) {
 	return startSession(login.connector, client, conn), nil
 }
 
-func (login *login) runHandshake(ctx context.Context, conn *observedConn, authMethods []ssh.AuthMethod) (*ssh.Client, error) {
+func (login *login) runHandshake(conn *observedConn, authMethods []ssh.AuthMethod) (*ssh.Client, error) {
 	if login.options.Password != "" {
 		authMethods = append(slices.Clip(authMethods), newKeyboardInteractive(login.options.Password))
 	}
@@ -76,7 +76,7 @@ func (login *login) runHandshake(ctx context.Context, conn *observedConn, authMe
 		Config:            ssh.Config{KeyExchanges: keyExchanges},
 		User:              login.options.User,
 		Auth:              authMethods,
-		HostKeyCallback:   login.newHostKeyCallback(ctx),
+		HostKeyCallback:   login.authorizeLogin,
 		HostKeyAlgorithms: login.hostKeys.listAlgorithms(),
 		BannerCallback:    login.storeBanner,
 		AuthCallback: func(attempts *ssh.ClientAuthContext) (ssh.AuthMethod, error) {
@@ -94,14 +94,12 @@ func (login *login) runHandshake(ctx context.Context, conn *observedConn, authMe
 	return ssh.NewClient(clientConn, channels, requests), nil
 }
 
-// newHostKeyCallback returns the last step before the credential is sent.
-func (login *login) newHostKeyCallback(ctx context.Context) ssh.HostKeyCallback {
-	return func(hostname string, remote net.Addr, key ssh.PublicKey) error {
-		if err := login.hostKeys.verifyHostKey(hostname, remote, key); err != nil || login.gate == nil {
-			return err
-		}
-		return login.gate(ctx)
+// authorizeLogin is the last step before the credential is sent.
+func (login *login) authorizeLogin(hostname string, remote net.Addr, key ssh.PublicKey) error {
+	if err := login.hostKeys.verifyHostKey(hostname, remote, key); err != nil || login.gate == nil {
+		return err
 	}
+	return login.gate()
 }
 
 func (login *login) storeBanner(banner string) error {
