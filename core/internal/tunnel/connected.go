@@ -92,6 +92,10 @@ func (s *connectedState) handleEvent(t *Tunnel, event event) {
 		if s.limitedCount > 0 {
 			s.startHealthCheck(t)
 		}
+	case groupRefreshed:
+		if s.limitedCount > 0 && s.requiresFailover(t) {
+			t.restartFailover()
+		}
 	case retryRequested:
 		if s.limitedCount > 0 {
 			s.startHealthCheck(t)

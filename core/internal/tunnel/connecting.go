@@ -78,6 +78,10 @@ func (s *connectingState) handleEvent(t *Tunnel, event event) {
 		}
 	case serverRefreshed:
 		t.restart()
+	case groupRefreshed:
+		if t.failover.isRunning() || (hasFailed && t.status.Failure.Stage != contract.StageNetwork) {
+			t.restartFailover()
+		}
 	}
 }
 
@@ -149,8 +153,11 @@ func (s *connectingState) handleFailure(t *Tunnel, failure *contract.Failure, ad
 	t.status.Failure = t.applyExpiryCause(failure)
 	if health.IsTerminal(failure) && t.profile.IsAutomatic {
 		t.rejectedServers[getConnectionFields(t.status.ActiveServer)] = true
-		t.restartAutomatic()
-		return
+		if len(t.listRaceServers()) > 0 {
+			t.restartAutomatic()
+			return
+		}
+		t.status.HasGroupFailed = true
 	}
 	if health.IsTerminal(failure) {
 		t.resetState(errorState{isTerminal: true}, contract.StateError, t.status.Failure)

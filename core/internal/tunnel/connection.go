@@ -95,6 +95,11 @@ func (c *connection) isServerReachable() bool {
 	return c.proxy != nil && c.proxy.GetRoundTripTime() > 0
 }
 
+// isServerAuthenticated is the only sign of an answer over QUIC and WireGuard.
+func (c *connection) isServerAuthenticated() bool {
+	return c.candidate.Dialer.GetProgress().IsAuthenticated
+}
+
 func (c *connection) close() {
 	c.cancel()
 	c.drainTimer.stop()

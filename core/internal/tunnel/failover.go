@@ -68,6 +68,14 @@ func (t *Tunnel) completeFailover() {
 	t.enterConnected(best)
 }
 
+// restartFailover races the current group in place of the one that may be racing.
+func (t *Tunnel) restartFailover() {
+	t.failover.cancel()
+	if t.startFailover(true); !t.failover.isRunning() {
+		t.handleEvent(failoverExhausted{})
+	}
+}
+
 func (t *Tunnel) cancelDisabledFailover() {
 	if len(t.profile.FailoverServers) == 0 && t.failover.isRunning() {
 		t.failover.cancel()

@@ -47,16 +47,15 @@ func (t *Tunnel) selectActiveServer(profile *contract.TunnelProfile) bool {
 	return true
 }
 
-// refreshGroup adopts the servers of profile, which lack the active one.
-func (t *Tunnel) refreshGroup(profile contract.TunnelProfile) {
+// reportGroupChange compares the servers of the profile with those of previous, in any order.
+func (t *Tunnel) reportGroupChange(previous contract.TunnelProfile) {
 	isKnown := map[contract.Server]bool{}
-	for _, server := range listGroup(t.profile) {
+	for _, server := range listGroup(previous) {
 		isKnown[getConnectionFields(server)] = true
 	}
-	hasNewServer := slices.ContainsFunc(listGroup(profile), func(server contract.Server) bool { return !isKnown[getConnectionFields(server)] })
-	t.profile.Server, t.profile.FailoverServers = profile.Server, profile.FailoverServers
-	if hasNewServer && !t.hasChosenServer() {
-		t.handleEvent(serverRefreshed{})
+	hasNewServer := slices.ContainsFunc(listGroup(t.profile), func(server contract.Server) bool { return !isKnown[getConnectionFields(server)] })
+	if hasNewServer || len(t.profile.FailoverServers) != len(previous.FailoverServers) {
+		t.handleEvent(groupRefreshed{hasNewServer})
 	}
 }
 

@@ -56,8 +56,7 @@ func (c *connection) getExtension() time.Duration {
 	switch {
 	case c.isServerReachable():
 		return extensionRoundTrips * c.proxy.GetRoundTripTime()
-	case c.candidate.Dialer.GetProgress().IsAuthenticated:
-		// QUIC and WireGuard report no round trip.
+	case c.isServerAuthenticated():
 		return overdueDelay
 	default:
 		return 0

@@ -11,8 +11,11 @@ import (
 	"homeport/core/internal/contract"
 )
 
-// distant needs five round trips on a link with a long one.
-var distant = behavior{delay: 3 * time.Second, roundTripTime: 600 * time.Millisecond}
+// These servers work, behind a link with a round trip of 600 ms.
+var (
+	distant        = behavior{delay: 3 * time.Second, roundTripTime: 600 * time.Millisecond}
+	distantServers = map[string]behavior{"over TCP": distant, "over UDP": {delay: 2400 * time.Millisecond, isAuthenticated: true}}
+)
 
 // changeNetwork connects Automatic to server 0, and then moves to a network on
 // which the servers have behaviors. It forgets the proxies of the first network.
@@ -63,8 +66,7 @@ func TestFailoverLeavesAServerThatTheNewNetworkBlocks(t *testing.T) {
 }
 
 func TestSlowServerThatAnswersOnTheNewNetworkCausesNoOtherDial(t *testing.T) {
-	servers := map[string]behavior{"over TCP": distant, "over UDP": {delay: 2500 * time.Millisecond, isAuthenticated: true}}
-	for name, active := range servers {
+	for name, active := range distantServers {
 		t.Run(name, func(t *testing.T) {
 			runTest(t, func(t *testing.T, f *fixture) {
 				f.changeNetwork(cellular, active, working)

@@ -76,7 +76,7 @@ func (r *race) startNextCandidate(t *Tunnel) {
 
 	delay := r.startInterval
 	for _, started := range r.candidates {
-		if started.isServerReachable() {
+		if started.isServerReachable() || started.isServerAuthenticated() {
 			delay += handshakeLoadDelay
 		}
 	}

@@ -42,7 +42,7 @@ func (s *racingState) handleEvent(t *Tunnel, event event) {
 		if hasFailed {
 			t.restart()
 		}
-	case serverRefreshed:
+	case groupRefreshed:
 		t.restart()
 	}
 }

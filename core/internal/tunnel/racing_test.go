@@ -64,11 +64,15 @@ func TestAutomaticDialsOnlyTheBestServerWhenThatAnswersQuickly(t *testing.T) {
 }
 
 func TestAutomaticSlowsDownWhileServersAnswer(t *testing.T) {
-	runTest(t, func(t *testing.T, f *fixture) {
-		f.raceFor(time.Minute, repeatBehavior(behavior{delay: 3 * time.Second, roundTripTime: 600 * time.Millisecond}, 300)...)
+	for name, answering := range distantServers {
+		t.Run(name, func(t *testing.T) {
+			runTest(t, func(t *testing.T, f *fixture) {
+				f.raceFor(time.Minute, repeatBehavior(answering, 300)...)
 
-		assert.Less(t, len(f.proxies), 20)
-	})
+				assert.Less(t, len(f.proxies), 20)
+			})
+		})
+	}
 }
 
 func TestAutomaticClosesTheLosingCandidates(t *testing.T) {
@@ -241,6 +245,20 @@ func TestAutomaticDoesNotRepeatRejectedLogins(t *testing.T) {
 
 		f.requireStatus(contract.StateError, contract.FailureLoginRejected)
 		assert.Len(t, f.proxies, 2)
+	})
+}
+
+func TestRejectionByTheLastServerRepeatsNoLogin(t *testing.T) {
+	runTest(t, func(t *testing.T, f *fixture) {
+		f.raceFor(time.Second, rejecting, working)
+		f.setBehavior("1", rejecting)
+		f.proxies = nil
+
+		f.setNetwork(cellular)
+		f.advanceClock(time.Minute)
+
+		f.requireStatus(contract.StateError, contract.FailureLoginRejected)
+		assert.Equal(t, []string{"1"}, f.listDialedServerIDs())
 	})
 }
 

@@ -22,9 +22,11 @@ type (
 	profileApplied struct{ hasResolversChanged, hasStrategyChanged, hasAutoReconnectChanged bool }
 	// serverRefreshed means that a background refresh changed the active server.
 	serverRefreshed struct{}
-	networkChanged  struct{ previous contract.Network }
-	retryRequested  struct{}
-	backoffElapsed  struct{}
+	// groupRefreshed means that a background refresh added, changed or removed a server of the group.
+	groupRefreshed struct{ hasNewServer bool }
+	networkChanged struct{ previous contract.Network }
+	retryRequested struct{}
+	backoffElapsed struct{}
 	// trafficObserved means that an app used the tunnel while it had no fully working connection.
 	trafficObserved struct{}
 	lookupAnswered  struct{}
@@ -72,6 +74,10 @@ func (s errorState) handleEvent(t *Tunnel, event event) {
 	switch event := event.(type) {
 	case retryRequested, serverRefreshed:
 		t.restart()
+	case groupRefreshed:
+		if event.hasNewServer && t.status.HasGroupFailed {
+			t.restart()
+		}
 	case networkChanged:
 		if t.status.Failure.Stage == contract.StageNetwork {
 			t.status.Failure = t.getNetworkFailure()

@@ -129,19 +129,20 @@ func (t *Tunnel) ApplyProfile(profile contract.TunnelProfile) {
 // A working connection keeps its fields until the next reconnect.
 func (t *Tunnel) RefreshProfile(profile contract.TunnelProfile) {
 	t.runLocked(func() {
-		if !t.selectActiveServer(&profile) && t.profile.IsAutomatic {
-			t.refreshGroup(profile)
-			return
+		previous, previousServer := t.profile, t.status.ActiveServer
+		// Automatic also adopts a group that lacks the active server.
+		if t.selectActiveServer(&profile) || !previous.IsAutomatic {
+			if t.status.State == contract.StateDisconnected || profile.Server.ID != previousServer.ID {
+				return
+			}
+			t.status.ActiveServer = profile.Server
 		}
-		if t.status.State == contract.StateDisconnected || profile.Server.ID != t.status.ActiveServer.ID {
-			return
-		}
-		hasChanged := !isSameServer(profile.Server, t.status.ActiveServer)
-		t.status.ActiveServer, t.profile.Server, t.profile.FailoverServers = profile.Server, profile.Server, profile.FailoverServers
+		t.profile.Server, t.profile.FailoverServers = profile.Server, profile.FailoverServers
 		t.cancelDisabledFailover()
-		if hasChanged {
+		if !isSameServer(t.status.ActiveServer, previousServer) {
 			t.handleEvent(serverRefreshed{})
 		}
+		t.reportGroupChange(previous)
 	})
 }
 
