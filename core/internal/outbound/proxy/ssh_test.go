@@ -11,6 +11,7 @@ import (
 	"crypto/x509"
 	"encoding/pem"
 	"strings"
+	"sync"
 	"sync/atomic"
 	"testing"
 	"time"
@@ -18,6 +19,7 @@ import (
 	"github.com/stretchr/testify/require"
 	"github.com/youmark/pkcs8"
 	"golang.org/x/crypto/ssh"
+	"golang.org/x/sync/semaphore"
 
 	"homeport/core/internal/contract"
 	"homeport/core/internal/outbound"
@@ -191,6 +193,22 @@ func TestSSHUsesOneLoginWithoutPool(t *testing.T) {
 
 		require.EqualValues(t, 1, relay.connectionCount.Load())
 	})
+}
+
+func TestSSHLogsInOnceALoginIsFree(t *testing.T) {
+	client, logins := newProxy(t, startSSH(t, testserver.SSHOptions{})), semaphore.NewWeighted(1)
+	require.True(t, logins.TryAcquire(1))
+	releaseLogin := sync.OnceFunc(func() { logins.Release(1) })
+	permit := outbound.NewLoginPermit(t.Context(), logins)
+	permit.ApplyTo(client)
+
+	var successes []bool
+	permit.RunAttempt(t.Context(), func() {
+		successes = append(successes, client.Connect(t.Context()) == nil)
+		releaseLogin()
+	})
+
+	require.Equal(t, []bool{false, true}, successes)
 }
 
 func TestSSHSendsNoCredentialWhenItsLoginGateFails(t *testing.T) {
