@@ -103,3 +103,26 @@ test.each(['wireguard', 'anytls'])(
     expect(activeServerId).toBe(server.id);
   },
 );
+
+test('Automatic leaves a server that mobile data blocks before that times out', async () => {
+  const { network, phone } = fixture;
+  const other = await startVpnServer(network, 'trojan', {
+    hostName: 'ipv4Server',
+  });
+  const { server } = await connectToNewServer(fixture, 'vless');
+  await phone.startSession(
+    createTunnelProfile(network, server, {
+      isAutomatic: true,
+      failoverServers: [other.server],
+    }),
+  );
+  await network.hosts.server.addFirewallRules('input', [
+    `ip saddr ${ADDRESSES.mobile.ipv4} drop`,
+    `ip6 saddr ${ADDRESSES.mobile.ipv6} drop`,
+  ]);
+
+  await phone.switchNetwork('mobile');
+
+  expect((await waitForFailover()).activeServerId).toBe(other.server.id);
+  expect(phone.sessionHistory.filter(({ failure }) => failure)).toEqual([]);
+});

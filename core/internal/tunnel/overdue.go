@@ -5,8 +5,9 @@ import "time"
 const (
 	// overdueDelay covers a lookup and a TCP handshake on a slow link, or one SYN retransmission.
 	overdueDelay = 1500 * time.Millisecond
-	// A server that has answered needs at most extensionRoundTrips more to be verified.
-	extensionRoundTrips = 6
+	// A server that has answered is verified within this many round trips, with retransmissions.
+	extensionRoundTrips    = 6
+	sshExtensionRoundTrips = 14
 )
 
 // overdueState is the part of connectingState that lets failover start before the
@@ -54,6 +55,8 @@ func (s *connectingState) extendDeadline(t *Tunnel) time.Duration {
 // getExtension returns 0 while the server is silent.
 func (c *connection) getExtension() time.Duration {
 	switch {
+	case c.isServerReachable() && c.server.Protocol == "ssh":
+		return sshExtensionRoundTrips * c.proxy.GetRoundTripTime()
 	case c.isServerReachable():
 		return extensionRoundTrips * c.proxy.GetRoundTripTime()
 	case c.isServerAuthenticated():

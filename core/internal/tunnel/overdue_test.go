@@ -79,6 +79,19 @@ func TestSlowServerThatAnswersOnTheNewNetworkCausesNoOtherDial(t *testing.T) {
 	}
 }
 
+func TestSlowSSHLoginOnTheNewNetworkKeepsItsServer(t *testing.T) {
+	runTest(t, func(_ *testing.T, f *fixture) {
+		f.setGroup("ssh", working, working)
+		f.applyProfile()
+		f.setBehavior("0", behavior{delay: 13 * distant.roundTripTime, roundTripTime: distant.roundTripTime})
+
+		f.setNetwork(cellular)
+		f.advanceClock(time.Minute)
+
+		f.requireConnectedTo("0")
+	})
+}
+
 func TestActiveServerIsKeptWhenTheNewNetworkDropsItsFirstPackets(t *testing.T) {
 	for _, outage := range []time.Duration{time.Second, 1600 * time.Millisecond} {
 		t.Run(outage.String(), func(t *testing.T) {
