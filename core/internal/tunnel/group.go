@@ -12,6 +12,8 @@ const (
 	minRaceInterval       = 30 * time.Second
 	raceIntervalPerServer = 3 * time.Second
 	shortRaceSize         = int(minRaceInterval / raceIntervalPerServer)
+	// A server that accepts no TCP connection costs only SYN segments.
+	raceIntervalPerUnreachedServer = raceIntervalPerServer / 10
 )
 
 func (t *Tunnel) isRaceDue() bool {
@@ -20,10 +22,20 @@ func (t *Tunnel) isRaceDue() bool {
 
 // limitRaceSize returns only the best of a large group that has raced recently.
 func (t *Tunnel) limitRaceSize(servers []contract.Server) []contract.Server {
-	if t.config.Clock.Since(t.lastLongRaceTime) >= time.Duration(len(servers))*raceIntervalPerServer {
+	if t.config.Clock.Since(t.lastLongRaceTime) >= t.longRaceInterval {
 		return servers
 	}
 	return servers[:min(len(servers), shortRaceSize)]
+}
+
+// getRaceInterval returns the share of c in the wait between two long races.
+func (c *connection) getRaceInterval() time.Duration {
+	failure := c.result.Failure
+	isUnreached := failure != nil && (failure.Stage == contract.StageName || failure.Stage == contract.StagePort)
+	if isUnreached && !c.candidate.Dialer.GetProgress().HasStartedHandshake {
+		return raceIntervalPerUnreachedServer
+	}
+	return raceIntervalPerServer
 }
 
 // hasChosenServer is false until a race of Automatic has a winner.

@@ -33,6 +33,7 @@ type race struct {
 	// onResult runs under the lock. A failed candidate is already closed.
 	onResult      func(candidate *connection)
 	sshLogins     *semaphore.Weighted
+	isLong        bool
 	startInterval time.Duration
 	startTimer    timer
 	// graceTimer runs while a usable candidate waits for better ones.
@@ -55,8 +56,8 @@ func (r *race) start(t *Tunnel, servers []contract.Server, sshLoginCount int64, 
 	r.queue, r.onResult = servers, onResult
 	r.sshLogins, r.startInterval = semaphore.NewWeighted(sshLoginCount), initialStartInterval
 	t.lastRaceTime = t.config.Clock.Now()
-	if len(servers) > shortRaceSize {
-		t.lastLongRaceTime = t.lastRaceTime
+	if r.isLong = len(servers) > shortRaceSize; r.isLong {
+		t.lastLongRaceTime, t.longRaceInterval = t.lastRaceTime, 0
 	}
 	r.startNextCandidate(t)
 }
@@ -85,6 +86,9 @@ func (r *race) startNextCandidate(t *Tunnel) {
 }
 
 func (r *race) handleResult(t *Tunnel, candidate *connection) {
+	if r.isLong {
+		t.longRaceInterval += candidate.getRaceInterval()
+	}
 	switch {
 	case candidate.isVerified:
 		// Every queued server ranks below this one.

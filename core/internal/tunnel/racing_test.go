@@ -311,7 +311,8 @@ func TestAutomaticLeavesALimitedServerOnceAnotherWorks(t *testing.T) {
 
 func TestTrafficRetriesTheBestServersOfALargeGroupEveryThirtySeconds(t *testing.T) {
 	runTest(t, func(t *testing.T, f *fixture) {
-		f.raceFor(2*time.Minute, repeatBehavior(refusing, 100)...)
+		resetting := behavior{failure: &contract.Failure{Code: contract.FailureHandshakeReset, Stage: contract.StageTLS}}
+		f.raceFor(2*time.Minute, repeatBehavior(resetting, 100)...)
 		f.proxies = nil
 		f.openFlowsFor(20 * time.Second)
 		assert.Len(t, f.proxies, 10)
@@ -320,6 +321,18 @@ func TestTrafficRetriesTheBestServersOfALargeGroupEveryThirtySeconds(t *testing.
 		f.openFlowsFor(15 * time.Second)
 
 		f.requireConnectedTo("2")
+	})
+}
+
+func TestTrafficRetriesAllOfALargeGroupThatCostsNoHandshake(t *testing.T) {
+	runTest(t, func(_ *testing.T, f *fixture) {
+		f.raceFor(2*time.Minute, repeatBehavior(refusing, 100)...)
+		f.openFlowsFor(5 * time.Second)
+
+		f.setBehavior("99", working)
+		f.openFlowsFor(30 * time.Second)
+
+		f.requireConnectedTo("99")
 	})
 }
 

@@ -71,6 +71,8 @@ type Tunnel struct {
 	freeze          freezeCheck
 	// lastLongRaceTime is the start of the last race of more than shortRaceSize servers.
 	lastLongRaceTime time.Time
+	// longRaceInterval grows with each result of that race.
+	longRaceInterval time.Duration
 	// lastVerifiedServerID is the server that was last connected without a limitation.
 	lastVerifiedServerID string
 	// rejectedServers failed in a way that only the user can fix, so no race repeats them.
