@@ -102,6 +102,17 @@ test('times the latency against the tunnel DNS', async () => {
   ]);
 });
 
+test('names the default tunnel DNS for the lookup of a DoH hostname', async () => {
+  const tunnelDns = 'https://dns.example.com/dns-query';
+  await app.dispatch(updateSettings('vpn', { tunnelDns }));
+
+  await app.dispatch(testServers(servers));
+
+  expect(probeMocks.serverLatency.mock.lastCall[0].resolvers).toMatchObject([
+    { bootstrapResolvers: [{ id: 'cloudflare' }, { id: 'google' }] },
+  ]);
+});
+
 test('writes no document but the measurements', async () => {
   const writeDocuments = jest.spyOn(app.services.documents, 'writeDocuments');
 

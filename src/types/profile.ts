@@ -12,6 +12,11 @@ export interface Resolver {
   addresses: string[];
   /** Without `addresses`, the hostname is resolved and nothing downgrades. */
   dohUrl?: string;
+  /**
+   * On a custom Tunnel DNS, the default one. A WireGuard server resolves no names,
+   * so the core asks these for the hostname of a DoH URL, inside the tunnel.
+   */
+  bootstrapResolvers?: Resolver[];
 }
 
 export interface DnsProvider extends Resolver {

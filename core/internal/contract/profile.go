@@ -95,6 +95,8 @@ type Resolver struct {
 	ID        string   `json:"id"`
 	Addresses []string `json:"addresses"`
 	DoHURL    string   `json:"dohUrl,omitempty"`
+	// BootstrapResolvers resolve the hostname of DoHURL inside an IP tunnel.
+	BootstrapResolvers []Resolver `json:"bootstrapResolvers,omitempty"`
 }
 
 // SystemText is translated text for the notification, the tile and the widget.

@@ -2,14 +2,11 @@ package dns
 
 import (
 	"context"
-	"net/netip"
-	"net/url"
 	"slices"
 	"time"
 
 	"homeport/core/internal/contract"
 	"homeport/core/internal/outbound"
-	"homeport/core/internal/underlay"
 )
 
 const (
@@ -45,20 +42,9 @@ type Path struct {
 func NewClient(lifetime context.Context, proxy outbound.Outbound, resolvers []contract.Resolver) *Client {
 	client := newClient(lifetime, proxy, resolvers)
 	if tunnel, isIPTunnel := proxy.(outbound.IPTunnel); isIPTunnel {
-		tunnel.SetHostResolver(func(ctx context.Context, host string) ([]netip.Addr, error) {
-			return underlay.LookupHost(ctx, client.Exchange, host)
-		}, listDoHHostnames(resolvers)...)
+		tunnel.SetHostResolver(client.newHostResolver(lifetime))
 	}
 	return client
-}
-
-func listDoHHostnames(resolvers []contract.Resolver) (hostnames []string) {
-	for _, resolver := range resolvers {
-		if parsed, err := url.Parse(resolver.DoHURL); err == nil && len(resolver.Addresses) == 0 {
-			hostnames = append(hostnames, parsed.Hostname())
-		}
-	}
-	return hostnames
 }
 
 func newClient(lifetime context.Context, proxy outbound.Outbound, resolvers []contract.Resolver) *Client {

@@ -24,9 +24,8 @@ type IPTunnel interface {
 	Proxy
 	// VerifyPeer completes a new handshake, which proves that the server accepts the key.
 	VerifyPeer(ctx context.Context) error
-	// SetHostResolver must precede a DialTCP to a hostname, because the server resolves
-	// none. resolverHosts, which resolveHost itself dials, go to the network's resolver.
-	SetHostResolver(resolveHost HostResolver, resolverHosts ...string)
+	// SetHostResolver must precede a DialTCP to a hostname, because the server resolves none.
+	SetHostResolver(resolveHost HostResolver)
 	// HasRoute reports whether the other methods accept destination.
 	HasRoute(destination netip.Addr) bool
 	// ExchangeEcho sends the ICMP echo request message, and waits for its reply.

@@ -41,13 +41,13 @@ export function getTunnelResolvers(
   tunnelDns: string,
   dnsProviders: DnsProvider[],
 ): Resolver[] {
-  const customResolver = parseResolverInput(tunnelDns);
-  if (customResolver) {
-    return [customResolver];
-  }
-  return dnsProviders
+  const defaultResolvers = dnsProviders
     .filter(({ id }) => DEFAULT_TUNNEL_PROVIDER_IDS.includes(id))
     .map(({ name, ...resolver }) => resolver);
+  const customResolver = parseResolverInput(tunnelDns);
+  return customResolver
+    ? [{ ...customResolver, bootstrapResolvers: defaultResolvers }]
+    : defaultResolvers;
 }
 
 function getControlResolvers(

@@ -86,13 +86,8 @@ func (proxy *proxy) EnablePreconnect() {
 	}
 }
 
-func (proxy *proxy) SetHostResolver(resolveHost outbound.HostResolver, resolverHosts ...string) {
-	proxy.resolveHost.Store(new(outbound.HostResolver(func(ctx context.Context, host string) ([]netip.Addr, error) {
-		if slices.Contains(resolverHosts, host) {
-			return proxy.Network.ResolveHost(ctx, host)
-		}
-		return resolveHost(ctx, host)
-	})))
+func (proxy *proxy) SetHostResolver(resolveHost outbound.HostResolver) {
+	proxy.resolveHost.Store(&resolveHost)
 }
 
 func (proxy *proxy) HasRoute(destination netip.Addr) bool {
