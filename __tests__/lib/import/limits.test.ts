@@ -1,3 +1,4 @@
+import { listXrayEntries } from '../../../src/lib/import/bodies/xray';
 import {
   MAX_BODY_BYTES,
   MAX_LINK_BYTES,
@@ -113,4 +114,13 @@ test('stops at the next batch once the signal is aborted', async () => {
 
   expect(result).toMatchObject({ error: 'cancelled', servers: [] });
   expect(onProgress).toHaveBeenCalledTimes(1);
+});
+
+test('the servers of all Xray outbounds are counted before their entries are created', () => {
+  const servers = Array(MAX_SERVER_COUNT).fill({});
+  const outbound = { protocol: 'trojan', settings: { servers } };
+
+  expect(() => listXrayEntries([outbound, outbound], '')).toThrow(
+    'too_many_servers',
+  );
 });

@@ -130,11 +130,10 @@ function readNetworkSettings(stream: JsonObject, network: string): FieldValues {
   }
 }
 
-function listServers(settings: JsonObject): JsonObject[] {
-  const servers = checkServerCount(
-    readList(settings.vnext ?? settings.servers),
-  );
-  return servers.length > 0 ? servers.map(readObject) : [settings];
+function listServers({ settings }: JsonObject): unknown[] {
+  const { vnext, servers } = readObject(settings);
+  const listedServers = readList(vnext ?? servers);
+  return listedServers.length > 0 ? listedServers : [settings];
 }
 
 function readOutbound(
@@ -188,10 +187,17 @@ export function listXrayEntries(
       .filter(outbound => !isServer(outbound))
       .map(({ tag, settings }) => [tag, readObject(settings)]),
   );
-  return outbounds.filter(isServer).flatMap(outbound =>
-    listServers(readObject(outbound.settings)).map(server => ({
+  const serverOutbounds = outbounds.filter(isServer);
+  checkServerCount(serverOutbounds.flatMap(listServers));
+  return serverOutbounds.flatMap(outbound =>
+    listServers(outbound).map(server => ({
       readFields: () =>
-        readOutbound(outbound, server, remarks, directSettingsByTag),
+        readOutbound(
+          outbound,
+          readObject(server),
+          remarks,
+          directSettingsByTag,
+        ),
     })),
   );
 }

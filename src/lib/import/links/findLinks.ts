@@ -22,7 +22,8 @@ const ADJACENT_LINK_START = new RegExp(
   [
     SERVER_LINK_START.source,
     getSchemeSource(LINK_SCHEMES) +
-      /(?=[^\s/?#]{1,200}@|[\w+/=-]{24})(?<=\S#[^#]{1,500})/.source,
+      /(?=[^\s/?#]{1,200}@|[\w+/=-]{24})(?<=\S#(?:(?!:\/\/)[^#]){1,500}:\/\/)/
+        .source,
     `(?<=\\s)${UNKNOWN_LINK_START.source}`,
   ].join('|'),
   'gi',
