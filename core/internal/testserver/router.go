@@ -127,6 +127,8 @@ func (router router) forwardUDP(request *udp.ForwarderRequest) (isHandled bool) 
 		return false
 	}
 	client := gonet.NewUDPConn(&queue, endpoint)
+	// Closing the stack misses an endpoint that is created at the same time.
+	context.AfterFunc(router.ctx, func() { client.Close() })
 	go func() { _, _ = io.Copy(client, destination) }()
 	go func() { _, _ = io.Copy(destination, client) }()
 	return true

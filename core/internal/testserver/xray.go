@@ -10,6 +10,7 @@ import (
 	"encoding/json"
 	"fmt"
 	"net"
+	"os"
 	"strconv"
 	"strings"
 	"sync"
@@ -20,6 +21,7 @@ import (
 	"github.com/xtls/reality"
 	_ "github.com/xtls/xray-core/app/proxyman/inbound"
 	_ "github.com/xtls/xray-core/app/proxyman/outbound"
+	"github.com/xtls/xray-core/common/platform"
 	"github.com/xtls/xray-core/common/uuid"
 	"github.com/xtls/xray-core/core"
 	"github.com/xtls/xray-core/infra/conf/serial"
@@ -69,7 +71,7 @@ func startXray(t testing.TB, server *contract.Server, settings options) {
 	for attempt := 0; instance == nil && attempt < maxListenAttempts; attempt++ {
 		server.Port = GetFreePort(t)
 		inbound["port"] = server.Port
-		instance, err = startInstance(config)
+		instance, err = startInstance(config, settings.redirect.IsValid())
 	}
 	require.NoError(t, err)
 	stop := sync.OnceFunc(func() { instance.Close() })
@@ -95,9 +97,14 @@ func isReady(server contract.Server, stream object) bool {
 	return err == nil && conn.Close() == nil
 }
 
-func startInstance(config object) (*core.Instance, error) {
+func startInstance(config object, hasRedirect bool) (*core.Instance, error) {
 	instanceMutex.Lock()
 	defer instanceMutex.Unlock()
+	// With full-cone UDP, the Shadowsocks and Trojan servers read the destination of the
+	// first datagram while a redirect overwrites it. The value "true" disables full-cone UDP.
+	if err := os.Setenv(platform.UseCone, strconv.FormatBool(hasRedirect)); err != nil {
+		return nil, err
+	}
 	encodedConfig, err := json.Marshal(config)
 	if err != nil {
 		return nil, err
