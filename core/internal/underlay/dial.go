@@ -10,13 +10,8 @@ import (
 	"time"
 )
 
-const (
-	// attemptDelay separates connection attempts to a host's addresses (RFC 8305).
-	attemptDelay = 250 * time.Millisecond
-	// keepAliveIdle stays below the 5-minute TCP timeout of carrier NATs. Go's
-	// default of 15 seconds would keep the radio awake.
-	keepAliveIdle = 280 * time.Second
-)
+// attemptDelay separates connection attempts to a host's addresses (RFC 8305).
+const attemptDelay = 250 * time.Millisecond
 
 var errInvalidAddress = errors.New("address must have the form host:port")
 
@@ -51,10 +46,7 @@ func (network *Network) DialTCP(ctx context.Context, address string) (*net.TCPCo
 // one fails, or 250 ms after it.
 func (network *Network) DialAddresses(ctx context.Context, addresses []netip.Addr, port uint16) (*net.TCPConn, error) {
 	if len(addresses) == 1 {
-		dialer := net.Dialer{
-			Control:         network.ProtectSocket,
-			KeepAliveConfig: net.KeepAliveConfig{Enable: true, Idle: keepAliveIdle},
-		}
+		dialer := net.Dialer{Control: network.ProtectSocket, KeepAliveConfig: natKeepAlive}
 		return dialer.DialTCP(ctx, "tcp", netip.AddrPort{}, netip.AddrPortFrom(addresses[0], port))
 	}
 	ctx, cancel := context.WithCancel(ctx)

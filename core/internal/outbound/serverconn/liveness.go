@@ -18,7 +18,7 @@ const (
 // retransmission, of data or of a keepalive, to get an acknowledgement.
 func (connector *Connector) CloseUnresponsiveSockets() {
 	for _, socket := range connector.listTCPSockets() {
-		underlay.SendKeepAlive(socket)
+		underlay.ProbeConnection(socket)
 		timeout := max(underlay.GetTCPState(socket).RetransmissionTimeout, keepAliveRetryInterval) + acknowledgementTimeout
 		ctx, cancel := context.WithTimeout(connector.GetContext(), timeout)
 		context.AfterFunc(ctx, func() {

@@ -32,8 +32,8 @@ func TestKeepAliveRevealsOnlyTheSocketThatLostItsPath(t *testing.T) {
 	dropIncomingPackets(t, lost)
 
 	require.Eventually(t, func() bool {
-		underlay.SendKeepAlive(working)
-		underlay.SendKeepAlive(lost)
+		underlay.ProbeConnection(working)
+		underlay.ProbeConnection(lost)
 		return isUnresponsive(lost, time.Second) && !isUnresponsive(working, time.Second)
 	}, testapp.Timeout, 100*time.Millisecond)
 }
