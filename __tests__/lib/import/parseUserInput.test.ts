@@ -101,6 +101,37 @@ test('joins a base64 link that was wrapped over several lines', async () => {
   expect(servers).toEqual([parseLink(input).config]);
 });
 
+describe.each([
+  'trojan://fake@c.example.com:443#C',
+  'vless://fake-id@c.example.com:443?security=tls#C',
+  'ss://aes-128-gcm:fake@c.example.com:443#C',
+  'hysteria2://fake@c.example.com:443#C',
+  'ssh://user:fake@c.example.com:22#C',
+])('a base64 list that starts with %s', firstLink => {
+  const block = Buffer.from(`${firstLink}\r\n${UNNAMED_LINK}`).toString(
+    'base64',
+  );
+
+  test.each([
+    ['above a link', `${block}\n${NAMED_LINK}`],
+    ['below a link', `${NAMED_LINK}\n${block}`],
+    [
+      'wrapped, above a link',
+      `${block.replace(/.{76}/g, '$&\n')}\n${NAMED_LINK}`,
+    ],
+    [
+      'unpadded, in a message',
+      `Use ${NAMED_LINK} or:\n\n${block.replaceAll('=', '')}\n\nEnjoy`,
+    ],
+  ])('is read %s', async (_description, text) => {
+    const { servers } = await parseUserInput(text);
+
+    expect(servers).toEqual(
+      [NAMED_LINK, firstLink, UNNAMED_LINK].map(link => parseLink(link).config),
+    );
+  });
+});
+
 test('accepts a loopback server, which only a subscription treats as a placeholder', async () => {
   const { servers } = await parseUserInput('trojan://fake@127.0.0.1:8443');
 

@@ -5,6 +5,7 @@ import { countLineBreaks, exceedsByteLimit, trimBlanks } from '../../text';
 import { checkServerCount, LimitError, MAX_BODY_BYTES } from '../limits';
 import type { HeaderList } from '../metadata';
 import type { BodyContent } from '../types';
+import { listBase64BlockEntries } from './base64Blocks';
 import { readClashBody } from './clashBody';
 import { readJsonBody } from './jsonBody';
 import { listLinkEntries } from './linkLines';
@@ -71,13 +72,14 @@ async function readPlainBody(
   return { headers, ...(content ?? { entries: [], error }) };
 }
 
-/** Reads wg-quick configurations and links, which one message can hold together. */
+/** Reads wg-quick configurations, links and base64 lists, which one message can hold together. */
 async function readTextBody(
   document: string,
   signal?: AbortSignal,
 ): Promise<BodyContent | null> {
   const entries = listWgQuickEntries(document).concat(
     await listLinkEntries(document, signal),
+    await listBase64BlockEntries(document, signal),
   );
   return entries.length > 0 ? { entries } : null;
 }
