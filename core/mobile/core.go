@@ -34,6 +34,7 @@ func newCore(platform contract.Platform) *core {
 	created := &core{network: network, controller: session.NewController(platform, network, clockwork.NewRealClock())}
 	created.probes = probe.NewRunner(platform, network, created.controller.GetSearcher(), created.controller.EmitEvent, created.getVerifiedTunnel)
 	created.probes.GetRoutes = created.controller.GetRoutes
+	created.probes.GetControlDNS = created.controller.GetControlDNS
 	created.recovery = recovery.NewTracker(platform)
 	return created
 }

@@ -72,6 +72,16 @@ describe.each(['doh', 'plain'])('with a %s resolver', transport => {
     },
   );
 
+  test('only that resolver receives the DNS check of Diagnose', async () => {
+    const { dnsMs } = await fixture.phone.probes.runProbe('dnsCheck', {
+      route: 'direct',
+    });
+
+    expect(dnsMs).not.toBeNull();
+    expect(chosenResolver.getQueriedNames()).toContain('example.org');
+    expect(fixture.network.networkResolver.getQueriedNames()).toEqual([]);
+  });
+
   test('a repeated lookup is answered from the cache', async () => {
     await lookUpName(PUBLIC_NAME);
     await chosenResolver.stop();

@@ -1,3 +1,4 @@
+import { CUSTOM_RESOLVER_ID } from '../lib/settings/resolverInput';
 import { isHomeOnlyServer } from '../lib/servers/homeOnly';
 import { selectCurrentServer } from './serverSelectors';
 import {
@@ -7,6 +8,7 @@ import {
   selectTunnelFailure,
   selectTunnelState,
 } from './sessionSelectors';
+import { selectControlSettings } from './settingsSelectors';
 import type { RootState } from '../store';
 import type { Tool } from '../types/toolResult';
 
@@ -63,4 +65,16 @@ export function selectConnectionKey(state: RootState): string {
     selectTunnelFailure(state) !== undefined;
   const pathKey = selectPathKey(state, 'diagnose');
   return [pathKey, isValidated, isCaptivePortal, isLimited].join('/');
+}
+
+/** Returns a key that changes with the resolver that Control gives to `tool`. */
+export function selectControlDnsKey(state: RootState, tool: Tool): string {
+  const { resolver } = selectSession(state);
+  // The benchmark queries each resolver itself.
+  if (!resolver || tool === 'dnsBenchmark') {
+    return '';
+  }
+  return resolver.id === CUSTOM_RESOLVER_ID
+    ? selectControlSettings(state).customDns
+    : resolver.id;
 }

@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 
+import { updateSettings } from '../../../src/reducers/settings/settingsThunks';
 import { openFakeTool } from '../../support/openTool';
 
 jest.useFakeTimers({ now: new Date(2030, 0, 15, 9, 30) });
@@ -10,6 +11,13 @@ const connectTunnel = app =>
     mode: 'tunnel',
     isTunOpen: true,
     state: 'connected',
+  });
+const startControl = (app, resolverId = 'google') =>
+  app.platform.nativeCore.session.update({
+    mode: 'control',
+    isTunOpen: true,
+    state: 'connected',
+    resolver: { id: resolverId, isEncrypted: true },
   });
 
 async function runToCompletion(name) {
@@ -66,6 +74,7 @@ test('a result is marked once the tunnel has changed', async () => {
 test.each([
   ['goes offline', goOffline],
   ['connects', connectTunnel],
+  ['starts Control', startControl],
 ])(
   'Diagnose clears its verdict when the phone %s',
   async (_description, changeConnection) => {
@@ -81,6 +90,27 @@ test.each([
     ).toBeOnTheScreen();
   },
 );
+
+test('a result is marked once the custom resolver of Control has changed', async () => {
+  const app = await openFakeTool('DNS Lookup');
+  await act(async () => startControl(app, 'custom'));
+  await app.runOnHost('example.org');
+  await screen.findByText('Copy result');
+
+  await app.dispatch(updateSettings('control', { customDns: '192.0.2.53' }));
+
+  expect(screen.getByText(/has changed since the last run/)).toBeOnTheScreen();
+});
+
+test('a DNS Benchmark stays current when Control starts', async () => {
+  const app = await openFakeTool('DNS Benchmark');
+  await app.press('Run');
+  await screen.findByText('Copy result');
+
+  await act(async () => startControl(app));
+
+  expect(screen.queryByText(/has changed since the last run/)).toBeNull();
+});
 
 test('a stopped DNS Benchmark preselects the fastest resolver so far', async () => {
   await stopAfterSamples('DNS Benchmark', 'Run', [

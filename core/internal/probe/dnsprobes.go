@@ -34,7 +34,7 @@ func runDNSLookup(ctx context.Context, run *run, request dnsLookupRequest) (dnsL
 	if _, isName := wire.IsDomainName(request.Name); !isName || !slices.Contains(lookupTypes, request.RecordType) {
 		return dnsLookupResult{}, errInvalidRequest
 	}
-	route, err := run.openRoute(ctx, request.Route)
+	route, err := run.openDeviceRoute(ctx, request.Route)
 	if err != nil {
 		return dnsLookupResult{}, err
 	}
@@ -59,7 +59,7 @@ type dnsCheckResult struct {
 }
 
 func runDNSCheck(ctx context.Context, run *run, request dnsCheckRequest) (dnsCheckResult, error) {
-	route, err := run.openRoute(ctx, request.Route)
+	route, err := run.openDeviceRoute(ctx, request.Route)
 	if err != nil {
 		return dnsCheckResult{}, err
 	}

@@ -38,7 +38,7 @@ type latencyCheckResult struct {
 
 // runLatencyCheck uses the first method that gets an answer.
 func runLatencyCheck(ctx context.Context, run *run, request latencyCheckRequest) (latencyCheckResult, error) {
-	route, err := run.openRoute(ctx, request.Route)
+	route, err := run.openDeviceRoute(ctx, request.Route)
 	if err != nil {
 		return latencyCheckResult{}, err
 	}

@@ -100,12 +100,13 @@ func (result *pingResult) addReply(reply pingReply) {
 	result.Summary = statistics.Summarize(samples)
 }
 
-// openICMPSocket resolves host on the underlying network and prefers an
+// openICMPSocket resolves host outside any tunnel and prefers an
 // address to which the device has a route.
 func (run *run) openICMPSocket(ctx context.Context, host string) (*icmp.Socket, netip.Addr, error) {
 	ctx, cancel := context.WithTimeout(ctx, probeTimeout)
 	defer cancel()
-	addresses, err := run.network.ResolveHost(ctx, host)
+	_, resolveHost := run.getDeviceDNS()
+	addresses, err := resolveHost(ctx, host)
 	if err != nil {
 		return nil, netip.Addr{}, err
 	}

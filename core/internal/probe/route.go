@@ -11,6 +11,7 @@ import (
 	"homeport/core/internal/outbound/proxy"
 	"homeport/core/internal/probe/serverlatency"
 	"homeport/core/internal/strategy"
+	"homeport/core/internal/underlay"
 )
 
 const (
@@ -29,9 +30,7 @@ type route struct {
 func (run *run) openRoute(ctx context.Context, name string) (route, error) {
 	switch name {
 	case routeDirect:
-		direct := run.network.NewDirect()
-		context.AfterFunc(ctx, func() { direct.Close() })
-		return route{direct, run.network.ExchangeDNS}, nil
+		return run.openDirectRoute(ctx, run.network.ExchangeDNS, run.network.ResolveHost), nil
 	case routeTunnel:
 		tunnel := run.getTunnel()
 		if tunnel == nil {
@@ -42,6 +41,12 @@ func (run *run) openRoute(ctx context.Context, name string) (route, error) {
 	default:
 		return route{}, errInvalidRequest
 	}
+}
+
+func (run *run) openDirectRoute(ctx context.Context, exchangeDNS dns.ExchangeFunc, resolveHost underlay.ResolveFunc) route {
+	direct := run.network.NewDirectWithResolver(resolveHost)
+	context.AfterFunc(ctx, func() { direct.Close() })
+	return route{direct, exchangeDNS}
 }
 
 func (run *run) abortWithTunnel(ctx context.Context, tunnel *Tunnel) {

@@ -36,6 +36,8 @@ type Tunnel struct {
 type Runner struct {
 	// GetRoutes must be set before a routeCheck starts.
 	GetRoutes func() policy.Routes
+	// GetControlDNS returns nil unless Control runs. It must be set before any probe starts.
+	GetControlDNS func() dns.ExchangeFunc
 
 	platform  contract.Platform
 	network   *underlay.Network

@@ -65,7 +65,7 @@ func runSpeedTest(ctx context.Context, run *run, request speedTestRequest) (spee
 	if request.Server != nil {
 		return measureServerSpeed(ctx, run, request)
 	}
-	route, err := run.openRoute(ctx, request.Route)
+	route, err := run.openDeviceRoute(ctx, request.Route)
 	if err != nil {
 		return speedTestResult{}, err
 	}

@@ -34,7 +34,7 @@ func runSSLCheck(ctx context.Context, run *run, request sslCheckRequest) (sslChe
 	if request.Host == "" || request.Port < 1 || request.Port > math.MaxUint16 {
 		return sslCheckResult{}, errInvalidRequest
 	}
-	route, err := run.openRoute(ctx, request.Route)
+	route, err := run.openDeviceRoute(ctx, request.Route)
 	if err != nil {
 		return sslCheckResult{}, err
 	}

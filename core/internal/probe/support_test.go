@@ -13,6 +13,7 @@ import (
 	"go.uber.org/goleak"
 
 	"homeport/core/internal/contract"
+	"homeport/core/internal/dns"
 	"homeport/core/internal/dns/dnstest"
 	"homeport/core/internal/strategy"
 	"homeport/core/internal/testplatform"
@@ -45,6 +46,7 @@ func newFixture(t *testing.T, systemRecords ...string) *fixture {
 	network.SetState(contract.Network{ID: "wifi"})
 	fixture := &fixture{t: t, platform: platform, events: make(chan contract.Event, 1024)}
 	fixture.Runner = NewRunner(platform, network, strategy.NewSearcher(network, platform), func(emitted any) { fixture.events <- emitted.(contract.Event) }, fixture.tunnel.Load)
+	fixture.GetControlDNS = func() dns.ExchangeFunc { return nil }
 	return fixture
 }
 

@@ -133,7 +133,8 @@ func (tracer *tracer) addReply(ctx context.Context, index int, reply icmp.Reply)
 }
 
 func (tracer *tracer) addHostname(ctx context.Context, index int, address netip.Addr) {
-	hostname := lookUpHostname(ctx, tracer.run.network.ExchangeDNS, address)
+	exchangeDNS, _ := tracer.run.getDeviceDNS()
+	hostname := lookUpHostname(ctx, exchangeDNS, address)
 	tracer.mutex.Lock()
 	defer tracer.mutex.Unlock()
 	if hostname != "" && index < len(tracer.result.Hops) {

@@ -175,6 +175,17 @@ func (c *Controller) GetTunnel() (*tunnel.Tunnel, dns.ExchangeFunc) {
 	return c.active.tunnel, c.active.forwarder.Exchange
 }
 
+// GetControlDNS returns the DNS of Control, which bypasses the cache. It is nil
+// unless Control answers the lookups of apps.
+func (c *Controller) GetControlDNS() dns.ExchangeFunc {
+	c.mutex.Lock()
+	defer c.mutex.Unlock()
+	if c.active == nil || c.active.controlResolvers == nil {
+		return nil
+	}
+	return c.active.forwarder.Exchange
+}
+
 // synchronize runs update under the lock and publishes what it changed. A panic
 // blocks traffic, because the end of the process would close the TUN.
 func (c *Controller) synchronize(update func()) {

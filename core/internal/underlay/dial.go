@@ -30,11 +30,15 @@ func SplitHostPort(address string) (string, uint16, error) {
 
 // DialTCP resolves address ("host:port") and connects a protected socket to it.
 func (network *Network) DialTCP(ctx context.Context, address string) (*net.TCPConn, error) {
+	return network.resolveAndDial(ctx, address, network.ResolveHost)
+}
+
+func (network *Network) resolveAndDial(ctx context.Context, address string, resolveHost ResolveFunc) (*net.TCPConn, error) {
 	host, port, err := SplitHostPort(address)
 	if err != nil {
 		return nil, err
 	}
-	addresses, err := network.ResolveHost(ctx, host)
+	addresses, err := resolveHost(ctx, host)
 	if err != nil {
 		return nil, err
 	}

@@ -19,19 +19,25 @@ const (
 
 // direct is an Outbound whose flows use protected sockets and no server.
 type direct struct {
-	network *Network
-	scope   *outbound.Scope
+	network     *Network
+	resolveHost ResolveFunc
+	scope       *outbound.Scope
 }
 
 // NewDirect returns an Outbound that reaches destinations on the underlying network.
 func (network *Network) NewDirect() outbound.Outbound {
-	return &direct{network: network, scope: outbound.NewScope()}
+	return network.NewDirectWithResolver(network.ResolveHost)
+}
+
+// NewDirectWithResolver is NewDirect with resolveHost in place of the network's resolver.
+func (network *Network) NewDirectWithResolver(resolveHost ResolveFunc) outbound.Outbound {
+	return &direct{network: network, resolveHost: resolveHost, scope: outbound.NewScope()}
 }
 
 func (direct *direct) DialTCP(ctx context.Context, address string) (outbound.Stream, error) {
 	ctx, cancel := direct.scope.BindContext(ctx)
 	defer cancel()
-	socket, err := direct.network.DialTCP(ctx, address)
+	socket, err := direct.network.resolveAndDial(ctx, address, direct.resolveHost)
 	if err != nil {
 		return nil, err
 	}

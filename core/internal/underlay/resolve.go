@@ -17,13 +17,16 @@ import (
 const resolutionDelay = 50 * time.Millisecond
 
 var (
-	// ErrResolveFailed is wrapped by every error of ResolveHost.
+	// ErrResolveFailed is wrapped by every error of ResolveHost and LookupHost.
 	ErrResolveFailed = errors.New("hostname was not resolved")
 	// ErrHostNotFound means that the resolver answered, and knows no address.
 	ErrHostNotFound = errors.New("hostname has no address")
 )
 
 type exchangeFunc = func(ctx context.Context, query []byte) ([]byte, error)
+
+// ResolveFunc has the contract of Network.ResolveHost.
+type ResolveFunc func(ctx context.Context, host string) ([]netip.Addr, error)
 
 type lookupResult struct {
 	addresses []netip.Addr
@@ -83,7 +86,10 @@ func LookupHost(ctx context.Context, exchange exchangeFunc, host string) ([]neti
 		return []netip.Addr{address.Unmap()}, nil
 	}
 	result := lookupBothFamilies(ctx, exchange, dns.CanonicalName(host))
-	return result.addresses, result.err
+	if result.err != nil {
+		return nil, fmt.Errorf("%w: %w", ErrResolveFailed, result.err)
+	}
+	return result.addresses, nil
 }
 
 func lookupBothFamilies(ctx context.Context, exchange exchangeFunc, name string) lookupResult {

@@ -19,6 +19,7 @@ import { useTextContext } from './presenter';
 import { formatResultSummary } from './presenters';
 import {
   selectConnectionKey,
+  selectControlDnsKey,
   selectPathKey,
 } from '../../../selectors/pathSelectors';
 import { useRunPreparation } from './useRunPreparation';
@@ -53,6 +54,9 @@ export function useToolRun<T extends Tool>(tool: T): ToolRun<T> {
   const prepareRun = useRunPreparation(tool);
   const pathKey = useAppSelector(rootState => selectPathKey(rootState, tool));
   const connectionKey = useAppSelector(selectConnectionKey);
+  const controlDnsKey = useAppSelector(rootState =>
+    selectControlDnsKey(rootState, tool),
+  );
   const [state, setState] = useState<RunState<T>>({ status: 'idle' });
   const activeController = useRef<AbortController | null>(null);
 
@@ -123,7 +127,7 @@ export function useToolRun<T extends Tool>(tool: T): ToolRun<T> {
         : { ...current, isOutdated: true },
     ),
   );
-  useEffect(() => () => markOutdated(), [connectionKey]);
+  useEffect(() => () => markOutdated(), [connectionKey, controlDnsKey]);
 
   const interruptRun = useEffectEvent(() =>
     endRun({ status: 'failed', errorCode: 'network_changed' }),
