@@ -82,6 +82,9 @@ func (pass *pass) openProbeFlow(ctx, lifetime context.Context, candidate strateg
 		return probe, failure
 	}
 	permit.ApplyTo(proxy)
+	defer pass.pacer.window.addVerification(func() bool {
+		return candidate.Dialer.GetProgress().IsAuthenticated || proxy.GetRoundTripTime() > 0
+	})()
 	lifetime, cancel := context.WithCancel(underlay.WithPacing(lifetime))
 	probe.close = func() {
 		cancel()

@@ -17,7 +17,8 @@ const (
 	// so that the monitored flow learns its round trip while the queue is empty.
 	initialBurstCount = 8
 
-	// maxQueueDelay is the increase of a round trip that counts as congestion.
+	// A round trip that grows by minQueueDelay shows a queue, and by maxQueueDelay congestion.
+	minQueueDelay   = 25 * time.Millisecond
 	maxQueueDelay   = 150 * time.Millisecond
 	monitorInterval = 200 * time.Millisecond
 	// unmonitoredInterval paces the increases while no server has answered.
@@ -25,11 +26,12 @@ const (
 )
 
 // pacer spaces the starts of measurements. Handshakes load the link and silent
-// servers do not, so it limits the rate of starts and not how many are pending.
+// servers do not, so a pending silent server delays no other.
 // It keeps one working flow open, and slows down when that flow's round trip grows.
 type pacer struct {
 	onAnswer func()
 	flows    chan probeFlow
+	window   window
 	// turn is held by the measurement that starts next, and guards the two fields below.
 	turn          chan struct{}
 	startCount    int
@@ -51,6 +53,7 @@ func (pacer *pacer) waitForTurn(ctx context.Context) {
 	if pacer.startCount++; pacer.startCount > initialBurstCount {
 		waitForDuration(ctx, pacer.getStartInterval()-time.Since(pacer.lastStartTime))
 	}
+	pacer.window.waitForCapacity(ctx)
 	pacer.lastStartTime = time.Now()
 }
 
@@ -87,10 +90,13 @@ func (pacer *pacer) monitorLink(ctx context.Context) {
 
 // monitorFlow returns when the flow fails or ctx ends.
 func (pacer *pacer) monitorFlow(ctx context.Context, probe probeFlow) {
-	maxRoundTrip := time.Duration(probe.latencyMs*float64(time.Millisecond)) + maxQueueDelay
+	idleRoundTrip := time.Duration(probe.latencyMs * float64(time.Millisecond))
+	maxRoundTrip := idleRoundTrip + maxQueueDelay
 	for ctx.Err() == nil {
-		startTime := time.Now()
-		if pacer.waitForRoundTrip(ctx, probe, maxRoundTrip) != nil {
+		startTime, queueTimer := time.Now(), time.AfterFunc(idleRoundTrip+minQueueDelay, pacer.window.recordQueue)
+		err := pacer.waitForRoundTrip(ctx, probe, maxRoundTrip)
+		queueTimer.Stop()
+		if err != nil {
 			return
 		}
 		pacer.onAnswer()

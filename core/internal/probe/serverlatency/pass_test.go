@@ -44,6 +44,9 @@ func TestMain(m *testing.M) {
 type simulatedLink struct {
 	// handshakeDuration is how long one handshake occupies the link.
 	handshakeDuration time.Duration
+	// queueLimit, if set, bounds the delay of small packets. Handshakes still wait
+	// for the link, as they do through retransmissions.
+	queueLimit time.Duration
 	// Above this many handshakes at once, servers reset further ones. 0 is no limit.
 	maxHandshakeCount int64
 	// Nothing that is sent from outageStart to outageEnd is answered.
@@ -68,6 +71,9 @@ func (link *simulatedLink) completeRoundTrip(ctx context.Context, transferDurati
 	queueDelay := max(0, time.Until(link.queueEndTime)) + transferDuration
 	link.queueEndTime = time.Now().Add(queueDelay)
 	link.mutex.Unlock()
+	if link.queueLimit > 0 && transferDuration == 0 {
+		queueDelay = min(queueDelay, link.queueLimit)
+	}
 	if link.maxHandshakeCount > 0 && link.handshakeCount.Load() > link.maxHandshakeCount {
 		queueDelay += retransmissionDelay
 	}
@@ -137,7 +143,12 @@ func (*simulatedProxy) ListenUDP(context.Context, netip.AddrPort) (outbound.Pack
 	return nil, outbound.ErrUDPRefused
 }
 
-func (*simulatedProxy) GetRoundTripTime() time.Duration { return 0 }
+func (proxy *simulatedProxy) GetRoundTripTime() time.Duration {
+	if proxy.server.ID == silentServer.ID {
+		return 0
+	}
+	return linkRTT
+}
 
 func (*simulatedProxy) ClassifyFailure(cause error) *contract.Failure {
 	if failure, isFailure := errors.AsType[*contract.Failure](cause); isFailure {
@@ -227,6 +238,15 @@ func TestASlowLinkIsNotOverloaded(t *testing.T) {
 
 	assert.Len(t, outcome.latenciesMs, 300)
 	assert.Less(t, slices.Sorted(slices.Values(outcome.latenciesMs))[150], 300.0)
+}
+
+func TestASlowLinkWithAShortQueueIsNotOverloaded(t *testing.T) {
+	link := &simulatedLink{handshakeDuration: 50 * time.Millisecond, queueLimit: 50 * time.Millisecond}
+
+	outcome := link.runPass(t, repeatServers(300, workingServer))
+
+	assert.Len(t, outcome.latenciesMs, 300)
+	assert.Less(t, outcome.duration, 300*link.handshakeDuration+5*time.Second)
 }
 
 func TestHandshakesThatAnOverloadResetAreRetriedSlowly(t *testing.T) {
