@@ -146,6 +146,15 @@ test.each([
   );
 });
 
+test.each(['@Channel', '  @Channel', ' "#1 Proxy"'])(
+  'the policy %j in a Direct list goes through the server',
+  async policy => {
+    const { rules } = await parseList([`DOMAIN-SUFFIX,a.example,${policy}`]);
+
+    expect(rules).toEqual([{ route: 'server', target: 'a.example' }]);
+  },
+);
+
 test('a whole Clash profile gives only its rules', async () => {
   const parsed = await parseList([
     'dns:',

@@ -19,9 +19,9 @@ const LINES_PER_BATCH = 500;
 const MAX_LINE_COUNT = 2 * MAX_LIST_RULE_COUNT;
 /** A line is parsed without yielding, so a longer one is skipped. */
 const MAX_LINE_LENGTH = 50_000;
-/** It includes the attributes of V2Ray's lists, as in `a.example:@cn`. */
-const COMMENT =
-  /^[!;].*|(?:^|\s)(?:#|\/\/).*|(?:[\s:,]@[\w!-]+){1,8}(?:\s+#.*)?$/;
+const COMMENT = /^[!;].*|(?:^|\s)(?:#|\/\/).*/;
+/** As in V2Ray's `a.example:@ads,@cn`. After a Clash rule's comma, `@name` is its policy. */
+const ATTRIBUTES = /(?<![\s:,])[\s:]+@[\w!-]+(?:[\s:,]@[\w!-]+){0,7}$/;
 /** The forms in which an ad blocker and dnsmasq name a domain with its subdomains. */
 const WRAPPED_DOMAIN =
   /^\|\|([\w.-]+)\^?$|^(?:server|address|local|ipset|nftset)=\/([\w.-]+)\/[^/]*$/;
@@ -119,10 +119,11 @@ function parseLine(rawLine: string, source: RuleSource): Rule[] | null {
   }
   const line = removeInvisibleMarks(rawLine)
     .trim()
-    .replace(QUOTES, '')
     .replace(COMMENT, '')
     .replace(LIST_MARKER, '')
+    .replace(QUOTES, '')
     .trim()
+    .replace(ATTRIBUTES, '')
     .replace(WRAPPED_DOMAIN, '$1$2');
   if (YAML_STRUCTURE.test(line)) {
     return [];
