@@ -115,6 +115,7 @@ describe.each([
   test.each([
     ['above a link', `${block}\n${NAMED_LINK}`],
     ['below a link', `${NAMED_LINK}\n${block}`],
+    ['below a line of hyphens', `${NAMED_LINK}\n\n${'-'.repeat(50)}\n${block}`],
     [
       'wrapped, above a link',
       `${block.replace(/.{76}/g, '$&\n')}\n${NAMED_LINK}`,
@@ -131,6 +132,30 @@ describe.each([
     );
   });
 });
+
+test('a wrapped base64 list with a header is read whole under a title', async () => {
+  const links = Array.from(
+    { length: 20 },
+    (_, index) => `trojan://fake@node${index}.example.com:443`,
+  );
+  const block = btoa(['#profile-title: Plan', ...links].join('\n'));
+
+  expect(
+    await parseUserInput(`My servers:\n${block.replace(/.{76}/g, '$&\n')}`),
+  ).toEqual(await parseUserInput(links.join('\n')));
+});
+
+test.each(['udp://192.0.2.53:53', 'h2c://192.0.2.53:80/dns-query'])(
+  'the ECH resolver %s after a raw space stays part of its link',
+  async resolver => {
+    const link = `trojan://fake@a.example.com:443?ech=ech.example.com ${resolver}&sni=b.example.com#A`;
+
+    expect(await parseUserInput(link)).toMatchObject({
+      servers: [{ name: 'A', sni: 'b.example.com' }],
+      skipped: [],
+    });
+  },
+);
 
 test('accepts a loopback server, which only a subscription treats as a placeholder', async () => {
   const { servers } = await parseUserInput('trojan://fake@127.0.0.1:8443');

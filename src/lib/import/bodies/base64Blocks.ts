@@ -3,8 +3,12 @@ import { checkServerCount, MAX_SERVER_COUNT } from '../limits';
 import type { Entry } from '../types';
 import { listLinkEntries } from './linkLines';
 
-/** Whole lines of base64 that start with a scheme. Its `://` has three encoded forms. */
-const BASE64_BLOCK = /^[\w+/-]{2,16}(?:Oi8v|ovL|6Ly)[\w+/\n-]*={0,2}$/gm;
+/**
+ * Whole lines of base64 that start with a scheme, whose `://` has three encoded
+ * forms. After a long line of base64, they are only the rest of another block.
+ */
+const BASE64_BLOCK =
+  /^(?=[\w+/-]{2,16}(?:Oi8v|ovL|6Ly))(?<!^(?!--|__)[\w+/-]{40,}\n)[\w+/\n-]+={0,2}$/gm;
 
 /** Reads the base64 lists that a message or a merged file holds among other lines. */
 export async function listBase64BlockEntries(

@@ -24,7 +24,8 @@ const ADJACENT_LINK_START = new RegExp(
     getSchemeSource(LINK_SCHEMES) +
       /(?=[^\s/?#]{1,200}@|[\w+/=-]{24})(?<=\S#(?:(?!:\/\/)[^#]){1,500}:\/\/)/
         .source,
-    `(?<=\\s)${UNKNOWN_LINK_START.source}`,
+    // The value of `ech` can hold a resolver's URL after a space.
+    `(?<=\\s)(?!udp:|h2c:)${UNKNOWN_LINK_START.source}`,
   ].join('|'),
   'gi',
 );
