@@ -32,6 +32,21 @@ test.each(['2001:4860:4860::8888', '2001:db8::/32', '[2001:db8::1]:443'])(
   },
 );
 
+test.each([
+  ['a name', 'متصل به Net::Frankfurt', {}],
+  ['a name of hexadecimal letters', 'متصل به DE::Berlin', {}],
+  ['a URL', 'لم يستجب https://[2001:db8::1]:443', {}],
+  ['selectable text', 'Use 2001:db8::1', { selectable: true }],
+])('right-to-left layout inserts no mark into %s', (_title, text, props) => {
+  render(
+    <ServicesContext value={{ system: { isRightToLeft: () => true } }}>
+      <AppText {...props}>{text}</AppText>
+    </ServicesContext>,
+  );
+
+  expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
 /** Reports `lines` as every layout of a text, and returns its final props. */
 function layOutText(lines, { fontScale = 2, ...props } = {}) {
   jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(fontScale);
@@ -91,6 +106,18 @@ test('an address that fits on a line stays whole', () => {
 
 test('an address that already wraps at a separator gets no further break', () => {
   expect(layOutText(['example.com', '/a']).children).toBe('example.com/a');
+});
+
+test('a screen reader gets a wrapped address without invisible characters', () => {
+  expect(layOutText(['exam', 'ple.com']).accessibilityLabel).toBe(
+    'example.com',
+  );
+});
+
+test('a wrapped address keeps its own accessibilityLabel', () => {
+  const props = { accessibilityLabel: 'Server' };
+
+  expect(layOutText(['exam', 'ple.com'], props)).toMatchObject(props);
 });
 
 test('selectable text gets no invisible character', () => {

@@ -10,7 +10,8 @@ import { TYPOGRAPHY } from '../theme/tokens';
 const LEFT_TO_RIGHT_ISOLATE = '\u2066';
 const POP_DIRECTIONAL_ISOLATE = '\u2069';
 const RIGHT_TO_LEFT_MARK = '\u200f';
-const IPV6_ADDRESS = /\[?[\da-f]{0,4}(:[\da-f]{0,4}){2,}(\]:\d+|\/\d+)?/gi;
+const IPV6_ADDRESS =
+  /(?<![\w:/@[])\[?[\da-f]{0,4}(:[\da-f]{0,4}){2,8}(\]:\d+|\]|\/\d+)?(?!\w)/gi;
 const LATIN_THEN_ARABIC = /^[a-z].*[\u0621-\u064a]/i;
 
 interface AppTextProps extends TextProps {
@@ -31,6 +32,7 @@ export function isolateLeftToRight(text: string): string {
 function addDirectionMarks(
   content: ReactNode,
   isLeftToRight = false,
+  isSelectable = false,
 ): ReactNode {
   if (typeof content !== 'string') {
     return content;
@@ -38,8 +40,11 @@ function addDirectionMarks(
   if (isLeftToRight) {
     return isolateLeftToRight(content);
   }
-  // Right-to-left text would reorder the groups of an IPv6 address.
-  const text = content.replace(IPV6_ADDRESS, isolateLeftToRight);
+  // Right-to-left text would reorder the groups of an IPv6 address. A selection
+  // would copy the isolates with it.
+  const text = isSelectable
+    ? content
+    : content.replace(IPV6_ADDRESS, isolateLeftToRight);
   // Android takes a paragraph's direction from its first letter, not the layout.
   return LATIN_THEN_ARABIC.test(content) ? RIGHT_TO_LEFT_MARK + text : text;
 }
@@ -59,7 +64,7 @@ export function AppText({
   const wordFit = useWordFit({
     ...textProps,
     children: system.isRightToLeft()
-      ? addDirectionMarks(children, isLeftToRight)
+      ? addDirectionMarks(children, isLeftToRight, textProps.selectable)
       : children,
   });
   return (

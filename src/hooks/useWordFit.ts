@@ -20,9 +20,10 @@ export function useWordFit({
   children: text,
   maxFontSizeMultiplier: maxFontScale,
   selectable,
+  accessibilityLabel,
 }: TextProps): TextProps {
   const [fit, setFit] = useState<{ text: string; fontScale: number }>();
-  const [textWithBrokenAddress, setTextWithBrokenAddress] = useState('');
+  const [textWithBrokenAddress, setTextWithBrokenAddress] = useState<string>();
   if (typeof text !== 'string') {
     return { children: text };
   }
@@ -45,7 +46,12 @@ export function useWordFit({
   };
 
   return {
-    children: text === textWithBrokenAddress ? addAddressBreaks(text) : text,
+    children: text,
+    ...(text === textWithBrokenAddress && {
+      children: addAddressBreaks(text),
+      // TalkBack would spell and copy the invisible breaks.
+      accessibilityLabel: accessibilityLabel ?? text,
+    }),
     maxFontSizeMultiplier,
     onTextLayout:
       fontScale > 1 || LONG_ADDRESS.test(text) ? checkLines : undefined,
