@@ -113,6 +113,7 @@ describe('x-hwid', () => {
 
 describe('x-hwid after a redirect', () => {
   const redirector = setUpProvider();
+  const mirror = setUpProvider();
   const redirectTo = location => redirector.respondWith('', { location }, 302);
   const refresh = () => dispatch(refreshSubscription(getSubscription().id));
   let clientId;
@@ -194,6 +195,40 @@ describe('x-hwid after a redirect', () => {
       expect(getClientIds(otherProvider)).toEqual([clientId, clientId]);
     },
   );
+
+  test.each([
+    ['entered in place of the first', changeUrl],
+    [
+      'added after a deletion',
+      url => removeSubscription().then(() => addUrl(url)),
+    ],
+  ])(
+    'of a subscription without finalHost stays for a new link that is %s',
+    async (_title, enterUrl) => {
+      const stored = {
+        ...getSubscription(),
+        clientId: 'stored-id',
+        finalHost: undefined,
+      };
+      await dispatch(
+        changeCatalog(catalog => upsertSubscription(catalog, stored)),
+      );
+
+      await enterUrl(`${redirector.url}-renewed`);
+
+      expect(getClientIds(provider)).toEqual([clientId, 'stored-id']);
+    },
+  );
+
+  test('follows a new link of a provider that did not redirect before', async () => {
+    await addUrl(otherProvider.url);
+    const [otherClientId] = getClientIds(otherProvider);
+    otherProvider.respondWith('', { location: mirror.url }, 302);
+
+    await addUrl(`${otherProvider.url}-renewed`);
+
+    expect(getClientIds(mirror)).toEqual([otherClientId]);
+  });
 
   test('follows a new link whose token moves to another host', async () => {
     const query = '?token=0123456789abcdef';

@@ -26,13 +26,14 @@ interface ClientIdState {
   knownIds: ClientIds;
 }
 
-/** An empty `host` stands for any. */
+/** An empty `host` or `finalHost` stands for any. */
 function getRedirectKey(host: string, finalHost: string): string {
   return `${host}>${finalHost}`;
 }
 
 function listLookupKeys({ url, finalHost }: Subscription): string[] {
   const { host } = new URL(url);
+  // A host without a known redirect counts as the provider, wherever it redirects.
   return finalHost && finalHost !== host
     ? [
         url,
@@ -40,7 +41,7 @@ function listLookupKeys({ url, finalHost }: Subscription): string[] {
         getRedirectKey(host, finalHost),
         getRedirectKey('', finalHost),
       ]
-    : [url, host];
+    : [url, host, getRedirectKey(host, '')];
 }
 
 function loadClientIdState(): AppThunk<Promise<ClientIdState>> {
@@ -91,7 +92,11 @@ export function getClientIdentity(
       const targetHost = new URL(targetUrl).host;
       const key = getRedirectKey(host, targetHost);
       return (
-        findId(targetUrl) ?? findId(key) ?? findId(targetHost) ?? getDigest(key)
+        findId(targetUrl) ??
+        findId(key) ??
+        findId(targetHost) ??
+        findId(getRedirectKey(host, '')) ??
+        getDigest(key)
       );
     }
 
