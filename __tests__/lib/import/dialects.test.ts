@@ -45,6 +45,16 @@ test.each([
     { tunnelDns: '192.0.2.1, 192.0.2.2' },
   ],
   [
+    'a password with a plus sign after a comma',
+    `hysteria2://fake@${ADDRESS}?obfs=salamander&obfs-password=ab%2C+cd`,
+    { obfsPassword: 'ab,+cd' },
+  ],
+  [
+    'VMess JSON with the key of a database record',
+    `vmess://${btoa(JSON.stringify({ add: HOST, port: 443, id: 'fake-id', _id: 'record-1' }))}`,
+    { uuid: 'fake-id' },
+  ],
+  [
     'Stash’s Hysteria2 item',
     formatClash({
       type: 'hysteria2',

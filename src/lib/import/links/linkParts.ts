@@ -6,6 +6,17 @@ import { splitAtFirst } from '../../text';
 const RAW_USERINFO =
   /^(?![\w+/=%-]{24})[^@.[?#]+[?#]\S*?(?=@[\w.:[\]-]+:\d{1,5}(?:[/?#]|$))/;
 
+/** No item of these lists holds a `+`, so one is a form-encoded space. */
+const LIST_KEYS = new Set([
+  'address',
+  'allowedips',
+  'alpn',
+  'dns',
+  'ip',
+  'localaddress',
+  'reserved',
+]);
+
 /** Decoded, non-empty values by normalised key. */
 export type Query = Map<string, string>;
 
@@ -35,27 +46,30 @@ function decodeExtra(encodedValue: string): string {
     : decodePercent(encodedValue.replaceAll('+', ' '));
 }
 
+function decodeValue(key: string, encodedValue: string): string {
+  if (key === 'extra') {
+    return decodeExtra(encodedValue);
+  }
+  return decodePercent(
+    LIST_KEYS.has(key) ? encodedValue.replaceAll('+', ' ') : encodedValue,
+  );
+}
+
 /**
  * Clients spell a key as `presharedKey`, `pre_shared_key` or `pre-shared-key`. A
  * space in one was a line break.
  */
 export function normalizeKey(key: string): string {
-  return key.toLowerCase().replace(/[\s_-]/g, '');
+  return key.toLowerCase().replace(/\s|(?!^)[_-]/g, '');
 }
 
 function parseQuery(text: string): Query {
   const query: Query = new Map();
-  // Only form encoding, in which `+` is a space, puts one after an escaped comma.
-  for (const pair of text.replaceAll('%2C+', ', ').split(/&(?:amp;)?/i)) {
+  for (const pair of text.split(/&(?:amp;)?/i)) {
     const [encodedKey, encodedValue] = splitAtFirst(pair, '=');
     const key = normalizeKey(encodedKey);
     if (encodedValue) {
-      query.set(
-        key,
-        key === 'extra'
-          ? decodeExtra(encodedValue)
-          : decodePercent(encodedValue),
-      );
+      query.set(key, decodeValue(key, encodedValue));
     }
   }
   return query;
