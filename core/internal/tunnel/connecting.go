@@ -47,6 +47,10 @@ func (s *connectingState) handleEvent(t *Tunnel, event event) {
 		if slices.Contains(s.attempts, event.connection) {
 			s.handleSearchProgress(t, event)
 		}
+	case loginStarted:
+		if slices.Contains(s.attempts, event.connection) {
+			s.closeOtherAttempts(t, event.connection)
+		}
 	case backoffElapsed:
 		if len(s.attempts) == 0 {
 			s.startAttempt(t)

@@ -60,13 +60,13 @@ func (t *Tunnel) newConnection(server contract.Server) *connection {
 	return opened
 }
 
-func (t *Tunnel) createProxy(c *connection, candidate strategy.Candidate) error {
+// createProxy takes the connection with which the search for c began as first.
+func (t *Tunnel) createProxy(c, first *connection, candidate strategy.Candidate) error {
 	c.candidate = candidate
 	proxy, err := t.config.NewProxy(candidate.Server, candidate.Dialer)
 	if err != nil {
 		return err
 	}
-	c.loginPermit.ApplyTo(proxy)
 	lookupContext := outbound.WithResolverDial(outbound.WithReplayLimit(c.ctx, lookupReplayLimit))
 	client := dns.NewClient(lookupContext, proxy, c.server.GetResolvers(t.profile.Resolvers))
 	c.proxy, c.upstream, c.exchangeDNS = proxy, relay.NewUpstream(c.monitor.Observe(proxy)), c.monitor.ObserveLookups(client.Exchange)
@@ -79,6 +79,7 @@ func (t *Tunnel) createProxy(c *connection, candidate strategy.Candidate) error 
 		IsHomeOnly: c.server.GetHomeRanges() != nil,
 	}
 	c.upstream.IPTunnel, _ = proxy.(outbound.IPTunnel)
+	t.limitLogins(c, first)
 	t.initializeFamilies(c)
 	return nil
 }

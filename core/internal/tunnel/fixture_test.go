@@ -37,6 +37,8 @@ type behavior struct {
 	delay         time.Duration
 	roundTripTime time.Duration
 	isFrozen      bool
+	// outageEndTime delays every dial until then, as SYN retransmissions do.
+	outageEndTime time.Time
 	// confirmsLogin is true for protocols such as SSH.
 	confirmsLogin bool
 	// isAuthenticated completes a handshake at once, as QUIC does without a roundTripTime.
@@ -260,7 +262,7 @@ func (proxy *fakeProxy) waitForServer(ctx context.Context, destination netip.Add
 	}
 	current := proxy.getBehavior()
 	select {
-	case <-time.After(current.delay):
+	case <-time.After(max(current.delay, time.Until(current.outageEndTime))):
 	case <-ctx.Done():
 		return &contract.Failure{Code: contract.FailureTimeout, Stage: contract.StagePort}
 	}

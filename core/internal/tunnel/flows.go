@@ -102,7 +102,7 @@ func (t *Tunnel) requestActiveConnection() (active *connection, connectionChange
 		t.handleEvent(trafficObserved{})
 		_, isConnecting := t.state.(*connectingState)
 		_, isRacing := t.state.(*racingState)
-		if active = t.activeConnection; isRacing || (isConnecting && t.profile.AutoReconnect) {
+		if active = t.activeConnection; isRacing || (isConnecting && (t.profile.AutoReconnect || t.status.Failure == nil)) {
 			connectionChanged = t.connectionChanged
 		}
 	})

@@ -113,16 +113,21 @@ func TestActiveServerIsKeptWhenTheNewNetworkDropsItsFirstPackets(t *testing.T) {
 }
 
 func TestFlowWaitsForTheServerThatReplacesAnOverdueOne(t *testing.T) {
-	runTest(t, func(t *testing.T, f *fixture) {
-		f.changeNetwork(cellular, silent, behavior{delay: time.Second})
-		f.advanceClock(2 * time.Second)
+	for name, autoReconnect := range map[string]bool{"with auto-reconnect": true, "without auto-reconnect": false} {
+		t.Run(name, func(t *testing.T) {
+			runTest(t, func(t *testing.T, f *fixture) {
+				f.profile.AutoReconnect = autoReconnect
+				f.changeNetwork(cellular, silent, behavior{delay: time.Second})
+				f.advanceClock(2 * time.Second)
 
-		upstream, err := f.tunnel.GetUpstream(t.Context())
+				upstream, err := f.tunnel.GetUpstream(t.Context())
 
-		require.NoError(t, err)
-		verified, _ := f.tunnel.GetVerifiedUpstream()
-		assert.Same(t, verified, upstream)
-	})
+				require.NoError(t, err)
+				verified, _ := f.tunnel.GetVerifiedUpstream()
+				assert.Same(t, verified, upstream)
+			})
+		})
+	}
 }
 
 func TestCaptivePortalCausesNoRace(t *testing.T) {
@@ -132,5 +137,37 @@ func TestCaptivePortalCausesNoRace(t *testing.T) {
 		f.advanceClock(time.Minute)
 
 		assert.Equal(t, []string{"0"}, slices.Compact(f.listDialedServerIDs()))
+	})
+}
+
+func TestOverlappingAttemptsHoldAtMostTwoSSHLogins(t *testing.T) {
+	runTest(t, func(t *testing.T, f *fixture) {
+		f.setGroup("ssh", working, working, working)
+		f.applyProfile()
+		recovering := behavior{outageEndTime: f.clock.Now().Add(5 * time.Second), hasSilentUpstream: true}
+		f.setGroup("ssh", recovering, recovering, recovering)
+
+		f.setNetwork(cellular)
+		f.openFlowsFor(5*time.Second + clockStep)
+
+		loggedIn := slices.DeleteFunc(f.proxies, func(proxy *fakeProxy) bool { return !proxy.hasSentCredential.Load() || proxy.isClosed.Load() })
+		assert.Len(t, loggedIn, 2)
+	})
+}
+
+func TestBackoffContinuesAfterALoginHasClosedTheFirstAttempt(t *testing.T) {
+	runTest(t, func(_ *testing.T, f *fixture) {
+		f.setGroup("ssh", working, refusing)
+		f.applyProfile()
+		f.setBehavior("0", silent)
+		f.setNetwork(cellular)
+		f.proxies[len(f.proxies)-1].fixedBehavior.Store(&silent)
+		f.setBehavior("0", isolated)
+		f.advanceClock(8 * time.Second)
+
+		f.setBehavior("0", working)
+		f.advanceClock(time.Minute)
+
+		f.requireConnectedTo("0")
 	})
 }

@@ -43,7 +43,7 @@ func (t *Tunnel) verifyConnection(opened *connection, onResult func(verification
 	})
 	opened.holdsFlows = t.status.Failure != nil && t.status.Failure.Interference == contract.InterferenceBurstFrozen
 	first := search.GetFirstCandidate()
-	firstErr := panics.Catch(func() error { return t.createProxy(opened, first) })
+	firstErr := panics.Catch(func() error { return t.createProxy(opened, opened, first) })
 	verifyCandidate := func(ctx context.Context, candidate strategy.Candidate) (verifiedCandidate, *contract.Failure) {
 		if candidate == first {
 			return t.verifyFirstCandidate(ctx, opened, firstErr)
@@ -86,7 +86,7 @@ func (t *Tunnel) verifyLaterCandidate(ctx context.Context, first *connection, ca
 	later := t.newConnection(first.server)
 	later.loginPermit = first.loginPermit
 	var creationErr error
-	t.runLocked(func() { creationErr = panics.Catch(func() error { return t.createProxy(later, candidate) }) })
+	t.runLocked(func() { creationErr = panics.Catch(func() error { return t.createProxy(later, first, candidate) }) })
 	verified, failure := later.verifyProxy(ctx, creationErr)
 	if failure != nil {
 		t.runLocked(later.close)

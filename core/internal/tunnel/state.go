@@ -42,6 +42,8 @@ type (
 		connection *connection
 		failure    *contract.Failure
 	}
+	// loginStarted means that connection is about to send its credential to an SSH server.
+	loginStarted struct{ connection *connection }
 	// handshakeStalled means that a candidate whose handshakes worked cannot open new connections.
 	handshakeStalled struct{ candidate strategy.Candidate }
 	// failoverExhausted means that no failover candidate is left.
