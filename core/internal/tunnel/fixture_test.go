@@ -261,10 +261,13 @@ func (proxy *fakeProxy) waitForServer(ctx context.Context, destination netip.Add
 		panic("outbound fault")
 	}
 	current := proxy.getBehavior()
-	select {
-	case <-time.After(max(current.delay, time.Until(current.outageEndTime))):
-	case <-ctx.Done():
-		return &contract.Failure{Code: contract.FailureTimeout, Stage: contract.StagePort}
+	// Concurrent timers with a delay of 0 crash the race detector in a synctest bubble.
+	if delay := max(current.delay, time.Until(current.outageEndTime)); delay > 0 {
+		select {
+		case <-time.After(delay):
+		case <-ctx.Done():
+			return &contract.Failure{Code: contract.FailureTimeout, Stage: contract.StagePort}
+		}
 	}
 	if current.failure != nil {
 		return current.failure
