@@ -43,6 +43,8 @@ type proxy struct {
 	suspendDetector *underlay.SuspendDetector
 	// wakeCheckMutex makes every flow wait for a running check.
 	wakeCheckMutex sync.Mutex
+	// hasUnresponsiveSession is true from a failed check until a flow opens on another login.
+	hasUnresponsiveSession atomic.Bool
 }
 
 // New returns a Proxy that logs in over the connections of dialer.
@@ -84,6 +86,9 @@ func (proxy *proxy) DialTCP(ctx context.Context, address string) (outbound.Strea
 	if err != nil && selected.IsClosed() && selected.isUnverified() {
 		// The login was lost while it was unused.
 		return proxy.DialTCP(ctx, address)
+	}
+	if err == nil && proxy.hasUnresponsiveSession.Swap(false) {
+		proxy.CloseUnresponsiveSockets()
 	}
 	return stream, err
 }

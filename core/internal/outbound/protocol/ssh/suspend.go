@@ -25,6 +25,7 @@ func (proxy *proxy) retireUnresponsiveSessions() {
 		checks.Go(func() {
 			if !session.answersWithin(wakeCheckTimeout) {
 				shared.RetireConnection(session)
+				proxy.hasUnresponsiveSession.Store(true)
 				session.isRetired.Store(true)
 				session.closeIfDrained()
 			}

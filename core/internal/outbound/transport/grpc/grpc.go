@@ -49,7 +49,7 @@ func NewDialer(server contract.Server, connector *serverconn.Connector) (serverc
 	if _, err := url.Parse(methodURL); err != nil {
 		return nil, serverconn.NewInvalidFieldError("hostHeader")
 	}
-	client := httpclient.NewRotatingTransport(connector.Network, func() httpclient.Transport {
+	client := httpclient.NewRotatingTransport(connector, func() httpclient.Transport {
 		return httpclient.NewHTTP2Transport(endpoint.Dial, 0)
 	})
 	return &dialer{Endpoint: endpoint, client: client, url: methodURL}, nil

@@ -62,7 +62,7 @@ func (server *pipeServer) dial(context.Context) (*serverconn.Conn, error) {
 }
 
 func (server *pipeServer) newClient() Transport {
-	return NewRotatingTransport(underlay.New(&testplatform.Platform{}), func() Transport {
+	return NewRotatingTransport(serverconn.NewConnector(underlay.New(&testplatform.Platform{})), func() Transport {
 		return NewHTTP2Transport(server.dial, testKeepAlivePeriod)
 	})
 }

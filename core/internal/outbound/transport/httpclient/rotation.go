@@ -3,7 +3,9 @@ package httpclient
 import (
 	"net/http"
 	"sync"
+	"sync/atomic"
 
+	"homeport/core/internal/outbound/serverconn"
 	"homeport/core/internal/underlay"
 )
 
@@ -14,8 +16,11 @@ type Transport interface {
 }
 
 type rotatingTransport struct {
+	connector    *serverconn.Connector
 	detector     *underlay.SuspendDetector
 	newTransport func() Transport
+	// mayHaveLostPath is true from a suspend or an unanswered ping until the next response.
+	mayHaveLostPath atomic.Bool
 
 	mutex   sync.Mutex
 	current Transport
@@ -23,15 +28,20 @@ type rotatingTransport struct {
 
 // NewRotatingTransport sends no new request on a connection that might block it: one
 // with a stalled upload or an unanswered ping, or one from before a suspend, which a NAT
-// may have dropped. Running requests keep their connection.
-func NewRotatingTransport(network *underlay.Network, newTransport func() Transport) Transport {
-	return &rotatingTransport{detector: network.NewSuspendDetector(), newTransport: newTransport, current: newTransport()}
+// may have dropped. Running requests keep their connection, unless it stays silent
+// after the server has answered on another.
+func NewRotatingTransport(connector *serverconn.Connector, newTransport func() Transport) Transport {
+	return &rotatingTransport{connector: connector, detector: connector.Network.NewSuspendDetector(), newTransport: newTransport, current: newTransport()}
 }
 
 func (transport *rotatingTransport) RoundTrip(request *http.Request) (*http.Response, error) {
 	current := transport.getCurrent()
 	AddStallHandler(request, func() { transport.replaceIfCurrent(current) })
-	return current.RoundTrip(request)
+	response, err := current.RoundTrip(request)
+	if err == nil && transport.mayHaveLostPath.Swap(false) {
+		transport.connector.CloseUnresponsiveSockets()
+	}
+	return response, err
 }
 
 func (transport *rotatingTransport) CloseIdleConnections() {
@@ -43,6 +53,7 @@ func (transport *rotatingTransport) getCurrent() Transport {
 	defer transport.mutex.Unlock()
 	client, isHTTP2 := transport.current.(*http2Transport)
 	if transport.detector.TakeSuspendedTime() > 0 || (isHTTP2 && client.isPingUnanswered()) {
+		transport.mayHaveLostPath.Store(true)
 		transport.replaceCurrent()
 	}
 	return transport.current

@@ -67,7 +67,7 @@ func newEndpoint(server contract.Server, connector *serverconn.Connector, config
 		HMaxRequestTimes: config.Xmux.HMaxRequestTimes,
 		HMaxReusableSecs: config.Xmux.HMaxReusableSecs,
 	}, func() splithttp.XmuxConn {
-		return xmuxConn{httpclient.NewRotatingTransport(connector.Network, newTransport)}
+		return xmuxConn{httpclient.NewRotatingTransport(connector, newTransport)}
 	})
 	return endpoint, nil
 }
