@@ -17,8 +17,13 @@ import (
 	"homeport/core/internal/panics"
 )
 
-// releaseTimeout bounds the wait for a write of a closed stream, after which its session is closed.
-const releaseTimeout = time.Second
+const (
+	// releaseTimeout bounds the wait for a write of a closed stream, after which its session is closed.
+	releaseTimeout = time.Second
+	// finResponseTimeout bounds each read after CloseWrite. The specification lets a server
+	// close the stream on FIN without a reply, while others continue the download.
+	finResponseTimeout = time.Minute
+)
 
 var errDestinationUnreachable = errors.New("server could not connect to the destination")
 
@@ -29,6 +34,10 @@ type stream struct {
 	session  *session
 	id       uint32
 	isClosed atomic.Bool
+
+	// deadlineMutex keeps a read deadline of this stream from the session's next stream.
+	deadlineMutex sync.Mutex
+	isWriteClosed bool
 
 	readMutex sync.Mutex
 	// hasCurrentFrame is true while session.frames holds data of this stream.
@@ -42,6 +51,7 @@ func (stream *stream) Read(payload []byte) (int, error) {
 	stream.readMutex.Lock()
 	defer stream.readMutex.Unlock()
 	for !stream.isClosed.Load() {
+		stream.limitReadAfterFIN()
 		if stream.hasCurrentFrame && stream.session.frames.unreadSize > 0 {
 			length, err := stream.session.frames.Read(payload)
 			return length, stream.recordReadError(err)
@@ -91,7 +101,11 @@ func (stream *stream) SetBeforeReceive(callback func() error) {
 	stream.readMutex.Lock()
 	defer stream.readMutex.Unlock()
 	if !stream.isClosed.Load() {
-		stream.Conn.SetBeforeReceive(callback)
+		stream.Conn.SetBeforeReceive(func() error {
+			// callback blocks while the app is not reading.
+			defer stream.limitReadAfterFIN()
+			return callback()
+		})
 	}
 }
 
@@ -102,8 +116,21 @@ func (*stream) BatchWrites(write func() error) error {
 
 // CloseWrite may end the download too, since the protocol has no half-close.
 func (stream *stream) CloseWrite() error {
+	stream.deadlineMutex.Lock()
+	stream.isWriteClosed = true
+	stream.deadlineMutex.Unlock()
+	stream.limitReadAfterFIN()
 	go panics.Run(stream.sendFIN)
 	return nil
+}
+
+func (stream *stream) limitReadAfterFIN() {
+	stream.deadlineMutex.Lock()
+	defer stream.deadlineMutex.Unlock()
+	if stream.isWriteClosed && !stream.isClosed.Load() {
+		// After an error, the next read fails too.
+		_ = stream.session.conn.SetReadDeadline(time.Now().Add(finResponseTimeout))
+	}
 }
 
 func (stream *stream) sendFIN() {
@@ -118,6 +145,8 @@ func (stream *stream) sendFIN() {
 
 // Close interrupts Read, and then offers the session to the next stream.
 func (stream *stream) Close() error {
+	stream.deadlineMutex.Lock()
+	defer stream.deadlineMutex.Unlock()
 	if !stream.isClosed.Swap(true) {
 		go panics.Run(stream.releaseSession)
 	}
