@@ -18,6 +18,7 @@ import (
 	"gvisor.dev/gvisor/pkg/tcpip/transport/icmp"
 	"gvisor.dev/gvisor/pkg/tcpip/transport/tcp"
 	"gvisor.dev/gvisor/pkg/tcpip/transport/udp"
+	"gvisor.dev/gvisor/pkg/waiter"
 
 	"homeport/core/internal/outbound/serverconn"
 	"homeport/core/internal/panics"
@@ -29,26 +30,29 @@ const (
 	groBucketSize   = 8
 	// The buffer sizes are limits: a connection holds memory only for queued data.
 	receiveBufferSize = 8 << 20
-	// With more in flight, slow start loses so many packets that an upload stalls for seconds.
-	sendBufferSize = 512 << 10
+	// The stack grows a send buffer to two congestion windows. During a loss recovery it
+	// scans that buffer for each ACK, which takes seconds with a larger one.
+	initialSendBufferSize = 128 << 10
+	maxSendBufferSize     = 1280 << 10
 )
 
 // link is the tun.Device of a session: a TCP/IP stack that has the addresses of the client.
 type link struct {
 	stack        *stack.Stack
-	endpoint     *coalescingEndpoint
+	endpoint     *linkEndpoint
 	events       chan tun.Event
 	beforeSend   func()
 	interactions serverconn.InteractionRecorder
 }
 
-// coalescingEndpoint merges the TCP segments of one batch before the stack sees them.
-type coalescingEndpoint struct {
+// linkEndpoint merges the TCP segments of one batch before the stack sees them, and
+// paces those that it sends.
+type linkEndpoint struct {
 	*channel.Endpoint
 	gro gro.GRO
 }
 
-func (endpoint *coalescingEndpoint) Attach(dispatcher stack.NetworkDispatcher) {
+func (endpoint *linkEndpoint) Attach(dispatcher stack.NetworkDispatcher) {
 	if dispatcher != nil {
 		endpoint.gro.Dispatcher = dispatcher
 		endpoint.gro.Init(true)
@@ -56,17 +60,32 @@ func (endpoint *coalescingEndpoint) Attach(dispatcher stack.NetworkDispatcher) {
 	endpoint.Endpoint.Attach(dispatcher)
 }
 
-func newLink(config deviceConfig, beforeSend func(), interactions serverconn.InteractionRecorder) (*link, error) {
+// WritePackets gives the packets of a TCP connection to its pacer.
+func (endpoint *linkEndpoint) WritePackets(packets stack.PacketBufferList) (int, tcpip.Error) {
+	var unpaced stack.PacketBufferList
+	for _, packet := range packets.AsSlice() {
+		if pacer, isPaced := packet.Owner.(*pacer); isPaced {
+			pacer.enqueuePacket(packet)
+		} else {
+			unpaced.PushBack(packet)
+		}
+	}
+	count, err := endpoint.Endpoint.WritePackets(unpaced)
+	return packets.Len() - unpaced.Len() + count, err
+}
+
+func newLink(config deviceConfig, clock tcpip.Clock, beforeSend func(), interactions serverconn.InteractionRecorder) (*link, error) {
 	created := &link{
 		// As with the other protocols, the server decides what its loopback address reaches.
 		stack: stack.New(stack.Options{
+			Clock: clock,
 			NetworkProtocols: []stack.NetworkProtocolFactory{
 				ipv4.NewProtocolWithOptions(ipv4.Options{AllowExternalLoopbackTraffic: true}),
 				ipv6.NewProtocolWithOptions(ipv6.Options{AllowExternalLoopbackTraffic: true}),
 			},
 			TransportProtocols: []stack.TransportProtocolFactory{tcp.NewProtocol, udp.NewProtocol, icmp.NewProtocol4, icmp.NewProtocol6},
 		}),
-		endpoint:     &coalescingEndpoint{Endpoint: channel.New(sendQueueLength, uint32(config.mtu), "")},
+		endpoint:     &linkEndpoint{Endpoint: channel.New(sendQueueLength, uint32(config.mtu), "")},
 		events:       make(chan tun.Event),
 		beforeSend:   beforeSend,
 		interactions: interactions,
@@ -85,8 +104,11 @@ func (link *link) configureStack(addresses []netip.Addr) tcpip.Error {
 	err := link.stack.CreateNIC(nicID, link.endpoint)
 	for _, option := range []tcpip.SettableTransportProtocolOption{
 		&tcpip.TCPReceiveBufferSizeRangeOption{Min: tcp.MinBufferSize, Default: receiveBufferSize, Max: receiveBufferSize},
-		&tcpip.TCPSendBufferSizeRangeOption{Min: tcp.MinBufferSize, Default: sendBufferSize, Max: sendBufferSize},
+		&tcpip.TCPSendBufferSizeRangeOption{Min: tcp.MinBufferSize, Default: initialSendBufferSize, Max: maxSendBufferSize},
 		new(tcpip.TCPSACKEnabled(true)),
+		new(cubic),
+		new(lossRecovery),
+		new(tcpip.TCPMinRTOOption(minRetransmissionTimeout)),
 	} {
 		err = cmp.Or(err, link.stack.SetTransportProtocolOption(tcp.ProtocolNumber, option))
 	}
@@ -95,6 +117,14 @@ func (link *link) configureStack(addresses []netip.Addr) tcpip.Error {
 		err = cmp.Or(err, link.stack.AddProtocolAddress(nicID, local, stack.AddressProperties{}))
 	}
 	return err
+}
+
+func (link *link) newEndpoint(transport tcpip.TransportProtocolNumber, network tcpip.NetworkProtocolNumber, queue *waiter.Queue) (tcpip.Endpoint, tcpip.Error) {
+	endpoint, err := link.stack.NewEndpoint(transport, network, queue)
+	if err == nil && transport == tcp.ProtocolNumber {
+		endpoint.SetOwner(newPacer(endpoint, link.endpoint.Endpoint, link.stack.Clock()))
+	}
+	return endpoint, err
 }
 
 func getNetworkProtocol(address netip.Addr) tcpip.NetworkProtocolNumber {

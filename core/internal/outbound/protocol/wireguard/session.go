@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"golang.zx2c4.com/wireguard/device"
+	"gvisor.dev/gvisor/pkg/tcpip"
 
 	"homeport/core/internal/outbound/serverconn"
 	"homeport/core/internal/underlay"
@@ -55,7 +56,7 @@ func startSession(key sessionKey, config deviceConfig) (*session, error) {
 	started := &session{key: key}
 	started.bind = &bind{reserved: config.reserved, onHandshake: started.recordHandshake, interactions: serverconn.NewInteractionClock()}
 	started.nextInitiationTime.Store(&time.Time{})
-	link, err := newLink(config, started.expireOldKeys, started.bind.interactions)
+	link, err := newLink(config, tcpip.NewStdClock(), started.expireOldKeys, started.bind.interactions)
 	if err != nil {
 		return nil, err
 	}

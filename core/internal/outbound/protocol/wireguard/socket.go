@@ -36,7 +36,7 @@ func (proxy *proxy) openSocket(ctx context.Context, destination netip.Addr, tran
 		return nil, outbound.ErrNoRoute
 	}
 	opened := &socket{proxy: proxy}
-	endpoint, stackErr := attached.link.stack.NewEndpoint(transport, network, &opened.queue)
+	endpoint, stackErr := attached.link.newEndpoint(transport, network, &opened.queue)
 	if stackErr != nil {
 		return nil, toError(stackErr)
 	}
