@@ -70,20 +70,32 @@ test.each(['drop', 'reject with tcp reset'])(
   },
 );
 
-test('closed sockets do not use up the connections that a server allows', async () => {
+/** Runs `exchange` 50 times through a server that allows 32 connections. */
+async function repeatUnderConnectionLimit(exchange) {
   const { network, phone } = fixture;
   const { port } = (await connectToNewServer(fixture, 'trojan')).server;
   await network.hosts.server.addFirewallRules('input', [
     `tcp dport ${port} ct state new ct count over 32 reject with tcp reset`,
   ]);
-  const exchange = `{ echo x >&3; head -1 <&3; } 3<>/dev/tcp/${destination.ipv4}/${DESTINATION_PORTS.echo}`;
-
-  const output = await phone.apps.browser.run([
+  const socket = `/dev/tcp/${destination.ipv4}/${DESTINATION_PORTS.echo}`;
+  return phone.apps.browser.run([
     ...['bash', '-ec'],
-    `for _ in $(seq 50); do ${exchange}; sleep 0.05; done`,
+    `for _ in $(seq 50); do { ${exchange}; } 3<>${socket}; sleep 0.05; done`,
   ]);
+}
+
+test('closed sockets do not use up the connections that a server allows', async () => {
+  const output = await repeatUnderConnectionLimit('echo x >&3; head -1 <&3');
 
   expect(output).toBe('x\n'.repeat(50));
+});
+
+test('answered large uploads do not use up the connections that a server allows', async () => {
+  const output = await repeatUnderConnectionLimit(
+    'head -c 200000 /dev/zero >&3 & head -c 200000 <&3 | wc -c',
+  );
+
+  expect(output).toBe('200000\n'.repeat(50));
 });
 
 test('an idle connection outlives an outage that the tunnel detects', async () => {

@@ -65,6 +65,7 @@ type Relay struct {
 	bytesOut          atomic.Int64
 	pendingQueryCount atomic.Int64
 	pendingEchoCount  atomic.Int64
+	answeredUploads   answeredUploads
 
 	mutex        sync.Mutex
 	flows        map[*flow]struct{}

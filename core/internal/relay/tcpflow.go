@@ -93,6 +93,9 @@ func (connection *tcpFlow) flushUpload() {
 	connection.control.Flush(connection.ctx)
 	connection.backlog.recordWrite(0, startTime, connection.relay.config.Clock.Now())
 	connection.lifetime.updateState(func(state *flowState) { state.drainTime = connection.backlog.getDrainTime() })
+	if state := connection.lifetime.getState(); state.upload == uploadEnded && !state.isReplyPending {
+		connection.relay.answeredUploads.addFlow(&connection.lifetime)
+	}
 }
 
 func (connection *tcpFlow) copyUploadChunk() uploadState {
