@@ -11,6 +11,7 @@ import (
 	"testing/synctest"
 	"time"
 
+	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"golang.org/x/net/http2"
 
@@ -41,6 +42,14 @@ func (*pipeServer) ServeHTTP(writer http.ResponseWriter, request *http.Request) 
 	}
 }
 
+//nolint:staticcheck // http.Server cannot serve a single connection.
+func (server *pipeServer) serveConnection(conn net.Conn) {
+	// An unconfigured server takes channels from a global pool, which synctest bubbles cannot share.
+	var http2Server http2.Server
+	assert.NoError(server.t, http2.ConfigureServer(&http.Server{}, &http2Server))
+	http2Server.ServeConn(conn, &http2.ServeConnOpts{Handler: server})
+}
+
 func (server *pipeServer) dial(context.Context) (*serverconn.Conn, error) {
 	server.dialCount.Add(1)
 	clientConn, serverConn := net.Pipe()
@@ -56,8 +65,7 @@ func (server *pipeServer) dial(context.Context) (*serverconn.Conn, error) {
 		}
 		return length, err
 	}
-	//nolint:staticcheck // http.Server cannot serve a single connection.
-	go new(http2.Server).ServeConn(&serverconn.ReaderConn{Conn: serverConn, Reader: bufio.NewReader(serverconn.ReaderFunc(read))}, &http2.ServeConnOpts{Handler: server})
+	go server.serveConnection(&serverconn.ReaderConn{Conn: serverConn, Reader: bufio.NewReader(serverconn.ReaderFunc(read))})
 	return serverconn.NewStreamConn(clientConn, clientConn, func() { clientConn.Close() }), nil
 }
 
