@@ -1,4 +1,5 @@
 import { generateKeyPairSync, randomUUID } from 'node:crypto';
+import { setTimeout as sleep } from 'node:timers/promises';
 
 import { connectToNewServer, setUpFixture } from '../jest/fixture';
 import {
@@ -87,25 +88,40 @@ test.each(MULTIPLEXED_SERVERS)(
   },
 );
 
+/** Opens a flow, drops its connection in a suspend, sends a request and waits for the flow's end. */
+async function waitForEndOfDroppedFlow(server) {
+  const { phone } = fixture;
+  const { ipv4 } = ADDRESSES.destination;
+  const socket = openEchoSocket(phone.apps.game, 'TCP', ipv4);
+  await getEchoOutcome(socket);
+  await dropNatMappings(server);
+  await phone.simulateSuspend(30 * MINUTE_MS);
+  await getExitAddress(phone.apps.browser);
+  return waitUntil('the end of the flow', () => socket.child.exitCode !== null);
+}
+
 test.each(MULTIPLEXED_SERVERS)(
   'a flow on a dropped %s connection ends once a new connection works',
   async (_name, startServer) => {
-    const { network, phone } = fixture;
     const server = await startServer();
-    await phone.connect(createTunnelProfile(network, server));
-    const { ipv4 } = ADDRESSES.destination;
-    const socket = openEchoSocket(phone.apps.game, 'TCP', ipv4);
-    await getEchoOutcome(socket);
+    await fixture.phone.connect(createTunnelProfile(fixture.network, server));
 
-    await dropNatMappings(server);
-    await phone.simulateSuspend(30 * MINUTE_MS);
-    await getExitAddress(phone.apps.browser);
-
-    await expect(
-      waitUntil('the end of the flow', () => socket.child.exitCode !== null),
-    ).resolves.toBe(true);
+    await expect(waitForEndOfDroppedFlow(server)).resolves.toBe(true);
   },
 );
+
+test('a dropped XHTTP flow also ends when the next flow gets a new HTTP client', async () => {
+  const network = 'xhttp';
+  const xhttpOptions = JSON.stringify({ xmux: { cMaxReuseTimes: 1 } });
+  const { server } = await startVlessServer({ network, xhttpOptions }, 'none', {
+    network,
+  });
+  await fixture.phone.connect(createTunnelProfile(fixture.network, server));
+  // The probes that follow a connection would use older HTTP clients.
+  await sleep(3000);
+
+  await expect(waitForEndOfDroppedFlow(server)).resolves.toBe(true);
+});
 
 test.each(MULTIPLEXED_SERVERS)(
   'an open %s flow survives a suspend',

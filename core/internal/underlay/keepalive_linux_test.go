@@ -62,3 +62,11 @@ func TestKeepAliveOfAnAppTimesOutAfterNineProbes(t *testing.T) {
 
 	assert.Equal(t, 135*time.Second, getKeepAliveTimeout(t, conn))
 }
+
+func TestProbeConnectionProbesAConnectionThatWasJustActive(t *testing.T) {
+	conn := dialIntoOutage(t)
+
+	underlay.ProbeConnection(conn)
+
+	assert.Eventually(t, func() bool { return underlay.GetTCPState(conn).UnansweredCount > 0 }, 20*time.Second, 50*time.Millisecond)
+}

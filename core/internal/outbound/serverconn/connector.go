@@ -28,13 +28,18 @@ type Connector struct {
 	// ServerDialer may be replaced before the first connection.
 	ServerDialer *underlay.ServerDialer
 
+	suspendDetector *underlay.SuspendDetector
+
 	mutex        sync.Mutex
 	furthestStep Step
 }
 
 // NewConnector performs no I/O and starts no goroutine.
 func NewConnector(network *underlay.Network) *Connector {
-	return &Connector{Scope: outbound.NewScope(), Network: network, ServerDialer: network.NewServerDialer(underlay.DialPlan{})}
+	return &Connector{
+		Scope: outbound.NewScope(), Network: network, ServerDialer: network.NewServerDialer(underlay.DialPlan{}),
+		suspendDetector: network.NewSuspendDetector(),
+	}
 }
 
 // RecordStep notes that an attempt has reached step.

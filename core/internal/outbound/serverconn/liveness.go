@@ -14,6 +14,11 @@ const (
 	acknowledgementTimeout = 5 * time.Second
 )
 
+// TakeSuspend reports each suspend once among all users of the connector.
+func (connector *Connector) TakeSuspend() bool {
+	return connector.suspendDetector.TakeSuspendedTime() > 0
+}
+
 // CloseUnresponsiveSockets implements outbound.Proxy. Each socket has until its next
 // retransmission, of data or of a keepalive, to get an acknowledgement.
 func (connector *Connector) CloseUnresponsiveSockets() {

@@ -19,8 +19,8 @@ type rotatingTransport struct {
 	connector    *serverconn.Connector
 	detector     *underlay.SuspendDetector
 	newTransport func() Transport
-	// mayHaveLostPath is true from a suspend or an unanswered ping until the next response.
-	mayHaveLostPath atomic.Bool
+	// hasUnansweredPing is true from such a ping until the next response.
+	hasUnansweredPing atomic.Bool
 
 	mutex   sync.Mutex
 	current Transport
@@ -38,7 +38,8 @@ func (transport *rotatingTransport) RoundTrip(request *http.Request) (*http.Resp
 	current := transport.getCurrent()
 	AddStallHandler(request, func() { transport.replaceIfCurrent(current) })
 	response, err := current.RoundTrip(request)
-	if err == nil && transport.mayHaveLostPath.Swap(false) {
+	// The connector also knows of a suspend from before this transport was created.
+	if err == nil && (transport.connector.TakeSuspend() || transport.hasUnansweredPing.Swap(false)) {
 		transport.connector.CloseUnresponsiveSockets()
 	}
 	return response, err
@@ -52,8 +53,10 @@ func (transport *rotatingTransport) getCurrent() Transport {
 	transport.mutex.Lock()
 	defer transport.mutex.Unlock()
 	client, isHTTP2 := transport.current.(*http2Transport)
-	if transport.detector.TakeSuspendedTime() > 0 || (isHTTP2 && client.isPingUnanswered()) {
-		transport.mayHaveLostPath.Store(true)
+	if transport.detector.TakeSuspendedTime() > 0 {
+		transport.replaceCurrent()
+	} else if isHTTP2 && client.isPingUnanswered() {
+		transport.hasUnansweredPing.Store(true)
 		transport.replaceCurrent()
 	}
 	return transport.current
